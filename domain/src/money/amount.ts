@@ -1,0 +1,42 @@
+import Decimal from 'decimal.js';
+import { z } from 'zod';
+import { createRuleOptions } from '../validation/rules';
+
+/** Rupees as a decimal string with two decimals. */
+export type Amount = string;
+
+export const RUPEES_PER_LAKH = 100_000;
+export const RUPEES_PER_CRORE = 10_000_000;
+const AMOUNT_LIMIT = 100_000 * RUPEES_PER_CRORE;
+
+export const amountSchema = z
+  .string()
+  .min(1, { abort: true })
+  .refine(text => /^-?\d{1,20}(\.\d{1,2})?$/.test(text), {
+    ...createRuleOptions('amount_format'),
+    abort: true,
+  })
+  .refine(text => new Decimal(text).greaterThan(0), createRuleOptions('amount_not_positive'))
+  .refine(text => new Decimal(text).lessThan(AMOUNT_LIMIT), createRuleOptions('amount_too_large'))
+  .transform(text => new Decimal(text).toFixed(2));
+
+const DEVANAGARI_DIGITS = '०१२३४५६७८९';
+const INDIAN_OR_WESTERN_GROUPING = /^-?\d{1,3}(,\d{2,3})*,\d{3}(\.\d+)?$/;
+
+export function convertDevanagariDigits(text: string): string {
+  return text.replace(/[०-९]/g, digit => String(DEVANAGARI_DIGITS.indexOf(digit)));
+}
+
+/**
+ * Removes the currency sign and digit grouping from `text`, such as `₹ 30,00,000/-`.
+ * A comma that is not grouping, as in `30,5`, stays so that validation rejects it.
+ */
+export function normalizeTypedAmount(text: string): string {
+  const number = convertDevanagariDigits(text)
+    .trim()
+    .replace(/^(₹|rs\.?|inr)|\/-$/gi, '')
+    .trim();
+  return INDIAN_OR_WESTERN_GROUPING.test(number) ? number.replace(/,/g, '') : number;
+}
+
+export const typedAmountSchema = z.string().transform(normalizeTypedAmount).pipe(amountSchema);
