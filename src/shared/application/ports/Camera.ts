@@ -1,0 +1,7 @@
+/** Results are paths of temporary files in any image format. Failures reject. */
+export interface Camera {
+  /** Requires the camera permission. Resolves null when the user cancels. */
+  takePhoto(): Promise<string | null>;
+  /** Requires no permission. Resolves at most `maxCount` paths, and none when the user cancels. */
+  pickPhotos(maxCount: number): Promise<string[]>;
+}
