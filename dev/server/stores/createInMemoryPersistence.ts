@@ -1,0 +1,32 @@
+import { Mutex } from 'es-toolkit';
+import type { Persistence } from '../../../server/src/Context';
+import type { ServerEvent } from '../../../server/src/shared/events/ServerEvent';
+import { createInMemoryStores } from './createInMemoryStores';
+import { createTables } from './tables';
+
+/** A transaction holds a mutex and works on a snapshot, which replaces the tables on commit. */
+export function createInMemoryPersistence(): Persistence {
+  const tables = createTables();
+  const mutex = new Mutex();
+
+  return {
+    stores: createInMemoryStores(tables),
+    async runInTransaction(operation) {
+      await mutex.acquire();
+      try {
+        const snapshot = createTables(tables);
+        const pendingEvents: ServerEvent[] = [];
+        const result = await operation({
+          ...createInMemoryStores(snapshot),
+          publishEvents: events => pendingEvents.push(...events),
+        });
+        Object.assign(tables, snapshot);
+        return result;
+      } finally {
+        mutex.release();
+      }
+    },
+    checkHealth: () => Promise.resolve(),
+    close: () => Promise.resolve(),
+  };
+}

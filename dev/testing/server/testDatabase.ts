@@ -1,0 +1,50 @@
+import { randomBytes } from 'node:crypto';
+import { Client } from 'pg';
+import { migrateDatabase } from '../../../server/src/shared/database/migrateDatabase';
+
+const SERVER_URL = process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432';
+
+export interface TestDatabase {
+  url: string;
+  runQuery(text: string, values?: unknown[]): Promise<Record<string, unknown>[]>;
+  dropDatabase(): Promise<void>;
+}
+
+function getDatabaseUrl(databaseName: string): string {
+  const url = new URL(SERVER_URL);
+  url.pathname = databaseName;
+  return url.href;
+}
+
+async function runQuery(
+  url: string,
+  text: string,
+  values?: unknown[],
+): Promise<Record<string, unknown>[]> {
+  const client = new Client({ connectionString: url });
+  await client.connect();
+  try {
+    return (await client.query<Record<string, unknown>>(text, values)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+/** Creates and migrates a database with a random name, on the server of `DATABASE_URL`. */
+export async function createTestDatabase(): Promise<TestDatabase> {
+  const databaseName = `kosmark_test_${randomBytes(8).toString('hex')}`;
+  const maintenanceUrl = getDatabaseUrl('postgres');
+  const url = getDatabaseUrl(databaseName);
+  await runQuery(
+    maintenanceUrl,
+    `create database ${databaseName} encoding 'UTF8' template template0`,
+  );
+  await migrateDatabase(url);
+  return {
+    url,
+    runQuery: (text, values) => runQuery(url, text, values),
+    dropDatabase: async () => {
+      await runQuery(maintenanceUrl, `drop database ${databaseName} with (force)`);
+    },
+  };
+}

@@ -1,0 +1,4 @@
+export type { AuditStore, NewAuditEntry } from './application/AuditStore';
+export { diffFields } from './application/diffFields';
+export { createAuditEntry, recordAudit } from './application/recordAudit';
+export { createPostgresAuditStore } from './infrastructure/createPostgresAuditStore';

@@ -1,0 +1,101 @@
+import { ApiError, MINUTE_MS, type Credentials, type SessionResponse } from '@kosmark/domain';
+import { randomUUID } from 'node:crypto';
+import type { Caller, ServerContext } from '../../../Context';
+import { verifyPassword } from '../../../shared/security/passwords';
+import type { Transaction } from '../../../Stores';
+import { recordAudit } from '../../audit';
+import { assertUserActive, issueTokens } from './sessionTokens';
+import type { SignInFailures } from './SignInFailureStore';
+
+const MAX_FAILURE_COUNT = 5;
+const LOCK_DURATION_MS = 15 * MINUTE_MS;
+
+function createLockedError(remainingMs: number): ApiError {
+  const retryAfter = Math.ceil(remainingMs / 1000);
+  return new ApiError('locked', `Sign-in is locked for ${retryAfter} seconds`, { retryAfter });
+}
+
+function recordAccountAudit(
+  transaction: Transaction,
+  caller: Caller,
+  action: 'sign_in' | 'lock',
+): Promise<void> {
+  const { id, name } = caller.actor;
+  return recordAudit(transaction, caller, {
+    action,
+    entity: 'user',
+    entityId: id,
+    entityLabel: name,
+  });
+}
+
+async function recordFailure(
+  transaction: Transaction,
+  { email, failureCount }: SignInFailures,
+  time: number,
+): Promise<ApiError> {
+  if (failureCount + 1 < MAX_FAILURE_COUNT) {
+    await transaction.signInFailures.saveFailures({
+      email,
+      failureCount: failureCount + 1,
+      lockedUntil: null,
+    });
+    return new ApiError('unauthorized', 'email and password do not match an account');
+  }
+  const lockedUntil = new Date(time + LOCK_DURATION_MS).toISOString();
+  await transaction.signInFailures.saveFailures({ email, failureCount: 0, lockedUntil });
+  return createLockedError(LOCK_DURATION_MS);
+}
+
+async function startSession(
+  transaction: Transaction,
+  context: ServerContext,
+  caller: Caller,
+): Promise<SessionResponse> {
+  const user = caller.actor;
+  assertUserActive(user);
+  const sessionId = randomUUID();
+  await transaction.signInFailures.clearFailures(user.email);
+  await transaction.sessions.insertSession({
+    id: sessionId,
+    userId: user.id,
+    createdAt: caller.now,
+  });
+  await recordAccountAudit(transaction, caller, 'sign_in');
+  return issueTokens(transaction, context, user, { sessionId, predecessorHash: null });
+}
+
+export async function signIn(
+  context: ServerContext,
+  { email, password }: Credentials,
+  device: string | null,
+): Promise<SessionResponse> {
+  // Hashing is slow, so it runs before the transaction takes a connection and a lock.
+  const checkedHash = (await context.stores.users.findAccountByEmail(email))?.passwordHash ?? null;
+  const isPasswordCorrect = await verifyPassword(checkedHash, password);
+
+  // A failure is returned rather than thrown, so that its count commits.
+  const outcome = await context.runInTransaction(async transaction => {
+    const failures = await transaction.signInFailures.lockFailures(email);
+    const time = context.getTime();
+    if (failures.lockedUntil && Date.parse(failures.lockedUntil) > time) {
+      return createLockedError(Date.parse(failures.lockedUntil) - time);
+    }
+    // The account is read again, because a password reset can commit during the hashing.
+    const account = await transaction.users.findAccountByEmail(email);
+    const caller = account && { actor: account.user, device, now: new Date(time).toISOString() };
+    if (caller && isPasswordCorrect && account.passwordHash === checkedHash) {
+      return startSession(transaction, context, caller);
+    }
+    const error = await recordFailure(transaction, failures, time);
+    if (caller && error.code === 'locked') {
+      await recordAccountAudit(transaction, caller, 'lock');
+    }
+    return error;
+  });
+
+  if (outcome instanceof ApiError) {
+    throw outcome;
+  }
+  return outcome;
+}

@@ -1,0 +1,84 @@
+import {
+  canAdminister,
+  findOrderViolation,
+  findScheduleViolations,
+  getCalendarDate,
+  getRevisionsAfterChange,
+  type CalendarDate,
+  type EditProjectInput,
+  type FlaggedProject,
+  type Project,
+  type Revision,
+} from '@kosmark/domain';
+import { difference, omit } from 'es-toolkit';
+import type { RequestContext } from '../../../Context';
+import { assertPermitted } from '../../../shared/errors/assertions';
+import { assertNoViolations } from '../../../shared/errors/validation';
+import { diffFields, recordAudit } from '../../audit';
+import { assignOfficers } from './assignOfficers';
+import { assertProjectOpen, lockReadableProject } from './projectAccess';
+import { getFlaggedProject } from './readProjects';
+import { saveProjectChanges } from './saveProjectChanges';
+
+const REVISABLE_TERMS = [
+  { kind: 'time_extension', valueField: 'targetDate', orderField: 'timeExtension' },
+  { kind: 'revised_sanction', valueField: 'sanctionedCost', orderField: 'revisedSanction' },
+] as const;
+
+function applyTermChanges(
+  project: Project,
+  input: EditProjectInput,
+  today: CalendarDate,
+): Revision[] {
+  let { revisions } = project;
+  for (const { kind, valueField, orderField } of REVISABLE_TERMS) {
+    const change = {
+      kind,
+      newValue: input[valueField] ?? project[valueField],
+      order: input[orderField],
+    };
+    const rule = findOrderViolation(project, change, today);
+    assertNoViolations(input, rule ? [{ rule, path: [orderField] }] : []);
+    revisions = getRevisionsAfterChange({ ...project, revisions }, change);
+  }
+  return revisions;
+}
+
+export function editProject(
+  context: RequestContext,
+  projectId: string,
+  input: EditProjectInput,
+): Promise<FlaggedProject> {
+  const { actor, now } = context;
+  return context.runInTransaction(async transaction => {
+    const project = await lockReadableProject(transaction, actor, projectId);
+    assertPermitted(canAdminister(actor), actor, 'edit a project');
+    assertProjectOpen(project);
+
+    const changes = {
+      ...omit(input, ['timeExtension', 'revisedSanction']),
+      revisions: applyTermChanges(project, input, getCalendarDate(now)),
+    };
+    const editedProject = { ...project, ...changes };
+    assertNoViolations(editedProject, findScheduleViolations(editedProject));
+
+    const diff = diffFields(project, changes);
+    if (diff) {
+      const addedOfficerIds = difference(
+        editedProject.assignedOfficerIds,
+        project.assignedOfficerIds,
+      );
+      await saveProjectChanges(transaction, project, { ...changes, updatedAt: now });
+      await assignOfficers(transaction, context, projectId, addedOfficerIds);
+      await recordAudit(transaction, context, {
+        action: 'edit',
+        entity: 'project',
+        entityId: projectId,
+        entityLabel: editedProject.code,
+        projectId,
+        ...diff,
+      });
+    }
+    return getFlaggedProject(transaction, context, projectId);
+  });
+}

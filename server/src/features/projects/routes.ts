@@ -1,0 +1,91 @@
+import {
+  createPageSchema,
+  createProjectSchema,
+  editProjectSchema,
+  flaggedProjectSchema,
+  idParamsSchema,
+  projectListQuerySchema,
+  projectVersionSchema,
+  stallProjectSchema,
+} from '@kosmark/domain';
+import etag from '@fastify/etag';
+import { capitalize } from 'es-toolkit';
+import { sendCreation, type Router } from '../../shared/http/routing';
+import { changeProjectStatus } from './application/changeProjectStatus';
+import { createProject } from './application/createProject';
+import { editProject } from './application/editProject';
+import { getFlaggedProject, listProjects, listProjectVersions } from './application/readProjects';
+
+const PROJECT_BY_ID = { params: idParamsSchema, response: { 200: flaggedProjectSchema } };
+
+// A plugin of its own, so that only this route pays for hashing its response.
+async function registerVersionsRoute(router: Router): Promise<void> {
+  await router.register(etag, { algorithm: 'sha1', weak: true });
+  router.get(
+    '/projects/versions',
+    {
+      schema: {
+        summary: 'List the version of every readable project',
+        response: { 200: createPageSchema(projectVersionSchema) },
+      },
+    },
+    request => listProjectVersions(request.callerContext),
+  );
+}
+
+export function registerProjectRoutes(router: Router): void {
+  void router.register(registerVersionsRoute);
+
+  router.get(
+    '/projects',
+    {
+      schema: {
+        summary: 'List projects, most recently changed first',
+        querystring: projectListQuerySchema,
+        response: { 200: createPageSchema(flaggedProjectSchema) },
+      },
+    },
+    request => listProjects(request.callerContext, request.query),
+  );
+
+  router.get(
+    '/projects/:id',
+    { schema: { summary: 'Read a project', ...PROJECT_BY_ID } },
+    ({ callerContext, params }) =>
+      getFlaggedProject(callerContext.stores, callerContext, params.id),
+  );
+
+  router.post(
+    '/projects',
+    {
+      schema: {
+        summary: 'Create a project',
+        body: createProjectSchema,
+        response: { '2xx': flaggedProjectSchema },
+      },
+    },
+    async (request, reply) =>
+      sendCreation(reply, await createProject(request.callerContext, request.body)),
+  );
+
+  router.patch(
+    '/projects/:id',
+    { schema: { summary: 'Edit a project', ...PROJECT_BY_ID, body: editProjectSchema } },
+    request => editProject(request.callerContext, request.params.id, request.body),
+  );
+
+  router.post(
+    '/projects/:id/stall',
+    { schema: { summary: 'Stall a project', ...PROJECT_BY_ID, body: stallProjectSchema } },
+    request =>
+      changeProjectStatus(request.callerContext, request.params.id, 'stall', request.body.remarks),
+  );
+
+  for (const transition of ['resume', 'close', 'reopen'] as const) {
+    router.post(
+      `/projects/:id/${transition}`,
+      { schema: { summary: `${capitalize(transition)} a project`, ...PROJECT_BY_ID } },
+      request => changeProjectStatus(request.callerContext, request.params.id, transition, null),
+    );
+  }
+}

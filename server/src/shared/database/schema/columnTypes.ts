@@ -1,0 +1,11 @@
+import type { Timestamp } from '@kosmark/domain';
+import { customType } from 'drizzle-orm/pg-core';
+
+/** A `timestamptz` that reads as the API's ISO 8601 string. */
+export const isoTimestamp = customType<{ data: Timestamp; driverData: string }>({
+  dataType: () => 'timestamp(3) with time zone',
+  fromDriver: value => new Date(value).toISOString(),
+});
+
+/** Options of a `numeric` column that holds an amount or a sum of amounts. */
+export const MONEY = { precision: 20, scale: 2 };
