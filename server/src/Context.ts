@@ -1,4 +1,5 @@
 import type { Timestamp, User } from '@kosmark/domain';
+import type { EventSubscriber } from './shared/events/ServerEvent';
 import type { AccessTokens } from './shared/security/accessTokens';
 import type { MediaStorage } from './shared/media/MediaStorage';
 import type { Stores, Transaction } from './Stores';
@@ -10,6 +11,8 @@ export interface Persistence {
   runInTransaction: <Result>(
     operation: (transaction: Transaction) => Promise<Result>,
   ) => Promise<Result>;
+  /** Delivers the events of every server instance to one subscriber, until `close`. */
+  subscribeToEvents: (subscriber: EventSubscriber) => Promise<void>;
   /** Rejects when the database is unreachable. */
   checkHealth: () => Promise<void>;
   close: () => Promise<void>;

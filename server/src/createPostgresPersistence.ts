@@ -3,17 +3,28 @@ import { Pool, type PoolClient } from 'pg';
 import type { Persistence } from './Context';
 import { createPostgresStores } from './createPostgresStores';
 import { createDatabase } from './shared/database/connection';
-import { notifyEvents } from './shared/events/postgresEvents';
+import { TransactionControlError } from './shared/errors/databaseErrors';
+import { notifyEvents, PostgresEventListener } from './shared/events/postgresEvents';
 import type { ServerEvent } from './shared/events/ServerEvent';
 import type { Stores, Transaction } from './Stores';
 
 const CONNECTION_TIMEOUT_MS = 20_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+
+function throwTransactionControlError(cause: unknown): never {
+  throw new TransactionControlError(cause);
+}
 
 export function createPostgresPersistence(databaseUrl: string): Persistence {
-  const pool = new Pool({
+  const connectionConfig = {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
+    // The LISTEN connection sends nothing, so only keep-alive probes detect that it is lost.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+  };
+  const eventListener = new PostgresEventListener(connectionConfig);
+  const pool = new Pool(connectionConfig);
   // A lost connection rejects its queries and leaves the pool. Without listeners it would also
   // terminate the process.
   pool.on('error', noop);
@@ -31,16 +42,16 @@ export function createPostgresPersistence(databaseUrl: string): Persistence {
   async function runInTransaction<Result>(
     operation: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
-    const client = await pool.connect();
+    const client = await pool.connect().catch(throwTransactionControlError);
     const pendingEvents: ServerEvent[] = [];
     try {
-      await client.query('begin');
+      await client.query('begin').catch(throwTransactionControlError);
       const result = await operation({
         ...getClientStores(client),
         publishEvents: events => pendingEvents.push(...events),
       });
-      await notifyEvents(client, pendingEvents);
-      await client.query('commit');
+      await notifyEvents(client, pendingEvents).catch(throwTransactionControlError);
+      await client.query('commit').catch(throwTransactionControlError);
       return result;
     } catch (error) {
       // The rollback fails only on a lost connection, which has already ended the transaction.
@@ -54,9 +65,12 @@ export function createPostgresPersistence(databaseUrl: string): Persistence {
   return {
     stores: createPostgresStores(createDatabase(pool)),
     runInTransaction,
+    subscribeToEvents: subscriber => eventListener.startListening(subscriber),
     checkHealth: async () => {
       await pool.query('select 1');
     },
-    close: () => pool.end(),
+    close: async () => {
+      await Promise.all([eventListener.stopListening(), pool.end()]);
+    },
   };
 }

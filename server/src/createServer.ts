@@ -4,6 +4,8 @@ import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import type { Persistence, ServerContext } from './Context';
 import { registerSignInRoutes, requireSession } from './features/auth';
+import { registerEventRoutes } from './features/events';
+import { registerHealthRoutes } from './features/health';
 import { registerProtectedRoutes } from './registerProtectedRoutes';
 import { handleError } from './shared/errors/handleError';
 import { parseInput } from './shared/errors/validation';
@@ -47,7 +49,9 @@ export function createServer({
   });
   server.addHook('onClose', persistence.close);
 
+  void server.register(async router => registerHealthRoutes(router, persistence));
   void server.register(async router => registerSignInRoutes(router, context));
+  void server.register(router => registerEventRoutes(router, context, persistence));
   void server.register(async router => {
     requireSession(router, context);
     await registerProtectedRoutes(router);

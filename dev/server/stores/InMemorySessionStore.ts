@@ -17,8 +17,11 @@ export class InMemorySessionStore implements SessionStore {
   }
 
   async deleteSession(sessionId: string): Promise<void> {
-    this.tables.sessions.delete(sessionId);
-    deleteRows(this.tables.refreshTokens, token => token.sessionId === sessionId);
+    this.deleteSessions(session => session.id === sessionId);
+  }
+
+  async deleteUserSessions(userId: string, retainedSessionId?: string): Promise<void> {
+    this.deleteSessions(session => session.userId === userId && session.id !== retainedSessionId);
   }
 
   async insertRefreshToken(token: Row<'refreshTokens'>): Promise<void> {
@@ -37,5 +40,10 @@ export class InMemorySessionStore implements SessionStore {
         token.tokenHash !== tokenHash &&
         token.predecessorHash !== tokenHash,
     );
+  }
+
+  private deleteSessions(predicate: (session: Row<'sessions'>) => boolean): void {
+    deleteRows(this.tables.sessions, predicate);
+    deleteRows(this.tables.refreshTokens, token => !this.tables.sessions.has(token.sessionId));
   }
 }

@@ -1,6 +1,6 @@
 import { Mutex } from 'es-toolkit';
 import type { Persistence } from '../../../server/src/Context';
-import type { ServerEvent } from '../../../server/src/shared/events/ServerEvent';
+import type { EventSubscriber, ServerEvent } from '../../../server/src/shared/events/ServerEvent';
 import { createInMemoryStores } from './createInMemoryStores';
 import { createTables } from './tables';
 
@@ -8,6 +8,7 @@ import { createTables } from './tables';
 export function createInMemoryPersistence(): Persistence {
   const tables = createTables();
   const mutex = new Mutex();
+  let eventSubscriber: EventSubscriber | undefined;
 
   return {
     stores: createInMemoryStores(tables),
@@ -21,10 +22,14 @@ export function createInMemoryPersistence(): Persistence {
           publishEvents: events => pendingEvents.push(...events),
         });
         Object.assign(tables, snapshot);
+        pendingEvents.forEach(event => eventSubscriber?.onEvent(event));
         return result;
       } finally {
         mutex.release();
       }
+    },
+    async subscribeToEvents(subscriber) {
+      eventSubscriber = subscriber;
     },
     checkHealth: () => Promise.resolve(),
     close: () => Promise.resolve(),

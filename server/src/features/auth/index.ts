@@ -1,3 +1,7 @@
+export {
+  authenticateAccessToken,
+  type AuthenticatedSession,
+} from './application/authenticateAccessToken';
 export type { SessionStore } from './application/SessionStore';
 export type { SignInFailureStore } from './application/SignInFailureStore';
 export { createPostgresSessionStore } from './infrastructure/createPostgresSessionStore';

@@ -1,2 +1,4 @@
-export type { Account, UserStore } from './application/UserStore';
+export { recordUserAudit } from './application/accountWrites';
+export type { Account, AccountChanges, UserStore } from './application/UserStore';
 export { createPostgresUserStore, USER_COLUMNS } from './infrastructure/createPostgresUserStore';
+export { registerUserRoutes } from './routes';

@@ -19,6 +19,7 @@ export interface SessionStore {
   findSessionUser(sessionId: string): Promise<User | null>;
   /** Also deletes the session's refresh tokens. */
   deleteSession(sessionId: string): Promise<void>;
+  deleteUserSessions(userId: string, retainedSessionId?: string): Promise<void>;
   insertRefreshToken(token: RefreshToken): Promise<void>;
   /** Locks the token's session until the transaction ends. */
   lockRefreshToken(tokenHash: string): Promise<RefreshToken | null>;

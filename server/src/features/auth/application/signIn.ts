@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Caller, ServerContext } from '../../../Context';
 import { verifyPassword } from '../../../shared/security/passwords';
 import type { Transaction } from '../../../Stores';
-import { recordAudit } from '../../audit';
+import { recordUserAudit } from '../../users';
 import { assertUserActive, issueTokens } from './sessionTokens';
 import type { SignInFailures } from './SignInFailureStore';
 
@@ -13,20 +13,6 @@ const LOCK_DURATION_MS = 15 * MINUTE_MS;
 function createLockedError(remainingMs: number): ApiError {
   const retryAfter = Math.ceil(remainingMs / 1000);
   return new ApiError('locked', `Sign-in is locked for ${retryAfter} seconds`, { retryAfter });
-}
-
-function recordAccountAudit(
-  transaction: Transaction,
-  caller: Caller,
-  action: 'sign_in' | 'lock',
-): Promise<void> {
-  const { id, name } = caller.actor;
-  return recordAudit(transaction, caller, {
-    action,
-    entity: 'user',
-    entityId: id,
-    entityLabel: name,
-  });
 }
 
 async function recordFailure(
@@ -61,7 +47,7 @@ async function startSession(
     userId: user.id,
     createdAt: caller.now,
   });
-  await recordAccountAudit(transaction, caller, 'sign_in');
+  await recordUserAudit(transaction, caller, user, { action: 'sign_in' });
   return issueTokens(transaction, context, user, { sessionId, predecessorHash: null });
 }
 
@@ -89,7 +75,7 @@ export async function signIn(
     }
     const error = await recordFailure(transaction, failures, time);
     if (caller && error.code === 'locked') {
-      await recordAccountAudit(transaction, caller, 'lock');
+      await recordUserAudit(transaction, caller, caller.actor, { action: 'lock' });
     }
     return error;
   });

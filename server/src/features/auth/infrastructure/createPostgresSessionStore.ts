@@ -26,6 +26,17 @@ export function createPostgresSessionStore(database: Database): SessionStore {
       await database.delete(sessions).where(eq(sessions.id, sessionId));
     },
 
+    async deleteUserSessions(userId, retainedSessionId) {
+      await database
+        .delete(sessions)
+        .where(
+          and(
+            eq(sessions.userId, userId),
+            retainedSessionId ? ne(sessions.id, retainedSessionId) : undefined,
+          ),
+        );
+    },
+
     async insertRefreshToken(token) {
       await database.insert(refreshTokens).values(token);
     },

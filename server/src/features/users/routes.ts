@@ -1,0 +1,80 @@
+import {
+  changePasswordSchema,
+  createPageSchema,
+  createUserSchema,
+  editUserSchema,
+  idParamsSchema,
+  pageQuerySchema,
+  resetPasswordSchema,
+  userSchema,
+} from '@kosmark/domain';
+import { sendCreation, type Router } from '../../shared/http/routing';
+import { changePassword } from './application/changePassword';
+import { createUser } from './application/createUser';
+import { editUser } from './application/editUser';
+import { listUsers } from './application/listUsers';
+import { resetPassword } from './application/resetPassword';
+
+const USER_RESPONSE = { response: { 200: userSchema } };
+const USER_BY_ID = { params: idParamsSchema, ...USER_RESPONSE };
+
+export function registerUserRoutes(router: Router): void {
+  router.get(
+    '/auth/me',
+    { schema: { summary: "Read the caller's user", ...USER_RESPONSE } },
+    request => request.callerContext.actor,
+  );
+
+  router.post(
+    '/auth/password',
+    {
+      schema: {
+        summary: "Change the caller's password and end their other sessions",
+        body: changePasswordSchema,
+        ...USER_RESPONSE,
+      },
+    },
+    request => changePassword(request.callerContext, request.body),
+  );
+
+  router.get(
+    '/users',
+    {
+      schema: {
+        summary: 'List users, oldest first',
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(userSchema) },
+      },
+    },
+    request => listUsers(request.callerContext, request.query),
+  );
+
+  router.post(
+    '/users',
+    {
+      schema: { summary: 'Create a user', body: createUserSchema, response: { '2xx': userSchema } },
+    },
+    async (request, reply) =>
+      sendCreation(reply, await createUser(request.callerContext, request.body)),
+  );
+
+  router.patch(
+    '/users/:id',
+    {
+      schema: { summary: 'Edit, disable or re-enable a user', ...USER_BY_ID, body: editUserSchema },
+    },
+    request => editUser(request.callerContext, request.params.id, request.body),
+  );
+
+  router.post(
+    '/users/:id/password',
+    {
+      schema: {
+        summary: "Reset a user's password and end their sessions",
+        ...USER_BY_ID,
+        body: resetPasswordSchema,
+      },
+    },
+    request => resetPassword(request.callerContext, request.params.id, request.body.password),
+  );
+}
