@@ -2,27 +2,18 @@ import { noop } from 'es-toolkit';
 import { Pool, type PoolClient } from 'pg';
 import type { Persistence } from './Context';
 import { createPostgresStores } from './createPostgresStores';
-import { createDatabase } from './shared/database/connection';
+import { createConnectionConfig, createDatabase } from './shared/database/connection';
 import { TransactionControlError } from './shared/errors/databaseErrors';
 import { notifyEvents, PostgresEventListener } from './shared/events/postgresEvents';
 import type { ServerEvent } from './shared/events/ServerEvent';
 import type { Stores, Transaction } from './Stores';
 
-const CONNECTION_TIMEOUT_MS = 20_000;
-const KEEP_ALIVE_DELAY_MS = 10_000;
-
-function throwTransactionControlError(cause: unknown): never {
+function throwTransactionControlError(cause: Error): never {
   throw new TransactionControlError(cause);
 }
 
 export function createPostgresPersistence(databaseUrl: string): Persistence {
-  const connectionConfig = {
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // The LISTEN connection sends nothing, so only keep-alive probes detect that it is lost.
-    keepAlive: true,
-    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
-  };
+  const connectionConfig = createConnectionConfig(databaseUrl);
   const eventListener = new PostgresEventListener(connectionConfig);
   const pool = new Pool(connectionConfig);
   // A lost connection rejects its queries and leaves the pool. Without listeners it would also

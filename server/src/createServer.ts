@@ -1,52 +1,60 @@
-import { ApiError } from '@kosmark/domain';
-import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
-import { serializerCompiler } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
+import { MINUTE_MS } from '@kosmark/domain';
+import Fastify, { LogController, type FastifyInstance, type FastifyLoggerOptions } from 'fastify';
 import type { Persistence, ServerContext } from './Context';
 import { registerSignInRoutes, requireSession } from './features/auth';
 import { registerEventRoutes } from './features/events';
 import { registerHealthRoutes } from './features/health';
 import { registerProtectedRoutes } from './registerProtectedRoutes';
+import { serializeError } from './shared/errors/serializeError';
 import { handleError } from './shared/errors/handleError';
-import { parseInput } from './shared/errors/validation';
+import { configureHttp } from './shared/http/configureHttp';
 import type { MediaStorage } from './shared/media/MediaStorage';
 import { createAccessTokens } from './shared/security/accessTokens';
 
 const MAX_JSON_BODY_BYTES = 1_048_576;
+const SOCKET_INACTIVITY_TIMEOUT_MS = 5 * MINUTE_MS;
 
 export interface ServerOptions {
   persistence: Persistence;
   mediaStorage: MediaStorage;
   tokenSecret: string;
+  /** The addresses whose `X-Forwarded-For` header is believed. Defaults to loopback. */
+  trustedProxies?: string[];
   getTime?: () => number;
-  logger?: FastifyServerOptions['logger'];
+  logger?: false | Pick<FastifyLoggerOptions, 'level' | 'stream'>;
 }
 
-/** Routes load on `listen` or `ready`, so hooks that the caller adds before then apply to all. */
-export function createServer({
+export function createServerContext({
   persistence,
   mediaStorage,
   tokenSecret,
   getTime = Date.now,
-  logger = false,
-}: ServerOptions): FastifyInstance {
-  const server = Fastify({ logger, bodyLimit: MAX_JSON_BODY_BYTES });
-  const context: ServerContext = {
+}: ServerOptions): ServerContext {
+  return {
     stores: persistence.stores,
     runInTransaction: persistence.runInTransaction,
     accessTokens: createAccessTokens(tokenSecret, getTime),
     mediaStorage,
     getTime,
   };
+}
 
-  server.setValidatorCompiler<z.ZodType>(({ schema }) => input => ({
-    value: parseInput(schema, input ?? {}),
-  }));
-  server.setSerializerCompiler(serializerCompiler);
-  server.setErrorHandler(handleError);
-  server.setNotFoundHandler(request => {
-    throw new ApiError('not_found', `No route matches ${request.method} ${request.url}`);
+/** Routes load on `listen` or `ready`, so hooks that the caller adds before then apply to all. */
+export function createServer(options: ServerOptions): FastifyInstance {
+  const { persistence, logger = false } = options;
+  const context = createServerContext(options);
+  const server = Fastify({
+    logger: logger && { ...logger, serializers: { err: serializeError } },
+    // The HTTPS proxy keeps the access log.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: options.trustedProxies ?? 'loopback',
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    connectionTimeout: SOCKET_INACTIVITY_TIMEOUT_MS,
+    frameworkErrors: handleError,
+    // A request that arrives on an open connection during shutdown is still served.
+    return503OnClosing: false,
   });
+  configureHttp(server);
   server.addHook('onClose', persistence.close);
 
   void server.register(async router => registerHealthRoutes(router, persistence));

@@ -1,4 +1,4 @@
-import type { User } from '@kosmark/domain';
+import type { Timestamp, User } from '@kosmark/domain';
 import { omit } from 'es-toolkit';
 import type { SessionStore } from '../../../server/src/features/auth';
 import { deleteRows, type Row, type Tables } from './tables';
@@ -22,6 +22,13 @@ export class InMemorySessionStore implements SessionStore {
 
   async deleteUserSessions(userId: string, retainedSessionId?: string): Promise<void> {
     this.deleteSessions(session => session.userId === userId && session.id !== retainedSessionId);
+  }
+
+  async deleteExpiredSessions(now: Timestamp): Promise<void> {
+    const validTokens = [...this.tables.refreshTokens.values()].filter(
+      token => token.expiresAt > now,
+    );
+    this.deleteSessions(session => !validTokens.some(token => token.sessionId === session.id));
   }
 
   async insertRefreshToken(token: Row<'refreshTokens'>): Promise<void> {

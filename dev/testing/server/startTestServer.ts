@@ -5,9 +5,13 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import type { Persistence } from '../../../server/src/Context';
+import type { Persistence, ServerContext } from '../../../server/src/Context';
 import { createPostgresPersistence } from '../../../server/src/createPostgresPersistence';
-import { createServer } from '../../../server/src/createServer';
+import {
+  createServer,
+  createServerContext,
+  type ServerOptions,
+} from '../../../server/src/createServer';
 import { createDiskMediaStorage } from '../../../server/src/shared/media/createDiskMediaStorage';
 import { createInMemoryPersistence } from '../../server/stores/createInMemoryPersistence';
 import { requireSuccess, TestClient } from './TestClient';
@@ -28,12 +32,16 @@ export interface TestServer {
   /** A client without a session. */
   api: TestClient;
   persistence: Persistence;
+  /** For calling a use case that has no route. */
+  context: ServerContext;
   /** Null for the in-memory server. */
   database: TestDatabase | null;
   mediaDirectory: string;
   createUser(role: Role, overrides?: Partial<User>): Promise<TestUser>;
   /** Starts another session, for example after `setTime` has expired the previous one. */
   signIn(user: Pick<TestUser, 'email' | 'password'>): Promise<TestUser>;
+  /** Starts another instance on the same PostgreSQL database, media and clock. Resolves its URL. */
+  startInstance(): Promise<string>;
   getTime(): number;
   /** Moves the server's clock, which keeps running. */
   setTime(instant: number | string): void;
@@ -54,15 +62,23 @@ export async function startTestServer(
   let clockOffsetMs = 0;
   const getTime = (): number => Date.now() + clockOffsetMs;
 
-  const server = createServer({
+  const options: ServerOptions = {
     persistence,
     mediaStorage: createDiskMediaStorage(mediaDirectory),
     tokenSecret: randomUUID(),
     getTime,
     logger: { level: 'error' },
-  });
-  configureServer?.(server);
-  const url = await server.listen({ host: '127.0.0.1', port: 0 });
+  };
+  const instances: FastifyInstance[] = [];
+
+  function listenOnLoopback(instancePersistence: Persistence): Promise<string> {
+    const server = createServer({ ...options, persistence: instancePersistence });
+    instances.push(server);
+    configureServer?.(server);
+    return server.listen({ host: '127.0.0.1', port: 0 });
+  }
+
+  const url = await listenOnLoopback(persistence);
   const api = new TestClient(url);
 
   async function signIn({
@@ -103,10 +119,17 @@ export async function startTestServer(
     url,
     api,
     persistence,
+    context: createServerContext(options),
     database,
     mediaDirectory,
     createUser,
     signIn,
+    startInstance() {
+      if (!database) {
+        throw new Error('startInstance requires the postgres persistence');
+      }
+      return listenOnLoopback(createPostgresPersistence(database.url));
+    },
     getTime,
     setTime(instant) {
       clockOffsetMs = new Date(instant).getTime() - Date.now();
@@ -115,8 +138,10 @@ export async function startTestServer(
       clockOffsetMs += durationMs;
     },
     async stop() {
-      server.server.closeAllConnections();
-      await server.close();
+      for (const server of instances) {
+        server.server.closeAllConnections();
+        await server.close();
+      }
       await database?.dropDatabase();
       await rm(mediaDirectory, { recursive: true, force: true });
     },

@@ -2,6 +2,7 @@ export {
   authenticateAccessToken,
   type AuthenticatedSession,
 } from './application/authenticateAccessToken';
+export { removeExpiredSessions } from './application/removeExpiredRecords';
 export type { SessionStore } from './application/SessionStore';
 export type { SignInFailureStore } from './application/SignInFailureStore';
 export { createPostgresSessionStore } from './infrastructure/createPostgresSessionStore';

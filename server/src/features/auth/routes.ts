@@ -1,11 +1,17 @@
 import { credentialsSchema, refreshRequestSchema, sessionResponseSchema } from '@kosmark/domain';
 import type { ServerContext } from '../../Context';
+import { createFailureLimiter } from '../../shared/http/createFailureLimiter';
 import { readDeviceHeader, type Router } from '../../shared/http/routing';
 import { refreshSession } from './application/refreshSession';
 import { signIn } from './application/signIn';
 import { signOut } from './application/signOut';
 
+// Twice what an office of 100 behind one address can send before all its accounts lock.
+const MAX_FAILURES_PER_ADDRESS = 1000;
+
 export function registerSignInRoutes(router: Router, context: ServerContext): void {
+  const limitFailures = createFailureLimiter(router, { max: MAX_FAILURES_PER_ADDRESS });
+
   router.post(
     '/auth/login',
     {
@@ -15,7 +21,8 @@ export function registerSignInRoutes(router: Router, context: ServerContext): vo
         response: { 200: sessionResponseSchema },
       },
     },
-    request => signIn(context, request.body, readDeviceHeader(request)),
+    request =>
+      limitFailures(request, () => signIn(context, request.body, readDeviceHeader(request))),
   );
 
   router.post(

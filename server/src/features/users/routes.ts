@@ -8,6 +8,7 @@ import {
   resetPasswordSchema,
   userSchema,
 } from '@kosmark/domain';
+import { createFailureLimiter } from '../../shared/http/createFailureLimiter';
 import { sendCreation, type Router } from '../../shared/http/routing';
 import { changePassword } from './application/changePassword';
 import { createUser } from './application/createUser';
@@ -15,10 +16,16 @@ import { editUser } from './application/editUser';
 import { listUsers } from './application/listUsers';
 import { resetPassword } from './application/resetPassword';
 
+const MAX_PASSWORD_FAILURES_PER_USER = 10;
 const USER_RESPONSE = { response: { 200: userSchema } };
 const USER_BY_ID = { params: idParamsSchema, ...USER_RESPONSE };
 
 export function registerUserRoutes(router: Router): void {
+  const limitFailures = createFailureLimiter(router, {
+    max: MAX_PASSWORD_FAILURES_PER_USER,
+    keyGenerator: request => request.callerContext.actor.id,
+  });
+
   router.get(
     '/auth/me',
     { schema: { summary: "Read the caller's user", ...USER_RESPONSE } },
@@ -34,7 +41,7 @@ export function registerUserRoutes(router: Router): void {
         ...USER_RESPONSE,
       },
     },
-    request => changePassword(request.callerContext, request.body),
+    request => limitFailures(request, () => changePassword(request.callerContext, request.body)),
   );
 
   router.get(

@@ -1,7 +1,20 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import type { Client, Pool, PoolClient } from 'pg';
+import type { Client, ClientConfig, Pool, PoolClient } from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 20_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 export type Database = NodePgDatabase;
+
+export function createConnectionConfig(databaseUrl: string): ClientConfig {
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // The LISTEN connection sends nothing, so only keep-alive probes detect that it is lost.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+  };
+}
 
 export function createDatabase(client: Client | Pool | PoolClient): Database {
   return drizzle({ client, casing: 'snake_case' });

@@ -1,16 +1,47 @@
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Client } from 'pg';
-import { createDatabase } from './connection';
+import { MIGRATIONS_DIRECTORY } from '../../migrationsDirectory';
+import { createConnectionConfig, createDatabase } from './connection';
 
-/** Relative to the repository root, where every npm script runs. */
-const MIGRATIONS_DIRECTORY = 'server/drizzle/migrations';
+const MIGRATION_CONFIG = { migrationsFolder: MIGRATIONS_DIRECTORY };
+const MIGRATIONS_TABLE = 'drizzle.__drizzle_migrations';
 
-export async function migrateDatabase(databaseUrl: string): Promise<void> {
-  const client = new Client({ connectionString: databaseUrl });
+async function runWithClient<Result>(
+  databaseUrl: string,
+  operation: (client: Client) => Promise<Result>,
+): Promise<Result> {
+  const client = new Client(createConnectionConfig(databaseUrl));
   await client.connect();
   try {
-    await migrate(createDatabase(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+    return await operation(client);
   } finally {
     await client.end();
+  }
+}
+
+async function countAppliedMigrations(client: Client): Promise<number> {
+  const tables = await client.query('select where to_regclass($1) is not null', [MIGRATIONS_TABLE]);
+  if (tables.rows.length === 0) {
+    return 0;
+  }
+  return (await client.query(`select id from ${MIGRATIONS_TABLE}`)).rows.length;
+}
+
+export function migrateDatabase(databaseUrl: string): Promise<void> {
+  return runWithClient(databaseUrl, async client => {
+    // Serialises concurrent migrations. The lock is released with the connection.
+    await client.query('select pg_advisory_lock(hashtext($1))', [MIGRATIONS_TABLE]);
+    await migrate(createDatabase(client), MIGRATION_CONFIG);
+  });
+}
+
+export async function assertDatabaseMigrated(databaseUrl: string): Promise<void> {
+  const appliedCount = await runWithClient(databaseUrl, countAppliedMigrations);
+  const requiredCount = readMigrationFiles(MIGRATION_CONFIG).length;
+  if (appliedCount < requiredCount) {
+    throw new Error(
+      `the database has ${appliedCount} of ${requiredCount} migrations; run npm run db:migrate`,
+    );
   }
 }

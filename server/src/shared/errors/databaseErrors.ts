@@ -8,8 +8,8 @@ const OUTAGE_SQLSTATE_PATTERN = /^(08|28|3D|53|57|55000)/;
 
 /** A failure to connect, begin or commit. Drizzle wraps the failures of all other statements. */
 export class TransactionControlError extends Error {
-  constructor(cause: unknown) {
-    super('A transaction could not begin or commit', { cause });
+  constructor(override readonly cause: Error) {
+    super('A transaction could not begin or commit');
   }
 }
 

@@ -1,10 +1,16 @@
 import { ApiError, HTTP_STATUS_BY_ERROR_CODE } from '@kosmark/domain';
-import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { createUnavailableError, isDatabaseOutage } from './databaseErrors';
 
 function convertToApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) {
     return error;
+  }
+  if (isDatabaseOutage(error)) {
+    return createUnavailableError();
+  }
+  if (error.code === 'ENOSPC' || error.code === 'EDQUOT') {
+    return new ApiError('unavailable', 'The media storage is full');
   }
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     return new ApiError('body_too_large', 'The JSON body exceeds 1 MB');
@@ -21,9 +27,15 @@ export function handleError(
   reply: FastifyReply,
 ): FastifyReply {
   const { code, message, details } = convertToApiError(error);
-  if (code === 'internal_error') {
-    // Drizzle's message quotes the query parameters, which can include password and token hashes.
-    request.log.error({ err: error instanceof DrizzleQueryError ? error.cause : error });
+  const status = HTTP_STATUS_BY_ERROR_CODE[code];
+  if (status >= 500 && !(error instanceof ApiError)) {
+    request.log.error(
+      { err: error, method: request.method, route: request.routeOptions.url },
+      message,
+    );
   }
-  return reply.status(HTTP_STATUS_BY_ERROR_CODE[code]).send({ code, message, ...details });
+  if (details.retryAfter !== undefined) {
+    reply.header('retry-after', details.retryAfter);
+  }
+  return reply.status(status).send({ code, message, ...details });
 }

@@ -20,6 +20,8 @@ export interface SessionStore {
   /** Also deletes the session's refresh tokens. */
   deleteSession(sessionId: string): Promise<void>;
   deleteUserSessions(userId: string, retainedSessionId?: string): Promise<void>;
+  /** Deletes the sessions that have no refresh token valid after `now`. */
+  deleteExpiredSessions(now: Timestamp): Promise<void>;
   insertRefreshToken(token: RefreshToken): Promise<void>;
   /** Locks the token's session until the transaction ends. */
   lockRefreshToken(tokenHash: string): Promise<RefreshToken | null>;

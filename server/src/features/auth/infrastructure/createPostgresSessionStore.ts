@@ -1,4 +1,4 @@
-import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, ne, notExists, sql } from 'drizzle-orm';
 import type { Database } from '../../../shared/database/connection';
 import { refreshTokens, sessions, users } from '../../../shared/database/schema';
 import { USER_COLUMNS } from '../../users';
@@ -35,6 +35,14 @@ export function createPostgresSessionStore(database: Database): SessionStore {
             retainedSessionId ? ne(sessions.id, retainedSessionId) : undefined,
           ),
         );
+    },
+
+    async deleteExpiredSessions(now) {
+      const validTokens = database
+        .select()
+        .from(refreshTokens)
+        .where(and(eq(refreshTokens.sessionId, sessions.id), gt(refreshTokens.expiresAt, now)));
+      await database.delete(sessions).where(notExists(validTokens));
     },
 
     async insertRefreshToken(token) {
