@@ -1,5 +1,5 @@
 import type { IdempotencyStore } from '../../../server/src/shared/idempotency/IdempotencyStore';
-import type { Tables } from './tables';
+import { deleteRows, type Tables } from './tables';
 
 export class InMemoryIdempotencyStore implements IdempotencyStore {
   constructor(private readonly tables: Tables) {}
@@ -10,5 +10,9 @@ export class InMemoryIdempotencyStore implements IdempotencyStore {
       this.tables.idempotencyKeys.set(id, { id, contentHash });
     }
     return storedKey?.contentHash ?? null;
+  }
+
+  async releaseIds(ids: string[]): Promise<void> {
+    deleteRows(this.tables.idempotencyKeys, key => ids.includes(key.id));
   }
 }

@@ -3,17 +3,24 @@ import { omit } from 'es-toolkit';
 import {
   createDuplicateCodeError,
   type NewProject,
-  type ProjectScope,
   type ProjectStore,
   type StatusChange,
 } from '../../../server/src/features/projects';
 import type { PageRange } from '../../../server/src/shared/pagination';
+import type { ProjectScope } from '../../../server/src/shared/projectScope';
 import { getUserName, selectPage, type Row, type Tables } from './tables';
 
-export function listProjectRows(tables: Tables, { officerId }: ProjectScope): Row<'projects'>[] {
-  return [...tables.projects.values()].filter(
-    row => !officerId || row.assignedOfficerIds.includes(officerId),
-  );
+export function isProjectInScope(
+  tables: Tables,
+  { officerId }: ProjectScope,
+  projectId: string,
+): boolean {
+  const assignedOfficerIds = tables.projects.get(projectId)?.assignedOfficerIds ?? [];
+  return !officerId || assignedOfficerIds.includes(officerId);
+}
+
+export function listProjectRows(tables: Tables, scope: ProjectScope): Row<'projects'>[] {
+  return [...tables.projects.values()].filter(row => isProjectInScope(tables, scope, row.id));
 }
 
 export class InMemoryProjectStore implements ProjectStore {

@@ -1,6 +1,6 @@
 import { orderBy } from 'es-toolkit';
 import type * as schema from '../../../server/src/shared/database/schema';
-import type { PageRange } from '../../../server/src/shared/pagination';
+import type { PageRange, SortDirection } from '../../../server/src/shared/pagination';
 
 type Schema = typeof schema;
 export type Row<TableName extends keyof Schema> = Schema[TableName]['$inferSelect'];
@@ -54,11 +54,18 @@ export function getUserName(tables: Tables, userId: string): string {
   return tables.users.get(userId)?.name ?? '';
 }
 
+export function addAuthorName<TableRow extends { authorId: string }>(
+  tables: Tables,
+  row: TableRow,
+): TableRow & { authorName: string } {
+  return { ...row, authorName: getUserName(tables, row.authorId) };
+}
+
 /** The in-memory counterpart of `createKeyset`. */
 export function selectPage<SortField extends string, Item extends Record<SortField | 'id', string>>(
   items: Item[],
   sortField: SortField,
-  direction: 'ascending' | 'descending',
+  direction: SortDirection,
   { after, limit }: PageRange,
 ): Item[] {
   const isAscending = direction === 'ascending';

@@ -14,7 +14,7 @@ export const progressHistorySchema = z.object({
 export type ProgressHistory = z.infer<typeof progressHistorySchema>;
 
 export type Approval = Pick<ProgressUpdate, 'physicalPct' | 'effectiveAt'>;
-type DatedEntry = Pick<FinancialEntry, 'date' | 'amount' | 'type'>;
+export type DatedEntry = Pick<FinancialEntry, 'date' | 'amount' | 'type'>;
 
 function listDistinctDates(records: { date: CalendarDate }[]): CalendarDate[] {
   return [...new Set(records.map(record => record.date))].sort();

@@ -71,6 +71,11 @@ export const attachmentFieldsSchema = z.object({
 });
 export type AttachmentFields = z.infer<typeof attachmentFieldsSchema>;
 
+const attachmentVariantSchema = z.enum(['thumbnail']);
+export type AttachmentVariant = z.infer<typeof attachmentVariantSchema>;
+
+export const attachmentQuerySchema = z.object({ variant: attachmentVariantSchema.optional() });
+
 /** `340 KB` or `1.2 MB` */
 export function formatFileSize(sizeBytes: number): string {
   const kilobytes = Math.ceil(sizeBytes / 1024);

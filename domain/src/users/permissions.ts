@@ -1,6 +1,6 @@
 import type { Project } from '../projects/project';
 import type { ProgressUpdate } from '../updates/progressUpdate';
-import type { User } from './user';
+import type { Role, User } from './user';
 
 // These functions check role and assignment only. `isProjectClosed` is a separate refusal.
 
@@ -16,8 +16,10 @@ export function canAdminister(actor: Actor): boolean {
 }
 
 /** The office reviews updates, writes financial entries and removes project documents. */
+export const OFFICE_ROLES: Role[] = ['reviewer', 'admin'];
+
 export function isOfficeUser(actor: Actor): boolean {
-  return actor.role === 'reviewer' || actor.role === 'admin';
+  return OFFICE_ROLES.includes(actor.role);
 }
 
 export function canWrite(actor: Pick<User, 'role'>): boolean {
@@ -47,4 +49,12 @@ export function canContributeToProject(actor: Actor, project: Assignment): boole
 
 export function canReviewUpdate(actor: Actor, update: Pick<ProgressUpdate, 'authorId'>): boolean {
   return isOfficeUser(actor) && update.authorId !== actor.id;
+}
+
+/** Its author can correct a returned update once, if `canAddUpdate` also holds. */
+export function canReplaceUpdate(
+  actor: Actor,
+  update: Pick<ProgressUpdate, 'authorId' | 'state' | 'replacedByUpdateId'>,
+): boolean {
+  return update.authorId === actor.id && update.state === 'returned' && !update.replacedByUpdateId;
 }

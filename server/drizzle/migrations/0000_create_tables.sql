@@ -14,6 +14,7 @@ CREATE TABLE "sessions" (
 CREATE TABLE "sign_in_failures" (
 	"email" text PRIMARY KEY NOT NULL,
 	"failure_count" integer NOT NULL,
+	"last_failure_at" timestamp(3) with time zone,
 	"locked_until" timestamp(3) with time zone
 );
 --> statement-breakpoint
@@ -210,13 +211,19 @@ CREATE INDEX "audit_log_entity_id_index" ON "audit_log" USING btree ("entity_id"
 CREATE INDEX "audit_log_project_index" ON "audit_log" USING btree ("project_id","at","id");--> statement-breakpoint
 CREATE INDEX "audit_log_user_index" ON "audit_log" USING btree ("user_id","at","id");--> statement-breakpoint
 CREATE INDEX "notifications_recipient_index" ON "notifications" USING btree ("recipient_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("recipient_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "notifications_unread_update_index" ON "notifications" USING btree ("update_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "financial_entries_project_index" ON "financial_entries" USING btree ("project_id","date","id");--> statement-breakpoint
+CREATE INDEX "financial_entries_date_index" ON "financial_entries" USING btree ("date","id");--> statement-breakpoint
 CREATE INDEX "hindrances_project_index" ON "hindrances" USING btree ("project_id","start_date","id");--> statement-breakpoint
 CREATE INDEX "projects_updated_at_index" ON "projects" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE INDEX "projects_officers_index" ON "projects" USING gin ("assigned_officer_ids");--> statement-breakpoint
 CREATE INDEX "status_changes_project_index" ON "status_changes" USING btree ("project_id","effective_at");--> statement-breakpoint
 CREATE INDEX "attachments_project_index" ON "attachments" USING btree ("project_id","kind","created_at","id");--> statement-breakpoint
-CREATE INDEX "attachments_sha256_index" ON "attachments" USING btree ("sha256");--> statement-breakpoint
+CREATE INDEX "attachments_sha256_index" ON "attachments" USING btree ("sha256","created_at");--> statement-breakpoint
 CREATE INDEX "comments_update_index" ON "comments" USING btree ("update_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "progress_updates_project_index" ON "progress_updates" USING btree ("project_id","effective_at","id");--> statement-breakpoint
-CREATE INDEX "progress_updates_state_index" ON "progress_updates" USING btree ("state","effective_at","id");
+CREATE INDEX "progress_updates_state_index" ON "progress_updates" USING btree ("state","effective_at","id");--> statement-breakpoint
+CREATE INDEX "progress_updates_author_index" ON "progress_updates" USING btree ("author_id","effective_at","id");--> statement-breakpoint
+CREATE INDEX "progress_updates_effective_at_index" ON "progress_updates" USING btree ("effective_at","id");--> statement-breakpoint
+CREATE INDEX "progress_updates_approval_index" ON "progress_updates" USING btree ("project_id","reviewed_at") WHERE "progress_updates"."state" = 'approved';

@@ -1,11 +1,13 @@
 import { ApiError, type Page, type PageQuery } from '@kosmark/domain';
 import { z } from 'zod';
 
-export interface PageCursor {
+interface PageCursor {
   /** A timestamp or a calendar date. */
   sortValue: string;
   id: string;
 }
+
+export type SortDirection = 'ascending' | 'descending';
 
 export interface PageRange {
   after: PageCursor | null;

@@ -1,3 +1,9 @@
-export type { NotificationStore } from './application/NotificationStore';
-export { notifyUsers } from './application/notifyUsers';
+export type {
+  NotificationReference,
+  NotificationStore,
+  RecipientFilter,
+} from './application/NotificationStore';
+export { markReviewRequestsRead } from './application/markNotificationsRead';
+export { notifyProjectReaders, notifyUsers } from './application/notifyUsers';
 export { createPostgresNotificationStore } from './infrastructure/createPostgresNotificationStore';
+export { registerNotificationRoutes } from './routes';

@@ -1,17 +1,16 @@
+export { getScopeCondition } from '../../shared/database/scopeConditions';
+export { getProjectScope, type ProjectScope } from '../../shared/projectScope';
 export { buildNewProject } from './application/createProject';
 export {
   assertProjectOpen,
-  getProjectScope,
+  getListScope,
   getReadableProject,
+  isProjectReadable,
   lockReadableProject,
+  lockReadableRecord,
 } from './application/projectAccess';
 export { createDuplicateCodeError } from './application/projectErrors';
-export type {
-  NewProject,
-  ProjectScope,
-  ProjectStore,
-  StatusChange,
-} from './application/ProjectStore';
+export type { NewProject, ProjectStore, StatusChange } from './application/ProjectStore';
 export {
   publishProjectEvent,
   recordStatusChange,
@@ -19,7 +18,6 @@ export {
 } from './application/saveProjectChanges';
 export {
   createPostgresProjectStore,
-  getScopeCondition,
   PROJECT_COLUMNS,
 } from './infrastructure/createPostgresProjectStore';
 export { registerProjectRoutes } from './routes';

@@ -4,9 +4,11 @@ import {
   editProjectSchema,
   flaggedProjectSchema,
   idParamsSchema,
+  progressHistorySchema,
   projectListQuerySchema,
   projectVersionSchema,
   stallProjectSchema,
+  transferProjectsSchema,
 } from '@kosmark/domain';
 import etag from '@fastify/etag';
 import { capitalize } from 'es-toolkit';
@@ -14,7 +16,9 @@ import { sendCreation, type Router } from '../../shared/http/routing';
 import { changeProjectStatus } from './application/changeProjectStatus';
 import { createProject } from './application/createProject';
 import { editProject } from './application/editProject';
+import { getProgressHistory } from './application/getProgressHistory';
 import { getFlaggedProject, listProjects, listProjectVersions } from './application/readProjects';
+import { transferProjects } from './application/transferProjects';
 
 const PROJECT_BY_ID = { params: idParamsSchema, response: { 200: flaggedProjectSchema } };
 
@@ -55,6 +59,18 @@ export function registerProjectRoutes(router: Router): void {
       getFlaggedProject(callerContext.stores, callerContext, params.id),
   );
 
+  router.get(
+    '/projects/:id/progress-history',
+    {
+      schema: {
+        summary: "Read a project's physical and financial progress over time",
+        params: idParamsSchema,
+        response: { 200: progressHistorySchema },
+      },
+    },
+    request => getProgressHistory(request.callerContext, request.params.id),
+  );
+
   router.post(
     '/projects',
     {
@@ -88,4 +104,19 @@ export function registerProjectRoutes(router: Router): void {
       request => changeProjectStatus(request.callerContext, request.params.id, transition, null),
     );
   }
+
+  router.post(
+    '/users/:id/transfer-projects',
+    {
+      schema: {
+        summary: "Hand an officer's projects to another user",
+        params: idParamsSchema,
+        body: transferProjectsSchema,
+      },
+    },
+    async (request, reply) => {
+      await transferProjects(request.callerContext, request.params.id, request.body);
+      return reply.status(204).send();
+    },
+  );
 }

@@ -1,7 +1,7 @@
 import { asc, desc, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { NIL } from 'uuid';
-import type { PageRange } from '../pagination';
+import type { PageRange, SortDirection } from '../pagination';
 
 interface Keyset {
   /** Selects the rows after the cursor. */
@@ -16,7 +16,7 @@ interface Keyset {
 export function createKeyset(
   sortColumn: PgColumn,
   idColumn: PgColumn,
-  direction: 'ascending' | 'descending',
+  direction: SortDirection,
 ): Keyset {
   const isAscending = direction === 'ascending';
   const row = sql`(${sortColumn}, ${idColumn})`;

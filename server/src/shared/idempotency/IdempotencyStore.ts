@@ -4,4 +4,6 @@ export interface IdempotencyStore {
    * Waits for a concurrent transaction that claims the same id.
    */
   claimId(id: string, contentHash: string): Promise<string | null>;
+  /** Makes the ids of deleted rows available again. */
+  releaseIds(ids: string[]): Promise<void>;
 }

@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection';
+import { matchAnyValue } from '../database/queryFragments';
 import { idempotencyKeys } from '../database/schema';
 import type { IdempotencyStore } from './IdempotencyStore';
 
@@ -18,6 +19,13 @@ export function createPostgresIdempotencyStore(database: Database): IdempotencyS
       }
       const [row] = await database.select().from(idempotencyKeys).where(eq(idempotencyKeys.id, id));
       return row?.contentHash ?? null;
+    },
+
+    async releaseIds(ids) {
+      await database
+        .delete(idempotencyKeys)
+        .where(matchAnyValue(idempotencyKeys.id, 'ids'))
+        .execute({ ids });
     },
   };
 }

@@ -1,21 +1,72 @@
-import { rm, writeFile } from 'node:fs/promises';
+import { ApiError } from '@kosmark/domain';
+import { statSync } from 'node:fs';
+import { mkdir, open, readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { MediaStorage } from './MediaStorage';
 
+/** Two hex digits spread the files over 256 subdirectories. */
+const SUBDIRECTORY_NAME_LENGTH = 2;
+const FULL_DISK_ERROR_CODES = ['ENOSPC', 'EDQUOT'];
+
+async function flushDirectory(directory: string): Promise<void> {
+  const handle = await open(directory, 'r');
+  try {
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
+}
+
+async function writeFlushedFile(
+  filePath: string,
+  content: AsyncIterable<Buffer> | Buffer,
+): Promise<void> {
+  const directory = path.dirname(filePath);
+  const createdDirectory = await mkdir(directory, { recursive: true });
+  if (createdDirectory) {
+    await flushDirectory(path.dirname(directory));
+  }
+  try {
+    await writeFile(filePath, content, { flush: true });
+    await flushDirectory(directory);
+  } catch (error) {
+    await rm(filePath, { force: true });
+    throw error;
+  }
+}
+
+async function writeEmptyFile(filePath: string): Promise<void> {
+  await mkdir(path.dirname(filePath), { recursive: true });
+  await writeFile(filePath, '');
+}
+
+function throwWriteError(error: NodeJS.ErrnoException): never {
+  throw FULL_DISK_ERROR_CODES.includes(error.code ?? '')
+    ? new ApiError('unavailable', `The disk of MEDIA_DIRECTORY is full (${error.code})`)
+    : error;
+}
+
 export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
-  const getFilePath = (key: string): string => path.join(mediaDirectory, key);
-  const removeFile = (key: string): Promise<void> => rm(getFilePath(key), { force: true });
+  const markerDirectory = path.join(mediaDirectory, 'pending');
+  const getMarkerPath = (key: string): string => path.join(markerDirectory, key);
+  const getFilePath = (key: string): string =>
+    path.join(mediaDirectory, key.slice(0, SUBDIRECTORY_NAME_LENGTH), key);
 
   return {
     getFilePath,
-    removeFile,
-    async writeFile(key, content) {
-      try {
-        await writeFile(getFilePath(key), content, { flush: true });
-      } catch (error) {
-        await removeFile(key);
-        throw error;
-      }
+    writeFile: (key, content) => writeFlushedFile(getFilePath(key), content).catch(throwWriteError),
+    removeFile: key => rm(getFilePath(key), { force: true }),
+    addPendingMarker: key => writeEmptyFile(getMarkerPath(key)).catch(throwWriteError),
+    removePendingMarker: key => rm(getMarkerPath(key), { force: true }),
+
+    async listPendingKeys(markedBeforeMs) {
+      await mkdir(markerDirectory, { recursive: true });
+      const keys = await readdir(markerDirectory);
+      return keys.filter(key => {
+        // An upload in progress can remove its marker after `readdir`.
+        const stats = statSync(getMarkerPath(key), { throwIfNoEntry: false });
+        return stats !== undefined && stats.mtimeMs < markedBeforeMs;
+      });
     },
   };
 }

@@ -1,14 +1,21 @@
-import type { NotificationKind } from '@kosmark/domain';
+import { canReadProject, OFFICE_ROLES, type NotificationKind, type Project } from '@kosmark/domain';
 import { uniq, without } from 'es-toolkit';
 import { v7 as createTimeOrderedId } from 'uuid';
 import type { Caller } from '../../../Context';
 import type { Transaction } from '../../../Stores';
+import { publishNotificationEvents } from './publishNotificationEvents';
 
 interface NotificationContent {
   kind: NotificationKind;
   projectId: string;
   updateId?: string;
   excerpt?: string;
+}
+
+interface Recipients {
+  userIds: string[];
+  /** Adds every reviewer and administrator. */
+  shouldIncludeOffice: boolean;
 }
 
 /** The caller is never notified of their own action. */
@@ -28,15 +35,24 @@ export async function notifyUsers(
     excerpt: null,
     ...content,
   }));
-  if (notifications.length === 0) {
-    return;
+  if (notifications.length > 0) {
+    await transaction.notifications.insertNotifications(notifications);
+    publishNotificationEvents(transaction, notifications);
   }
-  await transaction.notifications.insertNotifications(notifications);
-  transaction.publishEvents(
-    notifications.map(({ id, recipientId }) => ({
-      type: 'record_changed',
-      change: { entity: 'notification', id },
-      audience: { group: null, userIds: [recipientId] },
-    })),
+}
+
+/** Notifies those of `recipients` who are active and may still read `project`. */
+export async function notifyProjectReaders(
+  transaction: Transaction,
+  caller: Caller,
+  project: Project,
+  recipients: Recipients,
+  content: Omit<NotificationContent, 'projectId'>,
+): Promise<void> {
+  const users = await transaction.notifications.listActiveUsers(
+    recipients.userIds,
+    recipients.shouldIncludeOffice ? OFFICE_ROLES : [],
   );
+  const readerIds = users.filter(user => canReadProject(user, project)).map(user => user.id);
+  await notifyUsers(transaction, caller, readerIds, { ...content, projectId: project.id });
 }

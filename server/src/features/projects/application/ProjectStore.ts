@@ -1,15 +1,11 @@
 import type { Project, ProjectStatus, ProjectVersion, Timestamp } from '@kosmark/domain';
 import type { PageRange } from '../../../shared/pagination';
+import type { ProjectScope } from '../../../shared/projectScope';
 
 export type NewProject = Omit<Project, 'assignedOfficers'>;
 export type ProjectChanges = Partial<Omit<NewProject, 'id' | 'createdAt'>>;
 
-export interface ProjectScope {
-  /** Restricts a query to the projects of this officer. Undefined selects every project. */
-  officerId?: string;
-}
-
-export interface ProjectFilter extends ProjectScope {
+interface ProjectFilter extends ProjectScope {
   ids?: string[];
 }
 

@@ -8,8 +8,9 @@ import {
 } from '@kosmark/domain';
 import type { Caller, RequestContext } from '../../../Context';
 import { readPage } from '../../../shared/pagination';
+import { getProjectScope } from '../../../shared/projectScope';
 import type { Stores } from '../../../Stores';
-import { getProjectScope, getReadableProject } from './projectAccess';
+import { getReadableProject } from './projectAccess';
 
 export async function getFlaggedProject(
   stores: Stores,

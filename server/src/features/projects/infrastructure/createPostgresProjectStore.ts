@@ -1,12 +1,13 @@
 import { normalizeProjectCode, type UserReference } from '@kosmark/domain';
-import { and, DrizzleQueryError, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, DrizzleQueryError, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import { DatabaseError } from 'pg';
 import type { Database } from '../../../shared/database/connection';
 import { createKeyset } from '../../../shared/database/keyset';
 import { projects, statusChanges } from '../../../shared/database/schema';
+import { getScopeCondition } from '../../../shared/database/scopeConditions';
 import { createDuplicateCodeError } from '../application/projectErrors';
-import type { ProjectScope, ProjectStore } from '../application/ProjectStore';
+import type { ProjectStore } from '../application/ProjectStore';
 
 export const PROJECT_COLUMNS = {
   ...omit(getTableColumns(projects), ['normalizedCode']),
@@ -18,12 +19,6 @@ export const PROJECT_COLUMNS = {
 
 const KEYSET = createKeyset(projects.updatedAt, projects.id, 'descending');
 const ID_CONDITION = eq(projects.id, sql.placeholder('id'));
-const OFFICER_CONDITION = sql`${projects.assignedOfficerIds} @> array[${sql.placeholder('officerId')}::uuid]`;
-
-/** The condition on `projects` takes the placeholder `officerId`. */
-export function getScopeCondition(scope: ProjectScope): SQL | undefined {
-  return scope.officerId ? OFFICER_CONDITION : undefined;
-}
 
 function throwCodeWriteError(error: unknown, code: string): never {
   const isDuplicateCode =

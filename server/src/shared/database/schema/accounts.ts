@@ -42,5 +42,6 @@ export const refreshTokens = pgTable(
 export const signInFailures = pgTable('sign_in_failures', {
   email: text().primaryKey(),
   failureCount: integer().notNull(),
+  lastFailureAt: isoTimestamp(),
   lockedUntil: isoTimestamp(),
 });

@@ -1,4 +1,5 @@
 import type { AuditAction, AuditedEntity, AuditValues, NotificationKind } from '@kosmark/domain';
+import { isNull } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
 import { isoTimestamp } from './columnTypes';
@@ -51,6 +52,8 @@ export const notifications = pgTable(
   },
   table => [
     index('notifications_recipient_index').on(table.recipientId, table.createdAt, table.id),
+    index('notifications_unread_index').on(table.recipientId).where(isNull(table.readAt)),
+    index('notifications_unread_update_index').on(table.updateId).where(isNull(table.readAt)),
   ],
 );
 

@@ -93,7 +93,10 @@ export const financialEntries = pgTable(
     createdAt: isoTimestamp().notNull(),
     deletedAt: isoTimestamp(),
   },
-  table => [index('financial_entries_project_index').on(table.projectId, table.date, table.id)],
+  table => [
+    index('financial_entries_project_index').on(table.projectId, table.date, table.id),
+    index('financial_entries_date_index').on(table.date, table.id),
+  ],
 );
 
 export const hindrances = pgTable(

@@ -5,6 +5,7 @@ import type {
   PhotoSource,
   ReviewState,
 } from '@kosmark/domain';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -58,6 +59,11 @@ export const progressUpdates = pgTable(
   table => [
     index('progress_updates_project_index').on(table.projectId, table.effectiveAt, table.id),
     index('progress_updates_state_index').on(table.state, table.effectiveAt, table.id),
+    index('progress_updates_author_index').on(table.authorId, table.effectiveAt, table.id),
+    index('progress_updates_effective_at_index').on(table.effectiveAt, table.id),
+    index('progress_updates_approval_index')
+      .on(table.projectId, table.reviewedAt)
+      .where(sql`${table.state} = 'approved'`),
   ],
 );
 
@@ -86,7 +92,7 @@ export const attachments = pgTable(
   },
   table => [
     index('attachments_project_index').on(table.projectId, table.kind, table.createdAt, table.id),
-    index('attachments_sha256_index').on(table.sha256),
+    index('attachments_sha256_index').on(table.sha256, table.createdAt),
   ],
 );
 

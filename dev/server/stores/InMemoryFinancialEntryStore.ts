@@ -1,0 +1,49 @@
+import type { DatedEntry } from '@kosmark/domain';
+import type {
+  EntryChanges,
+  EntryFilter,
+  FinancialEntryStore,
+  StoredEntry,
+} from '../../../server/src/features/finance';
+import type { PageRange } from '../../../server/src/shared/pagination';
+import { isProjectInScope } from './InMemoryProjectStore';
+import { getUserName, selectPage, updateRow, type Row, type Tables } from './tables';
+
+export class InMemoryFinancialEntryStore implements FinancialEntryStore {
+  constructor(private readonly tables: Tables) {}
+
+  async findEntry(id: string): Promise<StoredEntry | null> {
+    const row = this.tables.financialEntries.get(id);
+    return row ? this.convertRow(row) : null;
+  }
+
+  async listEntries(filter: EntryFilter, range: PageRange): Promise<StoredEntry[]> {
+    const rows = selectPage(this.listRows(filter), 'date', 'descending', range);
+    return rows.map(row => this.convertRow(row));
+  }
+
+  async listDatedAmounts(projectId: string): Promise<DatedEntry[]> {
+    return this.listRows({ projectId });
+  }
+
+  async insertEntry(entry: Row<'financialEntries'>): Promise<void> {
+    this.tables.financialEntries.set(entry.id, entry);
+  }
+
+  async updateEntry(id: string, changes: EntryChanges): Promise<void> {
+    updateRow(this.tables.financialEntries, id, changes);
+  }
+
+  private listRows(filter: EntryFilter): Row<'financialEntries'>[] {
+    return [...this.tables.financialEntries.values()].filter(
+      row =>
+        row.deletedAt === null &&
+        (!filter.projectId || row.projectId === filter.projectId) &&
+        isProjectInScope(this.tables, filter, row.projectId),
+    );
+  }
+
+  private convertRow(row: Row<'financialEntries'>): StoredEntry {
+    return { ...row, enteredByName: getUserName(this.tables, row.enteredBy) };
+  }
+}

@@ -1,0 +1,60 @@
+import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
+import type { Database } from '../../../shared/database/connection';
+import { createKeyset } from '../../../shared/database/keyset';
+import { selectUserName } from '../../../shared/database/queryFragments';
+import { financialEntries } from '../../../shared/database/schema';
+import { getRecordScopeCondition } from '../../../shared/database/scopeConditions';
+import type { FinancialEntryStore } from '../application/FinancialEntryStore';
+
+const ENTRY_COLUMNS = {
+  ...getTableColumns(financialEntries),
+  enteredByName: selectUserName(financialEntries.enteredBy),
+};
+const KEYSET = createKeyset(financialEntries.date, financialEntries.id, 'descending');
+const NOT_DELETED_CONDITION = isNull(financialEntries.deletedAt);
+
+export function createPostgresFinancialEntryStore(database: Database): FinancialEntryStore {
+  const selectById = database
+    .select(ENTRY_COLUMNS)
+    .from(financialEntries)
+    .where(eq(financialEntries.id, sql.placeholder('id')))
+    .prepare('select_financial_entry');
+
+  return {
+    async findEntry(id) {
+      const [entry] = await selectById.execute({ id });
+      return entry ?? null;
+    },
+
+    listEntries: (filter, range) =>
+      database
+        .select(ENTRY_COLUMNS)
+        .from(financialEntries)
+        .where(
+          and(
+            getRecordScopeCondition(filter, financialEntries.projectId),
+            filter.projectId ? eq(financialEntries.projectId, filter.projectId) : undefined,
+            NOT_DELETED_CONDITION,
+            KEYSET.condition,
+          ),
+        )
+        .orderBy(...KEYSET.order)
+        .limit(KEYSET.limit)
+        .execute({ ...KEYSET.getParameters(range), officerId: filter.officerId }),
+
+    listDatedAmounts: projectId =>
+      database
+        .select(pick(ENTRY_COLUMNS, ['date', 'amount', 'type']))
+        .from(financialEntries)
+        .where(and(eq(financialEntries.projectId, projectId), NOT_DELETED_CONDITION)),
+
+    async insertEntry(entry) {
+      await database.insert(financialEntries).values(entry);
+    },
+
+    async updateEntry(id, changes) {
+      await database.update(financialEntries).set(changes).where(eq(financialEntries.id, id));
+    },
+  };
+}

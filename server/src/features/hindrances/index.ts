@@ -1,0 +1,3 @@
+export type { HindranceStore } from './application/HindranceStore';
+export { createPostgresHindranceStore } from './infrastructure/createPostgresHindranceStore';
+export { registerHindranceRoutes } from './routes';

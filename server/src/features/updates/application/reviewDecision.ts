@@ -1,0 +1,57 @@
+import { ApiError, canReviewUpdate, type Actor, type Timestamp } from '@kosmark/domain';
+import type { Caller } from '../../../Context';
+import { assertPermitted } from '../../../shared/errors/assertions';
+import type { Transaction } from '../../../Stores';
+import { markReviewRequestsRead, notifyProjectReaders } from '../../notifications';
+import { publishProjectEvent } from '../../projects';
+import type { LockedUpdate } from './updateAccess';
+import type { Review, StoredUpdate } from './UpdateStore';
+
+type Decision = Pick<Review, 'state' | 'returnReason'>;
+
+/**
+ * The first decision on an update stands. A replay repeats it with the same reviewer and reason;
+ * any other decision throws `already_reviewed`.
+ */
+export function checkDecision(
+  actor: Actor,
+  update: StoredUpdate,
+  decision: Decision,
+): { isReplay: boolean } {
+  assertPermitted(canReviewUpdate(actor, update), actor, `review update ${update.id}`);
+  const isReplay =
+    update.reviewerId === actor.id &&
+    update.state === decision.state &&
+    update.returnReason === decision.returnReason;
+  if (update.state !== 'submitted' && !isReplay) {
+    throw new ApiError('already_reviewed', `Update ${update.id} is already ${update.state}`, {
+      reviewerName: update.reviewerName ?? undefined,
+    });
+  }
+  return { isReplay };
+}
+
+/** Stores the caller's review, announces it and returns the reviewed update. */
+export async function saveReview(
+  transaction: Transaction,
+  caller: Caller,
+  { project, update }: LockedUpdate,
+  fields: Omit<Review, 'reviewerId'> & { reviewedAt: Timestamp },
+): Promise<StoredUpdate> {
+  const review = { ...fields, reviewerId: caller.actor.id };
+  await transaction.updates.saveUpdateChanges(update.id, review);
+  publishProjectEvent(transaction, project, 'update', update.id);
+  await markReviewRequestsRead(transaction, update.id, review.reviewedAt);
+  await notifyProjectReaders(
+    transaction,
+    caller,
+    project,
+    { userIds: [update.authorId], shouldIncludeOffice: false },
+    {
+      kind: review.state === 'approved' ? 'update_approved' : 'update_returned',
+      updateId: update.id,
+      excerpt: review.returnReason ?? update.remarks,
+    },
+  );
+  return { ...update, ...review, reviewerName: caller.actor.name };
+}
