@@ -13,6 +13,7 @@ export * from './money/amount';
 export * from './money/arithmetic';
 export * from './money/moneyFormats';
 export * from './notifications/notification';
+export * from './portfolio';
 export * from './projects/attentionFlags';
 export * from './projects/milestoneTemplates';
 export * from './projects/plan';

@@ -38,7 +38,7 @@ export interface DeviceAdapters {
   cacheStorage: KeyValueStorage;
   /** Drafts and unsent updates, in a database of their own. */
   outboxStorage: KeyValueStorage;
-  /** The signed-in user's profile and the appearance preference. */
+  /** Preferences that outlive a session. */
   settingsStorage: KeyValueStorage;
   httpAdapter: AxiosAdapter;
   createSocket: SocketFactory;

@@ -1,0 +1,17 @@
+export { useApiMutation } from './useApiMutation';
+export {
+  useApiQuery,
+  usePagedApiQuery,
+  type ListState,
+  type LoadState,
+  type QueryState,
+} from './useApiQuery';
+export { useAsyncAction, type AsyncAction } from './useAsyncAction';
+export { useCurrentUser } from './useCurrentUser';
+export { useIsOnline } from './useIsOnline';
+export { isFreshFix, useLocationFix } from './useLocationFix';
+export { useMediaFile } from './useMediaFile';
+export { isPermissionGranted, usePermission } from './usePermission';
+export { ContainerContext, useService } from './useService';
+export { useSync } from './useSync';
+export { useToday } from './useToday';

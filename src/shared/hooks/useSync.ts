@@ -1,0 +1,12 @@
+import { useStore } from 'zustand';
+import { Synchronizer, type SyncState } from '../infrastructure';
+import { useService } from './useService';
+
+interface Sync extends SyncState {
+  runFullSync: () => Promise<void>;
+}
+
+export function useSync(): Sync {
+  const synchronizer = useService(Synchronizer);
+  return { ...useStore(synchronizer.store), runFullSync: () => synchronizer.runFullSync() };
+}

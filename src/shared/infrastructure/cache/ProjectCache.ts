@@ -1,0 +1,126 @@
+import {
+  createPageSchema,
+  projectSchema,
+  projectVersionSchema,
+  type Project,
+  type ProjectVersion,
+} from '@kosmark/domain';
+import { chunk, difference } from 'es-toolkit/array';
+import { createStore } from 'zustand/vanilla';
+import type { ApiClient } from '../api/ApiClient';
+import { parseResponseBody } from '../api/responses';
+import type { SessionCacheStorage } from './SessionCacheStorage';
+
+const PROJECT_KEY_PREFIX = 'project:';
+const VERSIONS_KEY = 'project-versions';
+/** Keeps the URL under the 8 KB that proxies accept by default. */
+const IDS_PER_REQUEST = 150;
+
+interface VersionList {
+  etag: string | null;
+  items: ProjectVersion[];
+}
+
+export interface ProjectCacheListener {
+  onChange?: (projectIds: string[]) => void;
+  /** The user can no longer read these projects. The listener removes their stored data. */
+  onRemove: (projectIds: string[]) => Promise<void>;
+}
+
+/** Holds every project that the user may read, in memory and in storage. `Synchronizer` drives it. */
+export class ProjectCache {
+  readonly store = createStore<{ projectsById: ReadonlyMap<string, Project> }>(() => ({
+    projectsById: new Map(),
+  }));
+  private versionList: VersionList = { etag: null, items: [] };
+
+  constructor(
+    private readonly api: ApiClient,
+    private readonly storage: SessionCacheStorage,
+  ) {}
+
+  async loadStoredProjects(): Promise<void> {
+    const keys = await this.storage.getKeys();
+    const values = await this.storage.getValues(
+      keys.filter(key => key.startsWith(PROJECT_KEY_PREFIX)),
+    );
+    // The values were validated before they were stored; validating thousands again delays launch.
+    this.applyChanges(
+      values.map(value => JSON.parse(value) as Project),
+      [],
+    );
+    const storedVersions = await this.storage.getItem(VERSIONS_KEY);
+    if (storedVersions) {
+      this.versionList = JSON.parse(storedVersions) as VersionList;
+    }
+  }
+
+  /** Fetches the projects whose version differs from the server's, and drops those it omits. */
+  async reconcileVersions(listener: ProjectCacheListener): Promise<void> {
+    const versions = await this.fetchVersions();
+    const { projectsById } = this.store.getState();
+    const staleVersions = versions.filter(
+      ({ id, version }) => projectsById.get(id)?.version !== version,
+    );
+    await this.removeProjects(
+      difference(
+        [...projectsById.keys()],
+        versions.map(({ id }) => id),
+      ),
+      listener,
+    );
+    await this.refetchProjects(
+      staleVersions.map(({ id }) => id),
+      listener,
+    );
+  }
+
+  async refetchProjects(projectIds: string[], listener: ProjectCacheListener): Promise<void> {
+    for (const ids of chunk(projectIds, IDS_PER_REQUEST)) {
+      const { items } = await this.api.getPage('/projects', projectSchema, {
+        ids: ids.join(','),
+        limit: ids.length,
+      });
+      const fetchedIds = items.map(({ id }) => id);
+      this.applyChanges(items, []);
+      listener.onChange?.(fetchedIds);
+      await this.storage.setItems(
+        Object.fromEntries(
+          items.map(project => [PROJECT_KEY_PREFIX + project.id, JSON.stringify(project)]),
+        ),
+      );
+      await this.removeProjects(difference(ids, fetchedIds), listener);
+    }
+  }
+
+  private async fetchVersions(): Promise<ProjectVersion[]> {
+    const { etag } = this.versionList;
+    const response = await this.api.sendRequest({
+      url: '/projects/versions',
+      headers: etag ? { 'If-None-Match': etag } : {},
+    });
+    if (response.status !== 304) {
+      const { items } = parseResponseBody(response, createPageSchema(projectVersionSchema));
+      this.versionList = { etag: response.etag, items };
+      await this.storage.setItems({ [VERSIONS_KEY]: JSON.stringify(this.versionList) });
+    }
+    return this.versionList.items;
+  }
+
+  private async removeProjects(
+    projectIds: string[],
+    listener: ProjectCacheListener,
+  ): Promise<void> {
+    if (projectIds.length > 0) {
+      this.applyChanges([], projectIds);
+      await listener.onRemove(projectIds);
+    }
+  }
+
+  private applyChanges(changedProjects: Project[], removedIds: string[]): void {
+    const projectsById = new Map(this.store.getState().projectsById);
+    changedProjects.forEach(project => projectsById.set(project.id, project));
+    removedIds.forEach(id => projectsById.delete(id));
+    this.store.setState({ projectsById });
+  }
+}
