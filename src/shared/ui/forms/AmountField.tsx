@@ -1,0 +1,22 @@
+import { formatRupeesInUnits, typedAmountSchema } from '@kosmark/domain';
+import IndianRupee from 'lucide-react-native/icons/indian-rupee';
+import type { ReactElement } from 'react';
+import { useWatch, type FieldValues } from 'react-hook-form';
+import { TextField, type TextFieldProps } from './TextField';
+
+/** For a `typedAmountSchema` value. It echoes the amount in lakh or crore, which exposes a stray zero. */
+export function AmountField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+): ReactElement {
+  const { data: amount } = typedAmountSchema.safeParse(
+    useWatch({ control: props.form.control, name: props.name }),
+  );
+  return (
+    <TextField
+      icon={IndianRupee}
+      inputMode="decimal"
+      {...props}
+      hint={amount ? formatRupeesInUnits(amount) : props.hint}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { useIsOnline, type AsyncAction } from '../../hooks';
+import { ErrorNotice } from '../feedback/ErrorNotice';
+import { Notice } from '../feedback/Notice';
+import { Button, type Action } from '../primitives/Button';
+import { Text } from '../primitives/Text';
+
+/** Says that a write needs a connection or, when online, why the last one failed. */
+export function WriteNotice({ error }: { error: unknown }): ReactElement {
+  const isOnline = useIsOnline();
+  return isOnline ? (
+    <ErrorNotice error={error} />
+  ) : (
+    <Notice
+      tone="warning"
+      icon={CloudOff}
+      message="You are offline. Connect to save; what you entered stays here."
+    />
+  );
+}
+
+interface SubmitFooterProps extends Action {
+  mutation: Pick<AsyncAction<never>, 'isPending' | 'error'>;
+  /** Points to field errors, which can be scrolled out of view. */
+  hasFieldErrors?: boolean;
+}
+
+/** The footer of a form that writes to the server. */
+export function SubmitFooter({
+  mutation,
+  hasFieldErrors = false,
+  ...action
+}: SubmitFooterProps): ReactElement {
+  const isOnline = useIsOnline();
+  return (
+    <>
+      {hasFieldErrors && isOnline ? (
+        <Text size="label" weight="medium" color="danger" className="text-center">
+          Check the fields marked in red.
+        </Text>
+      ) : (
+        <WriteNotice error={mutation.error} />
+      )}
+      <Button {...action} isBusy={mutation.isPending} isDisabled={!isOnline} />
+    </>
+  );
+}

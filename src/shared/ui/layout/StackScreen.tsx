@@ -1,0 +1,75 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppNavigation } from '../../navigation';
+import { IconButton } from '../primitives/IconButton';
+import { Text } from '../primitives/Text';
+
+interface StackScreenProps {
+  title: string;
+  /** Shows a close button instead of the back arrow. */
+  isForm?: boolean;
+  headerRight?: ReactNode;
+  /** Pinned at the bottom, above the keyboard. */
+  footer?: ReactNode;
+}
+
+export function StackScreen({
+  title,
+  isForm = false,
+  headerRight,
+  footer,
+  children,
+}: PropsWithChildren<StackScreenProps>): ReactElement {
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    // The keyboard covers the bottom inset, so the offset removes that much of its padding.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      className="flex-1 bg-background"
+      style={{ paddingTop: insets.top }}
+    >
+      <View className="min-h-14 flex-row items-center gap-1 px-1">
+        <IconButton
+          icon={isForm ? X : ArrowLeft}
+          label={isForm ? 'Close form' : 'Back'}
+          onPress={() => navigation.goBack()}
+        />
+        <Text
+          role="heading"
+          size="title"
+          weight="semibold"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+          className="flex-1"
+        >
+          {title}
+        </Text>
+        <View className="flex-row items-center">{headerRight}</View>
+      </View>
+      <View className="flex-1">{children}</View>
+      <View
+        className={footer ? 'border-t border-border bg-card' : 'bg-background'}
+        style={{ paddingBottom: insets.bottom }}
+      >
+        {footer ? <View className="gap-2 px-4 py-3">{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The scrolling body of a screen whose content is not a long list. */
+export function ScrollBody({ children }: PropsWithChildren): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="gap-3 px-4 pb-6 pt-1"
+    >
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,40 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ActivityIndicator, Pressable } from 'react-native';
+import type { ColorToken } from '../theme/colors';
+import { useTheme } from '../theme/ThemeProvider';
+import type { Action } from './Button';
+import { Icon } from './Icon';
+
+interface IconButtonProps extends Required<Action> {
+  color?: ColorToken;
+  isBusy?: boolean;
+}
+
+/** `children` is drawn over the icon, for a badge. */
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color = 'foreground',
+  isBusy = false,
+  children,
+}: PropsWithChildren<IconButtonProps>): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isBusy}
+      onPress={() => onPress()}
+      className="h-12 w-12 items-center justify-center rounded-full active:bg-muted"
+    >
+      {isBusy ? (
+        <ActivityIndicator color={colors[color]} />
+      ) : (
+        <Icon icon={icon} size={22} color={color} />
+      )}
+      {children}
+    </Pressable>
+  );
+}

@@ -1,0 +1,52 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from './Icon';
+import { Text, type TextColor } from './Text';
+
+const ROW_CLASSES = 'min-h-16 flex-row items-center gap-3 px-4 py-3';
+
+interface ListRowProps {
+  title: string;
+  titleColor?: TextColor;
+  subtitle?: string;
+  /** Usually an `IconTile` or an `Avatar`. */
+  leading?: ReactNode;
+  /** Defaults to a chevron when the row is pressable. */
+  trailing?: ReactNode;
+  onPress?: () => unknown;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  leading,
+  onPress,
+  trailing = onPress && <Icon icon={ChevronRight} />,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <Text weight="semibold" color={titleColor} numberOfLines={3}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text size="label" color="secondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  );
+  if (!onPress) {
+    return <View className={ROW_CLASSES}>{content}</View>;
+  }
+  return (
+    <Pressable role="button" onPress={() => onPress()} className={`${ROW_CLASSES} active:bg-muted`}>
+      {content}
+    </Pressable>
+  );
+}
