@@ -1,0 +1,26 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import type { StackParams } from '../../shared/navigation';
+import { useTheme } from '../../shared/ui';
+import { ProjectDetailScreen } from '../screens/projectDetail/ProjectDetailScreen';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export function RootNavigator(): ReactElement {
+  const { colors, colorScheme } = useTheme();
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,26 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useService } from '../../shared/hooks';
+import { DEVICE_ADAPTERS } from '../../shared/infrastructure';
+import { EmptyState } from '../../shared/ui';
+
+export function RecoveryScreen({ onRetry }: { onRetry: () => unknown }): ReactElement {
+  const { appLifecycle } = useService(DEVICE_ADAPTERS);
+
+  // The failure can precede the first screen.
+  useEffect(() => void appLifecycle.hideSplashScreen(), [appLifecycle]);
+
+  return (
+    <View className="flex-1 justify-center bg-background">
+      <EmptyState
+        icon={TriangleAlert}
+        tone="danger"
+        title="Something went wrong"
+        message="Your drafts and unsent updates are safe on this phone. If this keeps happening, contact your administrator."
+        action={{ label: 'Reload Kosmark', icon: RotateCw, onPress: onRetry }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,85 @@
+import Mail from 'lucide-react-native/icons/mail';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  Button,
+  Icon,
+  Notice,
+  PasswordField,
+  Text,
+  TextField,
+  useIsKeyboardVisible,
+} from '../../../shared/ui';
+import { Logo } from '../components/Logo';
+import { useSignIn } from '../hooks/useSignIn';
+
+export function SignInScreen(): ReactElement {
+  const { form, notice, isSigningIn, submitForm } = useSignIn();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      className="flex-1 bg-background"
+      style={{ paddingTop: insets.top }}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow gap-3 px-6 py-4"
+      >
+        <View className="max-h-12 flex-1" />
+        {!isKeyboardVisible && (
+          <View className="pb-4">
+            <Logo />
+            <Text role="heading" size="hero" weight="bold" className="pt-4">
+              Kosmark
+            </Text>
+            <Text size="title" color="secondary">
+              Roads and Buildings Department
+            </Text>
+          </View>
+        )}
+        {notice && <Notice {...notice} />}
+        <TextField
+          form={form}
+          name="email"
+          label="Official email"
+          icon={Mail}
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="username"
+          autoCorrect={false}
+          nextField="password"
+        />
+        <PasswordField
+          form={form}
+          name="password"
+          label="Password"
+          autoComplete="current-password"
+          enterKeyHint="go"
+          onSubmitEditing={submitForm}
+        />
+        <Button label="Sign in" isBusy={isSigningIn} onPress={submitForm} className="mt-3" />
+        <View className="grow pt-2">
+          <Text size="detail" color="secondary" className="text-center">
+            Forgot your password?
+          </Text>
+          <Text size="detail" weight="semibold" className="text-center">
+            Contact your administrator
+          </Text>
+        </View>
+        <View
+          className="flex-row items-center justify-center gap-2"
+          style={{ paddingBottom: insets.bottom }}
+        >
+          <Icon icon={ShieldCheck} size={16} />
+          <Text size="caption" color="secondary" className="shrink">
+            For authorised officials only. Activity is recorded.
+          </Text>
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
