@@ -7,7 +7,7 @@ const { createNodeResolver, importX } = require('eslint-plugin-import-x');
 const typescript = require('typescript-eslint');
 
 const TYPESCRIPT_FILES = ['**/*.{ts,tsx}'];
-const TEST_FILES = ['**/tests/**', '__tests__/**', '**/*.screenshots.ts'];
+const TEST_FILES = ['**/tests/**', '__tests__/**', '**/*.screenshots.ts', 'playwright.config.ts'];
 const HERMES_FILES = ['App.tsx', 'src/**/*.{ts,tsx}', 'domain/**/*.ts'];
 const NATIVE_DIRECTORY = 'src/shared/infrastructure/native';
 
@@ -91,7 +91,9 @@ module.exports = defineConfig(
     },
     rules: {
       curly: 'error',
-      'no-void': ['error', { allowAsStatement: true }],
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+      // `void promise` marks a promise that is deliberately not awaited.
+      'no-void': 'off',
       'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
       'react-native/no-inline-styles': 'error',
     },
@@ -114,8 +116,6 @@ module.exports = defineConfig(
     ignores: TEST_FILES,
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
     rules: {
-      // `void promise` marks a promise that is deliberately not awaited.
-      'no-void': 'off',
       '@typescript-eslint/await-thenable': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/naming-convention': [

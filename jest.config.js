@@ -56,7 +56,6 @@ function createPlatformProject(platform) {
       ...REACT_NATIVE_PACKAGES,
     ]),
     globalSetup: '<rootDir>/dev/testing/jest/globalSetup.js',
-    globalTeardown: '<rootDir>/dev/testing/jest/globalTeardown.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/jest/setUpPlatform.js'],
   };

@@ -1,0 +1,46 @@
+import 'reflect-metadata';
+import { colorScheme } from 'nativewind';
+import { createRoot } from 'react-dom/client';
+import { App } from '../../../App';
+import '../../../global.css';
+import { createContainer } from '../../../src/app/bootstrap/createContainer';
+import { BrowserPdfView } from '../../adapters/browser/BrowserPdfView';
+import { LeafletMapView } from '../../adapters/browser/map/LeafletMapView';
+import { applyMapCondition } from '../../adapters/views/applyMapCondition';
+import { FakeDatePicker } from '../../adapters/views/FakeDatePicker';
+import { switchUser } from '../../testing/app/switchUser';
+import type { LaunchOptions, PhoneControls } from '../PhoneControls';
+import { loadPhoneSettings, PROXIED_API_URL, savePhoneSettings } from '../phoneSettings';
+import { applyPhoneSettings, createBrowserDevice } from './createBrowserDevice';
+import './phone.css';
+
+async function launchApp(options: LaunchOptions): Promise<PhoneControls> {
+  const device = await createBrowserDevice();
+  let settings = loadPhoneSettings(options.settings);
+  applyPhoneSettings(device, settings);
+
+  const container = createContainer(
+    {
+      ...device.launchApp(),
+      DatePicker: FakeDatePicker,
+      MapView: applyMapCondition(LeafletMapView, settings.mapCondition, device.connectivity),
+      PdfView: BrowserPdfView,
+    },
+    { apiUrl: options.apiUrl ?? PROXIED_API_URL },
+  );
+  // In a browser NativeWind starts light; on a phone it follows the system.
+  colorScheme.set('system');
+  createRoot(document.getElementById('root') as HTMLElement).render(<App container={container} />);
+
+  return {
+    device,
+    signIn: credentials => switchUser(container, credentials),
+    changeSettings(changes) {
+      settings = { ...settings, ...changes };
+      savePhoneSettings(settings);
+      applyPhoneSettings(device, settings);
+    },
+  };
+}
+
+window.phoneControls = launchApp(window.launchOptions ?? {});

@@ -1,0 +1,1 @@
+export async function switchUser(_container: unknown, _credentials: unknown): Promise<void> {}
