@@ -1,5 +1,6 @@
 export { useApiMutation } from './useApiMutation';
 export {
+  useApiList,
   useApiQuery,
   usePagedApiQuery,
   type ListState,
@@ -12,6 +13,7 @@ export { useIsOnline } from './useIsOnline';
 export { isFreshFix, useLocationFix } from './useLocationFix';
 export { useMediaFile } from './useMediaFile';
 export { isPermissionGranted, usePermission } from './usePermission';
+export { useRecordMutation, type RecordMutation } from './useRecordMutation';
 export { ContainerContext, useService } from './useService';
 export { useSync } from './useSync';
 export { useToday } from './useToday';

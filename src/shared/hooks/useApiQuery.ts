@@ -40,6 +40,14 @@ export function useApiQuery<Data>({ queryKey, fetchData }: ApiQuery<Data>): Quer
   };
 }
 
+const NO_ITEMS: never[] = [];
+
+/** For a list that is fetched whole. */
+export function useApiList<Item>(query: ApiQuery<Item[]>): ListState<Item> {
+  const { data: items = NO_ITEMS, status, refetchData } = useApiQuery(query);
+  return { items, status, refetchData };
+}
+
 export function usePagedApiQuery<Item>(query: PagedApiQuery<Item>): ListState<Item> {
   const result = useInfiniteQuery(useService(QueryStore).getPagedQueryOptions(query));
   const items = useMemo(() => result.data?.pages.flatMap(page => page.items) ?? [], [result.data]);

@@ -33,7 +33,7 @@ export type StackParams = {
   PdfViewer: { fileName: string } & ({ remoteFile: RemoteFile } | { localPath: string });
   FinancialEntryForm: ProjectParams & { entryId?: string };
   Hindrances: ProjectParams;
-  HindranceForm: ProjectParams & { hindranceId?: string };
+  HindranceForm: ProjectParams & { hindranceId?: string; shouldClear?: boolean };
   MonthlyReport: undefined;
   Notifications: undefined;
   Profile: undefined;

@@ -16,6 +16,7 @@ import { useService } from '../../hooks';
 import { DEVICE_ADAPTERS } from '../../infrastructure';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+import { getErrorMessage } from './errorMessages';
 
 const TOAST_KINDS = {
   success: { icon: CircleCheck, durationMs: 3_000 },
@@ -29,6 +30,12 @@ const ToastContext = createContext<ShowToast>(noop);
 
 export function useToast(): ShowToast {
   return use(ToastContext);
+}
+
+/** For an action that has no form in which to show its failure. */
+export function useErrorToast(): (error: unknown) => void {
+  const showToast = useToast();
+  return error => showToast(getErrorMessage(error), 'error');
 }
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {

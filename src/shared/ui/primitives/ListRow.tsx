@@ -9,6 +9,8 @@ const ROW_CLASSES = 'min-h-16 flex-row items-center gap-3 px-4 py-3';
 interface ListRowProps {
   title: string;
   titleColor?: TextColor;
+  /** Opposite the title, or under it when both do not fit. */
+  value?: string;
   subtitle?: string;
   /** Usually an `IconTile` or an `Avatar`. */
   leading?: ReactNode;
@@ -20,6 +22,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   titleColor,
+  value,
   subtitle,
   leading,
   onPress,
@@ -29,9 +32,12 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1">
-        <Text weight="semibold" color={titleColor} numberOfLines={3}>
-          {title}
-        </Text>
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text weight="semibold" color={titleColor} numberOfLines={3} className="shrink">
+            {title}
+          </Text>
+          {value ? <Text weight="semibold">{value}</Text> : null}
+        </View>
         {subtitle ? (
           <Text size="label" color="secondary">
             {subtitle}

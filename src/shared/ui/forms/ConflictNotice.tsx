@@ -1,0 +1,15 @@
+import CopyCheck from 'lucide-react-native/icons/copy-check';
+import type { ReactElement } from 'react';
+import { Notice } from '../feedback/Notice';
+
+/** Shows the `conflictingRecord` of `useRecordMutation`, which `description` puts into words. */
+export function ConflictNotice({ description }: { description: string }): ReactElement {
+  return (
+    <Notice
+      tone="warning"
+      icon={CopyCheck}
+      title="Your first attempt was saved"
+      message={`${description}. Save again to replace it with the details in this form.`}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import { useState, type ReactElement } from 'react';
+import type { ListState } from '../../hooks';
+import { useAppNavigation } from '../../navigation';
+import { EmptyState } from '../feedback/EmptyState';
+import { ScrollBody, StackScreen } from '../layout/StackScreen';
+import { ListPlaceholder } from '../lists/DataList';
+
+interface RecordFormLoaderProps<StoredRecord> {
+  title: string;
+  list: ListState<StoredRecord>;
+  /** Undefined opens the form for a new record. */
+  recordId: string | undefined;
+  children: (editedRecord: StoredRecord | undefined) => ReactElement;
+}
+
+/** Renders a form once its list has loaded. Later changes to the record do not reach the form. */
+export function RecordFormLoader<StoredRecord extends { id: string }>({
+  title,
+  list,
+  recordId,
+  children,
+}: RecordFormLoaderProps<StoredRecord>): ReactElement {
+  const navigation = useAppNavigation();
+  const liveRecord = list.items.find(record => record.id === recordId);
+  const [editedRecord, setEditedRecord] = useState(liveRecord);
+  if (liveRecord && !editedRecord) {
+    setEditedRecord(liveRecord);
+  }
+
+  if (recordId ? editedRecord : list.status === 'ready') {
+    return children(editedRecord);
+  }
+  return (
+    <StackScreen title={title} isForm>
+      <ScrollBody>
+        <ListPlaceholder
+          list={list}
+          subject="this form"
+          emptyState={
+            <EmptyState
+              icon={FileX}
+              tone="neutral"
+              title="No longer available"
+              message="Someone has removed this record."
+              action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+            />
+          }
+        />
+      </ScrollBody>
+    </StackScreen>
+  );
+}
