@@ -1,0 +1,3 @@
+export { useFinanceTab } from './hooks/useFinanceTab';
+export { prefetchFinance } from './infrastructure/financeApi';
+export { FinancialEntryFormScreen } from './screens/FinancialEntryFormScreen';
