@@ -1,4 +1,7 @@
 import type { DependencyContainer } from 'tsyringe';
+import { prefetchDocuments } from '../../features/documents';
+import { prefetchFinance } from '../../features/finance';
+import { prefetchHindrances } from '../../features/hindrances';
 import {
   ApiClient,
   CacheUpdater,
@@ -50,7 +53,7 @@ export function startSessionServices(
     ...caches,
     session,
     synchronizer,
-    prefetchFunctions: [],
+    prefetchFunctions: [prefetchHindrances, prefetchDocuments, prefetchFinance],
   });
 
   const container = appContainer

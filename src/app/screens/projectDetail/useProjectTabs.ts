@@ -1,4 +1,6 @@
 import type { FlaggedProject } from '@kosmark/domain';
+import { useDocumentsTab } from '../../../features/documents';
+import { useFinanceTab } from '../../../features/finance';
 import type { ProjectTab } from '../../../shared/navigation';
 import type { TabContent } from '../../../shared/ui';
 
@@ -6,7 +8,7 @@ import type { TabContent } from '../../../shared/ui';
 export function useProjectTabs(project: FlaggedProject): Record<ProjectTab, TabContent> {
   const overview: TabContent = { rows: [], footer: null };
   const progress: TabContent = { rows: [], footer: null };
-  const finance: TabContent = { rows: [], footer: null };
-  const documents: TabContent = { rows: [], footer: null };
+  const finance = useFinanceTab(project);
+  const documents = useDocumentsTab(project);
   return { overview, progress, finance, documents };
 }
