@@ -1,5 +1,4 @@
 import 'reflect-metadata';
-import { colorScheme } from 'nativewind';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../../App';
 import '../../../global.css';
@@ -28,8 +27,6 @@ async function launchApp(options: LaunchOptions): Promise<PhoneControls> {
     },
     { apiUrl: options.apiUrl ?? PROXIED_API_URL },
   );
-  // In a browser NativeWind starts light; on a phone it follows the system.
-  colorScheme.set('system');
   createRoot(document.getElementById('root') as HTMLElement).render(<App container={container} />);
 
   return {

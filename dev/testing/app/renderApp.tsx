@@ -41,6 +41,8 @@ export async function renderApp(
   options: RenderOptions = {},
 ): Promise<RunningApp> {
   const { user, device = createTestDevice(), mapCondition = 'available' } = options;
+  // Real responses and socket events update the app at any moment, so `act` cannot wrap them.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   const container = createContainer(
     {
       ...device.launchApp(),

@@ -1,0 +1,31 @@
+import { screen } from '@testing-library/react-native';
+import { createTestProject } from '../../server/projectBuilders';
+import { renderApp } from '../renderApp';
+import { startAppServer } from '../startAppServer';
+
+describe('renderApp', () => {
+  test('without a user, opens on the sign-in screen', async () => {
+    await renderApp(await startAppServer());
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
+  });
+
+  test('resolves Tailwind classes to native styles', async () => {
+    await renderApp(await startAppServer());
+
+    expect(await screen.findByText('Kosmark')).toHaveStyle({ fontFamily: 'Inter' });
+  });
+
+  test('restartApp while offline keeps the session and the stored projects', async () => {
+    const server = await startAppServer('postgres');
+    const admin = await server.createUser('admin');
+    await createTestProject(admin, { code: 'RD/1' });
+    const app = await renderApp(server, { user: admin });
+    await screen.findByText('RD/1');
+
+    app.device.connectivity.setOnline(false);
+    await app.restartApp();
+
+    expect(await screen.findByText('RD/1')).toBeVisible();
+  });
+});
