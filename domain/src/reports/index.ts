@@ -1,0 +1,6 @@
+export * from './lakh';
+export * from './monthlyReport';
+export * from './reportFiles';
+export * from './reportPeriod';
+export * from './reportRecords';
+export * from './weightedProgress';

@@ -1,0 +1,166 @@
+import { groupBy } from 'es-toolkit';
+import { getCalendarDate, type CalendarDate } from '../dates/calendar';
+import type { Amount } from '../money/amount';
+import { calculateFinancialPct, sumAmounts } from '../money/arithmetic';
+import type { ProjectStatus } from '../projects/project';
+import { getOriginalTerm, getTermOnDate } from '../projects/revisions';
+import {
+  calculatePhysicalProgress,
+  calculateSpending,
+  getStatusOnDate,
+  type PhysicalProgress,
+  type Spending,
+} from './monthEndState';
+import type { ReportPeriod } from './reportPeriod';
+import type { DatedRecords, MonthlyRecords, ReportProject } from './reportRecords';
+import {
+  listBudgetRemarks,
+  listHindranceRemarks,
+  listOrderRemarks,
+  listStallRemarks,
+} from './reportRemarks';
+import { calculateWeightedPhysicalPct } from './weightedProgress';
+
+/** The figures of one project, one scheme or the whole report. */
+export interface ReportFigures extends PhysicalProgress, Spending {
+  originalCost: Amount;
+  /** The sanction in force at the month's end, which is `originalCost` until it is revised. */
+  revisedCost: Amount;
+  /** Of `revisedCost`, without a cap. */
+  financialPct: number;
+}
+
+export interface ReportRow
+  extends
+    ReportFigures,
+    Pick<ReportProject, 'code' | 'name' | 'scheme' | 'contractor' | 'startDate'> {
+  serial: number;
+  officerNames: string[];
+  originalTargetDate: CalendarDate;
+  /** Null unless a time extension was ordered by the month's end. */
+  extendedTargetDate: CalendarDate | null;
+  status: ProjectStatus;
+  remarks: string[];
+}
+
+export interface SchemeGroup {
+  scheme: string;
+  rows: ReportRow[];
+  subtotal: ReportFigures;
+}
+
+export interface MonthlyReport {
+  period: ReportPeriod;
+  groups: SchemeGroup[];
+  projectCount: number;
+  total: ReportFigures;
+}
+
+type ProjectHistory = ReportProject & DatedRecords;
+
+function joinRecords(records: MonthlyRecords): ProjectHistory[] {
+  const approvals = groupBy(records.approvals, approval => approval.projectId);
+  const entries = groupBy(records.entries, entry => entry.projectId);
+  const statusChanges = groupBy(records.statusChanges, change => change.projectId);
+  const hindrances = groupBy(records.hindrances, hindrance => hindrance.projectId);
+  return records.projects.map(project => ({
+    ...project,
+    approvals: approvals[project.id] ?? [],
+    entries: entries[project.id] ?? [],
+    statusChanges: statusChanges[project.id] ?? [],
+    hindrances: hindrances[project.id] ?? [],
+  }));
+}
+
+/** A project can have started, or have records, long before it was entered. */
+function hasExistedBy(project: ProjectHistory, date: CalendarDate): boolean {
+  return (
+    project.startDate <= date ||
+    getCalendarDate(project.createdAt) <= date ||
+    project.approvals.some(approval => getCalendarDate(approval.effectiveAt) <= date) ||
+    project.entries.some(entry => entry.date <= date) ||
+    project.hindrances.some(hindrance => hindrance.startDate <= date)
+  );
+}
+
+function buildRow(project: ProjectHistory, serial: number, period: ReportPeriod): ReportRow {
+  const { endDate } = period;
+  const { code, name, scheme, contractor, startDate } = project;
+  const progress = calculatePhysicalProgress(project.approvals, period);
+  const spending = calculateSpending(project.entries, period);
+  const statusOnDate = getStatusOnDate(
+    project.statusChanges,
+    progress.physicalPctThisMonth,
+    endDate,
+  );
+  const revisedCost = getTermOnDate(project, 'revised_sanction', endDate);
+  const originalTargetDate = getOriginalTerm(project, 'time_extension');
+  const targetDate = getTermOnDate(project, 'time_extension', endDate);
+  return {
+    serial,
+    code,
+    name,
+    scheme,
+    contractor,
+    officerNames: project.assignedOfficers.map(officer => officer.name),
+    originalCost: getOriginalTerm(project, 'revised_sanction'),
+    revisedCost,
+    startDate,
+    originalTargetDate,
+    extendedTargetDate: targetDate === originalTargetDate ? null : targetDate,
+    ...progress,
+    ...spending,
+    financialPct: calculateFinancialPct(spending.spentInAll, revisedCost),
+    status: statusOnDate.status,
+    remarks: [
+      ...listStallRemarks(statusOnDate),
+      ...listHindranceRemarks(project.hindrances, endDate),
+      ...listBudgetRemarks(spending.spentInAll, revisedCost),
+      ...listOrderRemarks(project.revisions, endDate),
+    ],
+  };
+}
+
+function sumFigures(rows: ReportRow[]): ReportFigures {
+  const sumField = (field: keyof Spending | 'originalCost' | 'revisedCost'): Amount =>
+    sumAmounts(rows.map(row => row[field]));
+  const averageField = (field: keyof PhysicalProgress): number =>
+    calculateWeightedPhysicalPct(
+      rows.map(row => ({ physicalPct: row[field], sanctionedCost: row.revisedCost })),
+    );
+  const revisedCost = sumField('revisedCost');
+  const spentInAll = sumField('spentInAll');
+  return {
+    originalCost: sumField('originalCost'),
+    revisedCost,
+    physicalPctLastMonth: averageField('physicalPctLastMonth'),
+    physicalPctThisMonth: averageField('physicalPctThisMonth'),
+    spentUpToLastMarch: sumField('spentUpToLastMarch'),
+    spentThisYear: sumField('spentThisYear'),
+    spentThisMonth: sumField('spentThisMonth'),
+    spentInAll,
+    financialPct: calculateFinancialPct(spentInAll, revisedCost),
+  };
+}
+
+function groupRowsByScheme(rows: ReportRow[]): SchemeGroup[] {
+  return [...new Set(rows.map(row => row.scheme))].map(scheme => {
+    const schemeRows = rows.filter(row => row.scheme === scheme);
+    return { scheme, rows: schemeRows, subtotal: sumFigures(schemeRows) };
+  });
+}
+
+/** Rows are sorted by scheme and then by code, with `RD/9` before `RD/10`. */
+export function buildMonthlyReport(records: MonthlyRecords, period: ReportPeriod): MonthlyReport {
+  const collator = new Intl.Collator('en', { numeric: true });
+  const rows = joinRecords(records)
+    .filter(project => hasExistedBy(project, period.endDate))
+    .sort((a, b) => collator.compare(a.scheme, b.scheme) || collator.compare(a.code, b.code))
+    .map((project, index) => buildRow(project, index + 1, period));
+  return {
+    period,
+    groups: groupRowsByScheme(rows),
+    projectCount: rows.length,
+    total: sumFigures(rows),
+  };
+}

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import type { CalendarDate } from '../dates/calendar';
+import { calendarMonthSchema } from './reportPeriod';
+
+export const reportFormatSchema = z.enum(['pdf', 'xlsx']);
+export type ReportFormat = z.infer<typeof reportFormatSchema>;
+
+export const MIME_BY_REPORT_FORMAT: Record<ReportFormat, string> = {
+  pdf: 'application/pdf',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
+
+export const monthlyReportQuerySchema = z.object({
+  month: calendarMonthSchema,
+  format: reportFormatSchema,
+});
+export type MonthlyReportQuery = z.infer<typeof monthlyReportQuerySchema>;
+
+export function getMonthlyReportFileName({ month, format }: MonthlyReportQuery): string {
+  return `monthly-progress-report-${month}.${format}`;
+}
+
+/** The name omits the project's code, which can contain slashes. */
+export function getProjectReportFileName(today: CalendarDate): string {
+  return `project-report-${today}.pdf`;
+}
