@@ -1,0 +1,10 @@
+export { Outbox } from './application/Outbox';
+export type { OutboxItem } from './application/outboxItem';
+export type { OutboxAttachment, OutboxRecord } from './application/outboxRecord';
+export { OutboxSender } from './application/OutboxSender';
+export { OutboxPhoto } from './components/OutboxPhoto';
+export { OutboxStateChip } from './components/OutboxStateChip';
+export { OutboxStatus } from './components/OutboxStatus';
+export { useOutboxItems, useUnsentCount } from './hooks/useOutboxItems';
+export { STORAGE_FAILURE_MESSAGE } from './hooks/useOutboxScreen';
+export { OutboxScreen } from './screens/OutboxScreen';
