@@ -1,0 +1,38 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+type Name = string | RegExp;
+
+/** Waits until the button exists and is enabled. */
+export async function pressButton(name: Name): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+export async function pressTab(name: Name): Promise<void> {
+  fireEvent.press(await screen.findByRole('tab', { name }));
+}
+
+export async function enterText(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function selectOption(fieldLabel: string, optionName: Name): Promise<void> {
+  await pressButton(new RegExp(`^${fieldLabel}:`));
+  fireEvent.press(await screen.findByRole('radio', { name: optionName }));
+}
+
+export async function selectDate(fieldLabel: string, date: string): Promise<void> {
+  await pressButton(new RegExp(`^${fieldLabel}:`));
+  await enterText('Type a date', date);
+}
+
+/** Starts on the project list. */
+export async function openProject(code: string, tabName = 'Overview'): Promise<void> {
+  fireEvent.press(await screen.findByText(code));
+  await pressTab(tabName);
+}
+
+export async function submitSignIn(email: string, password: string): Promise<void> {
+  await enterText('Official email', email);
+  await enterText('Password', password);
+  await pressButton('Sign in');
+}
