@@ -1,4 +1,4 @@
-import type { ProjectFilter } from '@kosmark/domain';
+import type { ProjectFilter, UpdateListQuery } from '@kosmark/domain';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -27,8 +27,10 @@ export type StackParams = {
   ProjectEditor: { projectId?: string };
   /** Without `draftId` it starts a draft. */
   UpdateForm: ProjectParams & { draftId?: string };
-  UpdateDetail: UpdateParams;
-  ReviewUpdate: UpdateParams;
+  UpdateDetail: UpdateParams & { shouldShowComments?: boolean };
+  ReviewUpdate: UpdateParams & {
+    queueFilter?: Pick<UpdateListQuery, 'projectId' | 'authorId' | 'isFlagged'>;
+  };
   PhotoViewer: UpdateParams & { attachmentId: string };
   PdfViewer: { fileName: string } & ({ remoteFile: RemoteFile } | { localPath: string });
   FinancialEntryForm: ProjectParams & { entryId?: string };

@@ -10,18 +10,24 @@ export interface InputProps extends TextInputProps {
   icon?: IconComponent;
   trailing?: ReactNode;
   hasError?: boolean;
+  /** A multiline input then starts one line high. */
+  isCompact?: boolean;
 }
 
 export function Input({
   icon,
   trailing,
   hasError = false,
+  isCompact = false,
   onFocus,
   onBlur,
   ...inputProps
 }: InputProps): ReactElement {
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const multilineClasses = isCompact
+    ? 'max-h-32 min-h-12 text-body'
+    : 'max-h-48 min-h-24 text-body';
   return (
     <View className={getInputFrameClasses(hasError, isFocused)}>
       {icon && <Icon icon={icon} size={18} />}
@@ -33,7 +39,7 @@ export function Input({
         // A line height would misalign single-line text on iOS.
         className={clsx(
           'min-w-0 flex-1 py-3 pl-0 pr-3.5 font-inter text-foreground',
-          inputProps.multiline ? 'max-h-48 min-h-24 text-body' : 'min-h-12 text-[15px]',
+          inputProps.multiline ? multilineClasses : 'min-h-12 text-[15px]',
         )}
         onFocus={event => {
           setIsFocused(true);

@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import type { ListState } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
 import { EmptyState } from '../feedback/EmptyState';
-import { ScrollBody, StackScreen } from '../layout/StackScreen';
+import { ScrollBody } from '../layout/ScrollBody';
+import { StackScreen } from '../layout/StackScreen';
 import { ListPlaceholder } from '../lists/DataList';
 
 interface RecordFormLoaderProps<StoredRecord> {

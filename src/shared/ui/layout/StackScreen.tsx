@@ -1,7 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../../navigation';
 import { IconButton } from '../primitives/IconButton';
@@ -59,17 +59,5 @@ export function StackScreen({
         {footer ? <View className="gap-2 px-4 py-3">{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>
-  );
-}
-
-/** The scrolling body of a screen whose content is not a long list. */
-export function ScrollBody({ children }: PropsWithChildren): ReactElement {
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName="gap-3 px-4 pb-6 pt-1"
-    >
-      {children}
-    </ScrollView>
   );
 }

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import type { ColorToken } from '../theme/colors';
@@ -8,6 +9,7 @@ import { Icon } from './Icon';
 interface IconButtonProps extends Required<Action> {
   color?: ColorToken;
   isBusy?: boolean;
+  isDisabled?: boolean;
 }
 
 /** `children` is drawn over the icon, for a badge. */
@@ -17,6 +19,7 @@ export function IconButton({
   onPress,
   color = 'foreground',
   isBusy = false,
+  isDisabled = false,
   children,
 }: PropsWithChildren<IconButtonProps>): ReactElement {
   const { colors } = useTheme();
@@ -25,9 +28,12 @@ export function IconButton({
       role="button"
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isBusy}
+      disabled={isBusy || isDisabled}
       onPress={() => onPress()}
-      className="h-12 w-12 items-center justify-center rounded-full active:bg-muted"
+      className={clsx(
+        'h-12 w-12 items-center justify-center rounded-full active:bg-muted',
+        isDisabled && 'opacity-50',
+      )}
     >
       {isBusy ? (
         <ActivityIndicator color={colors[color]} />
