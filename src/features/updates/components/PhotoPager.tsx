@@ -1,0 +1,66 @@
+import type { Attachment } from '@kosmark/domain';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+import { IconButton } from '../../../shared/ui';
+import { FullSizePhoto, type ViewportSize } from './FullSizePhoto';
+
+/** The current photo and its two neighbours; each one downloads its original. */
+const RENDERED_PHOTO_COUNT = 3;
+
+interface PhotoPagerProps {
+  photos: Attachment[];
+  photoIndex: number;
+  onIndexChange: (index: number) => void;
+}
+
+/** Swipe and pinch, with buttons for those who cannot swipe. */
+export function PhotoPager({ photos, photoIndex, onIndexChange }: PhotoPagerProps): ReactElement {
+  const galleryRef = useRef<GalleryRefType>(null);
+  const [viewportSize, setViewportSize] = useState<ViewportSize>({ width: 0, height: 0 });
+
+  function showPhoto(index: number): void {
+    galleryRef.current?.setIndex(index);
+    onIndexChange(index);
+  }
+
+  return (
+    <View
+      className="flex-1 overflow-hidden bg-black"
+      onLayout={({ nativeEvent: { layout } }) =>
+        setViewportSize({ width: layout.width, height: layout.height })
+      }
+    >
+      <Gallery
+        ref={galleryRef}
+        data={photos}
+        initialIndex={photoIndex}
+        windowSize={RENDERED_PHOTO_COUNT}
+        tapOnEdgeToItem={false}
+        keyExtractor={photo => photo.id}
+        renderItem={photo => <FullSizePhoto photo={photo} viewportSize={viewportSize} />}
+        onIndexChange={onIndexChange}
+      />
+      {photoIndex > 0 && (
+        <View className="absolute bottom-3 left-3 rounded-full bg-card">
+          <IconButton
+            icon={ChevronLeft}
+            label="Previous photo"
+            onPress={() => showPhoto(photoIndex - 1)}
+          />
+        </View>
+      )}
+      {photoIndex < photos.length - 1 && (
+        <View className="absolute bottom-3 right-3 rounded-full bg-card">
+          <IconButton
+            icon={ChevronRight}
+            label="Next photo"
+            onPress={() => showPhoto(photoIndex + 1)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,12 @@
+export { listPhotos } from './application/photos';
+export { prefetchUpdates } from './application/prefetchUpdates';
+export { PhotoGrid } from './components/PhotoGrid';
+export { PhotoTile } from './components/PhotoTile';
+export { ProgressChange } from './components/ProgressCard';
+export { EvidenceChips } from './components/UpdateChips';
+export { UpdateGuard, type UpdateProps } from './components/UpdateGuard';
+export { UpdateHeader } from './components/UpdateHeader';
+export { UpdateSections } from './components/UpdateSections';
+export { useProgressTab } from './hooks/useProgressTab';
+export { PhotoViewerScreen } from './screens/PhotoViewerScreen';
+export { UpdateDetailScreen } from './screens/UpdateDetailScreen';
