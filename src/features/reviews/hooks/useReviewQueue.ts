@@ -1,0 +1,62 @@
+import type { ProgressUpdate, Project } from '@kosmark/domain';
+import { sortBy, uniqBy } from 'es-toolkit/array';
+import { useState } from 'react';
+import { usePagedApiQuery, type ListState } from '../../../shared/hooks';
+import { useAppNavigation } from '../../../shared/navigation';
+import { formatCount, type Option } from '../../../shared/ui';
+import { useProjects } from '../../projects';
+import { createQueueQuery, type QueueFilter } from '../infrastructure/reviewApi';
+import { usePendingUpdateCount } from './usePendingUpdateCount';
+
+/** Assigned officers cover the pages not yet loaded; authors cover officers unassigned since. */
+function listOfficerOptions(projects: Project[], updates: ProgressUpdate[]): Option<string>[] {
+  const options = [
+    ...projects.flatMap(project =>
+      project.assignedOfficers.map(({ id, name }) => ({ value: id, label: name })),
+    ),
+    ...updates.map(({ authorId, authorName }) => ({ value: authorId, label: authorName })),
+  ];
+  return sortBy(
+    uniqBy(options, option => option.value),
+    ['label'],
+  );
+}
+
+function listProjectOptions(projects: Project[]): Option<string>[] {
+  return sortBy(projects, ['code']).map(({ id, code, name, pendingUpdateCount }) => ({
+    value: id,
+    label: `${code} · ${name}`,
+    description: `${formatCount(pendingUpdateCount, 'update')} waiting`,
+  }));
+}
+
+interface ReviewQueueViewModel {
+  subtitle: string;
+  queue: ListState<ProgressUpdate>;
+  filter: QueueFilter;
+  isFiltered: boolean;
+  officerOptions: Option<string>[];
+  projectOptions: Option<string>[];
+  setFilter: (filter: QueueFilter) => void;
+  openUpdate: (update: ProgressUpdate) => void;
+}
+
+export function useReviewQueue(): ReviewQueueViewModel {
+  const navigation = useAppNavigation();
+  const [filter, setFilter] = useState<QueueFilter>({});
+  const queue = usePagedApiQuery(createQueueQuery(filter));
+  const pendingCount = usePendingUpdateCount();
+  const pendingProjects = useProjects().items.filter(project => project.pendingUpdateCount > 0);
+
+  return {
+    subtitle: pendingCount > 0 ? `${pendingCount} waiting · oldest first` : 'No updates waiting',
+    queue,
+    filter,
+    isFiltered: Object.values(filter).some(Boolean),
+    officerOptions: listOfficerOptions(pendingProjects, queue.items),
+    projectOptions: listProjectOptions(pendingProjects),
+    setFilter,
+    openUpdate: ({ projectId, id }) =>
+      navigation.navigate('ReviewUpdate', { projectId, updateId: id, queueFilter: filter }),
+  };
+}

@@ -1,0 +1,3 @@
+export { usePendingUpdateCount } from './hooks/usePendingUpdateCount';
+export { ReviewQueueScreen } from './screens/ReviewQueueScreen';
+export { ReviewUpdateScreen } from './screens/ReviewUpdateScreen';

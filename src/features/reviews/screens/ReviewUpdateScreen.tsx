@@ -1,0 +1,64 @@
+import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
+import { useState, type ReactElement } from 'react';
+import type { ScreenProps } from '../../../shared/navigation';
+import { ScrollBody, StackScreen, SyncBanner, Text } from '../../../shared/ui';
+import { CommentComposer, CommentThread, useCanComment } from '../../comments';
+import { UpdateGuard, UpdateHeader, UpdateSections, type UpdateProps } from '../../updates';
+import { ApprovalNotice } from '../components/ApprovalNotice';
+import { DecisionFooter } from '../components/DecisionFooter';
+import { PhotoComparison } from '../components/PhotoComparison';
+import { useQueueNavigation } from '../hooks/useQueueNavigation';
+import type { QueueFilter } from '../infrastructure/reviewApi';
+
+const TITLE = 'Review update';
+
+function ReviewUpdate({
+  project,
+  update,
+  queueFilter,
+}: UpdateProps & { queueFilter: QueueFilter }): ReactElement {
+  const queue = useQueueNavigation(update, queueFilter);
+  const canComment = useCanComment(project);
+  const [composerState, setComposerState] = useState<'unused' | 'open' | 'closed'>('unused');
+  const addCommentAction = {
+    label: 'Add comment',
+    icon: MessageSquarePlus,
+    onPress: () => setComposerState('open'),
+  };
+  return (
+    <StackScreen
+      title={TITLE}
+      headerRight={
+        <Text size="detail" color="secondary" className="px-3">
+          {queue.positionText}
+        </Text>
+      }
+      footer={
+        composerState === 'open' ? (
+          <CommentComposer update={update} onClose={() => setComposerState('closed')} />
+        ) : (
+          <DecisionFooter project={project} update={update} queue={queue} />
+        )
+      }
+    >
+      <SyncBanner />
+      <ScrollBody shouldScrollToEnd={composerState !== 'unused'}>
+        <UpdateHeader project={project} update={update}>
+          {update.state === 'submitted' && <ApprovalNotice project={project} update={update} />}
+        </UpdateHeader>
+        <PhotoComparison update={update} />
+        <UpdateSections project={project} update={update} />
+        <CommentThread update={update} action={canComment ? addCommentAction : undefined} />
+      </ScrollBody>
+    </StackScreen>
+  );
+}
+
+export function ReviewUpdateScreen({ route }: ScreenProps<'ReviewUpdate'>): ReactElement {
+  const { projectId, updateId, queueFilter = {} } = route.params;
+  return (
+    <UpdateGuard projectId={projectId} updateId={updateId} title={TITLE}>
+      {props => <ReviewUpdate {...props} queueFilter={queueFilter} />}
+    </UpdateGuard>
+  );
+}
