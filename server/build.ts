@@ -1,16 +1,15 @@
 import { buildSync } from 'esbuild';
-import { readdirSync, rmSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 const SOURCE_DIRECTORY = path.join(__dirname, 'src');
-const OUTPUT_DIRECTORY = path.join(__dirname, 'dist');
+const OUTPUT_DIRECTORY = process.argv[2] ?? path.join(__dirname, 'dist');
 
 const COMMAND_FILES = ['main.ts', 'migrate.ts', 'createAdmin.ts'];
 const workerFiles = readdirSync(SOURCE_DIRECTORY, { recursive: true, encoding: 'utf8' }).filter(
   file => file.endsWith('.worker.ts'),
 );
 
-rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 buildSync({
   entryPoints: [...COMMAND_FILES, ...workerFiles].map(file => path.join(SOURCE_DIRECTORY, file)),
   entryNames: '[name]',

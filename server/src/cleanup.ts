@@ -1,12 +1,13 @@
 import { MINUTE_MS } from '@kosmark/domain';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import type { ServerContext } from './Context';
-import { removeExpiredSessions } from './features/auth';
+import { removeAbandonedUploads } from './features/attachments';
+import { removeExpiredSessions, removeExpiredSignInFailures } from './features/auth';
 
 const CLEANUP_INTERVAL_MS = 60 * MINUTE_MS;
 
 /** Each task is safe to run on several instances at once. */
-const CLEANUP_TASKS = [removeExpiredSessions];
+const CLEANUP_TASKS = [removeExpiredSessions, removeExpiredSignInFailures, removeAbandonedUploads];
 
 async function runCleanup(context: ServerContext, logger: FastifyBaseLogger): Promise<void> {
   for (const runTask of CLEANUP_TASKS) {

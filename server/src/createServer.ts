@@ -12,6 +12,8 @@ import type { MediaStorage } from './shared/media/MediaStorage';
 import { createAccessTokens } from './shared/security/accessTokens';
 
 const MAX_JSON_BODY_BYTES = 1_048_576;
+// A query of 500 ids exceeds Node's default of 16 KB.
+const MAX_HEADER_BYTES = 32_768;
 const SOCKET_INACTIVITY_TIMEOUT_MS = 5 * MINUTE_MS;
 
 export interface ServerOptions {
@@ -21,6 +23,8 @@ export interface ServerOptions {
   /** The addresses whose `X-Forwarded-For` header is believed. Defaults to loopback. */
   trustedProxies?: string[];
   getTime?: () => number;
+  /** Registers plugins that must load before the routes, such as one that documents them. */
+  registerPlugins?: (server: FastifyInstance) => void;
   logger?: false | Pick<FastifyLoggerOptions, 'level' | 'stream'>;
 }
 
@@ -49,6 +53,7 @@ export function createServer(options: ServerOptions): FastifyInstance {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: options.trustedProxies ?? 'loopback',
     bodyLimit: MAX_JSON_BODY_BYTES,
+    http: { maxHeaderSize: MAX_HEADER_BYTES },
     connectionTimeout: SOCKET_INACTIVITY_TIMEOUT_MS,
     frameworkErrors: handleError,
     // A request that arrives on an open connection during shutdown is still served.
@@ -56,6 +61,7 @@ export function createServer(options: ServerOptions): FastifyInstance {
   });
   configureHttp(server);
   server.addHook('onClose', persistence.close);
+  options.registerPlugins?.(server);
 
   void server.register(async router => registerHealthRoutes(router, persistence));
   void server.register(async router => registerSignInRoutes(router, context));

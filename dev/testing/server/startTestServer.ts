@@ -1,4 +1,4 @@
-import type { Role, SessionResponse, User } from '@kosmark/domain';
+import type { Role, User } from '@kosmark/domain';
 import { hash } from '@node-rs/argon2';
 import type { FastifyInstance } from 'fastify';
 import { randomUUID } from 'node:crypto';
@@ -14,6 +14,7 @@ import {
 } from '../../../server/src/createServer';
 import { createDiskMediaStorage } from '../../../server/src/shared/media/createDiskMediaStorage';
 import { createInMemoryPersistence } from '../../server/stores/createInMemoryPersistence';
+import { requestSignIn } from './accountRequests';
 import { requireSuccess, TestClient } from './TestClient';
 import { createTestDatabase, type TestDatabase } from './testDatabase';
 
@@ -49,6 +50,19 @@ export interface TestServer {
   stop(): Promise<void>;
 }
 
+export async function signInTestUser(
+  api: TestClient,
+  credentials: Pick<TestUser, 'email' | 'password'>,
+): Promise<TestUser> {
+  const session = await requireSuccess(requestSignIn(api, credentials));
+  return {
+    ...session.user,
+    password: credentials.password,
+    refreshToken: session.refreshToken,
+    api: new TestClient(api.baseUrl, session.accessToken),
+  };
+}
+
 /** `configureServer` runs before the routes load, so its hooks apply to all of them. */
 export async function startTestServer(
   kind: PersistenceKind,
@@ -81,21 +95,6 @@ export async function startTestServer(
   const url = await listenOnLoopback(persistence);
   const api = new TestClient(url);
 
-  async function signIn({
-    email,
-    password,
-  }: Pick<TestUser, 'email' | 'password'>): Promise<TestUser> {
-    const session = await requireSuccess(
-      api.post<SessionResponse>('/auth/login', { email, password }),
-    );
-    return {
-      ...session.user,
-      password,
-      refreshToken: session.refreshToken,
-      api: new TestClient(url, session.accessToken),
-    };
-  }
-
   async function createUser(role: Role, overrides: Partial<User> = {}): Promise<TestUser> {
     const id = randomUUID();
     const password = randomUUID();
@@ -112,7 +111,7 @@ export async function startTestServer(
     // The minimum cost keeps tests quick; verification reads the cost from the hash.
     const passwordHash = await hash(password, { memoryCost: 8, timeCost: 1 });
     await persistence.runInTransaction(({ users }) => users.insertAccount({ user, passwordHash }));
-    return signIn({ email: user.email, password });
+    return signInTestUser(api, { email: user.email, password });
   }
 
   return {
@@ -123,7 +122,7 @@ export async function startTestServer(
     database,
     mediaDirectory,
     createUser,
-    signIn,
+    signIn: user => signInTestUser(api, user),
     startInstance() {
       if (!database) {
         throw new Error('startInstance requires the postgres persistence');

@@ -2,7 +2,10 @@ export {
   authenticateAccessToken,
   type AuthenticatedSession,
 } from './application/authenticateAccessToken';
-export { removeExpiredSessions } from './application/removeExpiredRecords';
+export {
+  removeExpiredSessions,
+  removeExpiredSignInFailures,
+} from './application/removeExpiredRecords';
 export type { SessionStore } from './application/SessionStore';
 export type { SignInFailureStore } from './application/SignInFailureStore';
 export { createPostgresSessionStore } from './infrastructure/createPostgresSessionStore';

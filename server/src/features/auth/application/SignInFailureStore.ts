@@ -4,6 +4,7 @@ export interface SignInFailures {
   email: string;
   failureCount: number;
   lockedUntil: Timestamp | null;
+  lastFailureAt: Timestamp | null;
 }
 
 export interface SignInFailureStore {
@@ -12,4 +13,6 @@ export interface SignInFailureStore {
   /** Requires `lockFailures` in the same transaction. */
   saveFailures(failures: SignInFailures): Promise<void>;
   clearFailures(email: string): Promise<void>;
+  /** Deletes the records whose `lastFailureAt` is before `cutoff`. */
+  deleteFailuresBefore(cutoff: Timestamp): Promise<void>;
 }

@@ -20,16 +20,23 @@ async function recordFailure(
   { email, failureCount }: SignInFailures,
   time: number,
 ): Promise<ApiError> {
+  const lastFailureAt = new Date(time).toISOString();
   if (failureCount + 1 < MAX_FAILURE_COUNT) {
     await transaction.signInFailures.saveFailures({
       email,
       failureCount: failureCount + 1,
       lockedUntil: null,
+      lastFailureAt,
     });
     return new ApiError('unauthorized', 'email and password do not match an account');
   }
   const lockedUntil = new Date(time + LOCK_DURATION_MS).toISOString();
-  await transaction.signInFailures.saveFailures({ email, failureCount: 0, lockedUntil });
+  await transaction.signInFailures.saveFailures({
+    email,
+    failureCount: 0,
+    lockedUntil,
+    lastFailureAt,
+  });
   return createLockedError(LOCK_DURATION_MS);
 }
 

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, lt } from 'drizzle-orm';
 import type { Database } from '../../../shared/database/connection';
 import { signInFailures } from '../../../shared/database/schema';
 import type { SignInFailureStore } from '../application/SignInFailureStore';
@@ -6,7 +6,7 @@ import type { SignInFailureStore } from '../application/SignInFailureStore';
 export function createPostgresSignInFailureStore(database: Database): SignInFailureStore {
   return {
     async lockFailures(email) {
-      const emptyRecord = { email, failureCount: 0, lockedUntil: null };
+      const emptyRecord = { email, failureCount: 0, lockedUntil: null, lastFailureAt: null };
       // The update changes nothing; it makes PostgreSQL lock and return an existing row.
       const [storedRecord] = await database
         .insert(signInFailures)
@@ -25,6 +25,10 @@ export function createPostgresSignInFailureStore(database: Database): SignInFail
 
     async clearFailures(email) {
       await database.delete(signInFailures).where(eq(signInFailures.email, email));
+    },
+
+    async deleteFailuresBefore(cutoff) {
+      await database.delete(signInFailures).where(lt(signInFailures.lastFailureAt, cutoff));
     },
   };
 }

@@ -1,7 +1,8 @@
-import { MINUTE_MS } from '@kosmark/domain';
+import { DAY_MS, MINUTE_MS } from '@kosmark/domain';
 import { failSignIn, requestSignIn } from '../../../../../dev/testing/server/accountRequests';
 import { setUpTestServer } from '../../../../../dev/testing/server/setUpTestServer';
 import { PERSISTENCE_KINDS } from '../../../../../dev/testing/server/startTestServer';
+import { removeExpiredSignInFailures } from '../application/removeExpiredRecords';
 
 describe.each(PERSISTENCE_KINDS)('POST /auth/login on %s', kind => {
   const server = setUpTestServer(kind);
@@ -97,6 +98,21 @@ describe.each(PERSISTENCE_KINDS)('POST /auth/login on %s', kind => {
 
     expect((await user.api.get('/auth/me')).status).toBe(200);
   });
+
+  test.each([
+    [29, 423],
+    [31, 401],
+  ])(
+    'answers a fifth failure after %i days and a cleanup with %i',
+    async (dayCount, expectedStatus) => {
+      await failSignIn(server.api, user.email, 4);
+      server.advanceTime(dayCount * DAY_MS);
+
+      await removeExpiredSignInFailures(server.context);
+
+      expect(await failSignIn(server.api, user.email, 1)).toEqual([expectedStatus]);
+    },
+  );
 
   describe('for a disabled account', () => {
     beforeEach(async () => {
