@@ -37,8 +37,12 @@ export function uploadAttachment(
 export async function submitUpdate(api: ApiClient, record: OutboxRecord): Promise<void> {
   const { id } = await api.post('/updates', progressUpdateSchema, {
     id: record.updateId,
-    ...pick(record, ['projectId', 'physicalPct', 'remarks', 'capturedAt', 'replacesUpdateId']),
+    projectId: record.projectId,
+    physicalPct: record.physicalPct,
+    remarks: record.remarks,
+    capturedAt: record.capturedAt,
     ...record.position,
+    replacesUpdateId: record.replacesUpdateId,
     attachmentIds: record.attachments.map(attachment => attachment.id),
   });
   if (id !== record.updateId) {
