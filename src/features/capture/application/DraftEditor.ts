@@ -1,0 +1,108 @@
+import type { LocationFix } from '@kosmark/domain';
+import { omit } from 'es-toolkit/object';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Clock, TimestampedFix } from '../../../shared/application/ports';
+import { SerialTask } from '../../../shared/application/SerialTask';
+import { isFreshFix } from '../../../shared/hooks';
+import type { Outbox, OutboxAttachment, OutboxRecord } from '../../outbox';
+import { isDraftBlank } from './drafts';
+import { addFixToDraft } from './visitPosition';
+
+export type SaveStatus = 'unsaved' | 'saved' | 'failed';
+
+interface EditorState {
+  draft: OutboxRecord;
+  saveStatus: SaveStatus;
+}
+
+/** The draft of one open form. Every change is saved; after a failed write it stays in memory. */
+export class DraftEditor {
+  readonly store: StoreApi<EditorState>;
+  private readonly saveTask = new SerialTask(() => this.saveDraft());
+  private latestFix: TimestampedFix | null = null;
+  private isQueued = false;
+
+  constructor(
+    private readonly outbox: Outbox,
+    private readonly clock: Clock,
+    draft: OutboxRecord,
+  ) {
+    const saveStatus = outbox.findRecord(draft.id) ? 'saved' : 'unsaved';
+    this.store = createStore<EditorState>(() => ({ draft, saveStatus }));
+  }
+
+  getDraft(): OutboxRecord {
+    return this.store.getState().draft;
+  }
+
+  /** Resolves after the write, and never rejects; `store` holds the outcome. */
+  editDraft(changes: Partial<OutboxRecord>): Promise<void> {
+    const currentTime = this.clock.getTime();
+    const editedAt = new Date(currentTime).toISOString();
+    const draft = this.getDraft();
+    // The visit starts with the first input, because a blank form can stay open for hours.
+    const visitStart = isDraftBlank(draft) ? { capturedAt: editedAt, position: null } : {};
+    const editedDraft = { ...draft, ...visitStart, ...changes, editedAt };
+    this.store.setState({ draft: addFixToDraft(editedDraft, this.getFreshFix(), currentTime) });
+    return this.saveTask.requestRun();
+  }
+
+  addAttachment(attachment: OutboxAttachment): Promise<void> {
+    const { attachments, capturedAt, position } = this.getDraft();
+    return this.editDraft({
+      attachments: [...attachments, attachment],
+      // A recorded position keeps its own time until a new fix replaces both.
+      capturedAt: position ? capturedAt : (attachment.capturedAt ?? capturedAt),
+    });
+  }
+
+  removeAttachment(attachmentId: string): Promise<void> {
+    const attachments = this.getDraft().attachments.filter(({ id }) => id !== attachmentId);
+    return this.editDraft({ attachments });
+  }
+
+  receiveFix(fix: TimestampedFix): void {
+    const currentTime = this.clock.getTime();
+    // Satellite time and a wrong phone clock cannot be compared, so the fix ages from its arrival.
+    this.latestFix = { ...fix, timestamp: currentTime };
+    const draft = this.getDraft();
+    if (!isDraftBlank(draft) && addFixToDraft(draft, fix, currentTime) !== draft) {
+      void this.editDraft({});
+    }
+  }
+
+  /** Rejects if the write fails. Once it has succeeded, the editor writes nothing more. */
+  async queueUpdate(fields: { physicalPct: number; remarks: string }): Promise<void> {
+    if (this.isQueued) {
+      return;
+    }
+    this.isQueued = true;
+    try {
+      await this.outbox.saveDraft({ ...this.getDraft(), ...fields }, 'queued');
+      this.store.setState({ saveStatus: 'saved' });
+    } catch (error) {
+      this.isQueued = false;
+      this.store.setState({ saveStatus: 'failed' });
+      throw error;
+    }
+  }
+
+  private getFreshFix(): LocationFix | null {
+    const fix = this.latestFix;
+    return fix && isFreshFix(fix, this.clock.getTime()) ? omit(fix, ['timestamp']) : null;
+  }
+
+  private async saveDraft(): Promise<void> {
+    if (this.isQueued) {
+      return;
+    }
+    const draft = this.getDraft();
+    const shouldStore = draft.isPickerOpen || !isDraftBlank(draft);
+    try {
+      await (shouldStore ? this.outbox.saveDraft(draft) : this.outbox.deleteDraft(draft.id));
+      this.store.setState({ saveStatus: shouldStore ? 'saved' : 'unsaved' });
+    } catch {
+      this.store.setState({ saveStatus: 'failed' });
+    }
+  }
+}
