@@ -1,29 +1,55 @@
-import type { FlaggedProject } from '../projects/attentionFlags';
+import { getCoordinates } from '../geography/coordinates';
+import type { HindranceCause } from '../hindrances/hindrance';
+import type { AttentionFlag, FlaggedProject } from '../projects/attentionFlags';
 import type { ProjectStatus, WorkType } from '../projects/project';
+import { searchProjects } from './projectSearch';
+
+/** The properties by which projects are filtered and grouped. Null stands for "none". */
+export interface FacetValues {
+  statuses: ProjectStatus;
+  workTypes: WorkType;
+  schemes: string;
+  officerIds: string | null;
+  contractors: string | null;
+  attentionFlags: AttentionFlag;
+  hindranceCauses: HindranceCause;
+}
+export type Facet = keyof FacetValues;
 
 /** A project must satisfy every criterion, and any one value of each. An empty criterion is ignored. */
-export interface ProjectFilter {
-  /** Every word must occur in the name or the code, in any order. */
+export type ProjectFilter = { [Name in Facet]?: FacetValues[Name][] } & {
   searchText?: string;
-  statuses?: ProjectStatus[];
-  workTypes?: WorkType[];
-  officerIds?: string[];
-}
+  isLocationMissing?: boolean;
+};
 
-function matchesAny<Value>(selectedValues: Value[] | undefined, projectValues: Value[]): boolean {
-  return !selectedValues?.length || projectValues.some(value => selectedValues.includes(value));
-}
+/** The summary groups by these too, so each of its figures agrees with the list behind it. */
+export const FACET_SELECTORS: {
+  [Name in Facet]: (project: FlaggedProject) => FacetValues[Name][];
+} = {
+  statuses: project => [project.status],
+  workTypes: project => [project.workType],
+  schemes: project => [project.scheme],
+  officerIds: ({ assignedOfficerIds }) =>
+    assignedOfficerIds.length > 0 ? assignedOfficerIds : [null],
+  contractors: project => [project.contractor],
+  attentionFlags: project => project.attentionFlags,
+  hindranceCauses: project => project.openHindranceCauses,
+};
 
+const FACETS = Object.keys(FACET_SELECTORS) as Facet[];
+
+/** Keeps the order of `projects`. */
 export function filterProjects(
   projects: FlaggedProject[],
   filter: ProjectFilter,
 ): FlaggedProject[] {
-  const searchWords = filter.searchText?.toLowerCase().match(/\S+/g) ?? [];
-  return projects.filter(
-    project =>
-      searchWords.every(word => `${project.code} ${project.name}`.toLowerCase().includes(word)) &&
-      matchesAny(filter.statuses, [project.status]) &&
-      matchesAny(filter.workTypes, [project.workType]) &&
-      matchesAny(filter.officerIds, project.assignedOfficerIds),
-  );
+  let matches = searchProjects(projects, filter.searchText ?? '');
+  for (const facet of FACETS) {
+    const selectedValues = new Set(filter[facet]);
+    const isSelected = (value: string | null): boolean => selectedValues.has(value);
+    if (selectedValues.size > 0) {
+      matches = matches.filter(project => FACET_SELECTORS[facet](project).some(isSelected));
+    }
+  }
+  return filter.isLocationMissing ? matches.filter(project => !getCoordinates(project)) : matches;
 }

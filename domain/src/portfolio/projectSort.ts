@@ -1,0 +1,65 @@
+import type { Coordinates } from '../geography/coordinates';
+import { calculateDistanceToSite } from '../geography/distance';
+import type { Project } from '../projects/project';
+import { isProjectFinished } from '../projects/status';
+import { convertToPaise } from './paise';
+
+export type ProjectSortOrder = 'last_update' | 'target_date' | 'cost' | 'distance';
+
+type SortKey = string | number | bigint;
+
+function compareAscending(left: SortKey, right: SortKey): number {
+  if (left === right) {
+    return 0;
+  }
+  return left < right ? -1 : 1;
+}
+
+/** Stable, and calls `getKey` once for each item rather than for each comparison. */
+function sortByKey<Item>(
+  items: Item[],
+  direction: 'ascending' | 'descending',
+  getKey: (item: Item) => SortKey,
+): Item[] {
+  const sign = direction === 'ascending' ? 1 : -1;
+  return items
+    .map(item => ({ item, key: getKey(item) }))
+    .sort((left, right) => sign * compareAscending(left.key, right.key))
+    .map(({ item }) => item);
+}
+
+/** Finished works come last, because their target dates no longer call for action. */
+function sortByTargetDate<Item extends Project>(projects: Item[]): Item[] {
+  const earliestFirst = sortByKey(projects, 'ascending', project => project.targetDate);
+  return [
+    ...earliestFirst.filter(project => !isProjectFinished(project)),
+    ...earliestFirst.filter(isProjectFinished),
+  ];
+}
+
+/** Sites without a location come last. */
+function sortByDistance<Item extends Project>(projects: Item[], position: Coordinates): Item[] {
+  return sortByKey(
+    projects,
+    'ascending',
+    project => calculateDistanceToSite(position, project) ?? Infinity,
+  );
+}
+
+/** Ties keep their order. Without `position`, so does a sort by distance. */
+export function sortProjects<Item extends Project>(
+  projects: Item[],
+  sortOrder: ProjectSortOrder,
+  position: Coordinates | null = null,
+): Item[] {
+  switch (sortOrder) {
+    case 'last_update':
+      return sortByKey(projects, 'descending', project => project.updatedAt);
+    case 'target_date':
+      return sortByTargetDate(projects);
+    case 'cost':
+      return sortByKey(projects, 'descending', project => convertToPaise(project.sanctionedCost));
+    case 'distance':
+      return position ? sortByDistance(projects, position) : projects;
+  }
+}
