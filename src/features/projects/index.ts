@@ -1,7 +1,13 @@
 export { ATTENTION_FLAG_STYLES, AttentionChip } from './components/AttentionChip';
+export { formatDistanceFromUser } from './components/formatDistanceFromUser';
+export { NoProjectsState } from './components/NoProjectsState';
+export { ProjectCardBody } from './components/ProjectCard';
 export { ProjectFilters } from './components/ProjectFilters';
 export { ProjectGuard } from './components/ProjectGuard';
 export { StatusChip } from './components/StatusChip';
+export { StatusDot } from './components/StatusDot';
 export { WORK_TYPE_ICONS } from './components/workTypeIcons';
 export { useProject, useProjects } from './hooks/useProjects';
+export { useProjectsWhileFocused } from './hooks/useProjectsWhileFocused';
+export { FilteredProjectsScreen } from './screens/FilteredProjectsScreen';
 export { ProjectListScreen } from './screens/ProjectListScreen';

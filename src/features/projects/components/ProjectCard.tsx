@@ -1,21 +1,22 @@
-import { formatDate, getCalendarDate, type FlaggedProject } from '@kosmark/domain';
+import {
+  formatDate,
+  getCalendarDate,
+  getCoordinates,
+  type FlaggedProject,
+  type Project,
+} from '@kosmark/domain';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card, Icon, ProgressPair, Skeleton, Text } from '../../../shared/ui';
+import { Card, Chip, Icon, ProgressPair, Skeleton, Text } from '../../../shared/ui';
 import { AttentionChip } from './AttentionChip';
 import { StatusChip } from './StatusChip';
 import { WORK_TYPE_ICONS } from './workTypeIcons';
 
-export function ProjectCard({
-  project,
-  onPress,
-}: {
-  project: FlaggedProject;
-  onPress: () => void;
-}): ReactElement {
-  const [mostSevereFlag] = project.attentionFlags;
+/** The code, status, name and progress, for a parent that spaces its children. */
+export function ProjectCardBody({ project }: { project: Project }): ReactElement {
   return (
-    <Card onPress={onPress} className="gap-2.5">
+    <>
       <View className="flex-row items-center gap-1.5">
         <Icon icon={WORK_TYPE_ICONS[project.workType]} size={15} />
         <Text size="caption" weight="semibold" color="secondary" className="flex-1">
@@ -27,11 +28,37 @@ export function ProjectCard({
         {project.name}
       </Text>
       <ProgressPair physicalPct={project.physicalPct} financialPct={project.financialPct} />
+    </>
+  );
+}
+
+interface ProjectCardProps {
+  project: FlaggedProject;
+  /** The value by which the list is sorted, when the card does not show it already. */
+  sortValue: string | null;
+  onPress: () => void;
+}
+
+export function ProjectCard({ project, sortValue, onPress }: ProjectCardProps): ReactElement {
+  const chips = project.attentionFlags.map(flag => (
+    <AttentionChip key={flag} flag={flag} project={project} />
+  ));
+  if (!getCoordinates(project)) {
+    chips.push(<Chip key="location" label="Location not set" tone="neutral" icon={MapPinOff} />);
+  }
+  return (
+    <Card onPress={onPress} className="gap-2.5">
+      <ProjectCardBody project={project} />
       <View className="flex-row flex-wrap items-center justify-between gap-2 pt-0.5">
         <Text size="caption" color="secondary">
           Updated {formatDate(getCalendarDate(project.updatedAt))}
         </Text>
-        {mostSevereFlag && <AttentionChip flag={mostSevereFlag} project={project} />}
+        {sortValue !== null && (
+          <Text size="caption" weight="semibold">
+            {sortValue}
+          </Text>
+        )}
+        {chips.length > 0 && <View className="max-w-full flex-row flex-wrap gap-1.5">{chips}</View>}
       </View>
     </Card>
   );

@@ -1,15 +1,18 @@
 import {
+  ATTENTION_FLAG_LABELS,
+  getCoordinates,
   PROJECT_STATUS_LABELS,
   WORK_TYPE_LABELS,
   type Project,
   type ProjectFilter,
 } from '@kosmark/domain';
 import { sortBy, uniqBy } from 'es-toolkit/array';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   createOptions,
   FilterBar,
+  FilterChip,
   OptionFilter,
   SearchField,
   type Option,
@@ -24,22 +27,34 @@ function listOfficerOptions(projects: Project[]): Option<string>[] {
 }
 
 interface ProjectFiltersProps {
-  /** The unfiltered projects, which supply the officers to choose from. */
+  /** The unfiltered projects, which determine the choices. */
   projects: Project[];
   filter: ProjectFilter;
   onChange: (filter: ProjectFilter) => void;
+  /** Shown beside the search field. */
+  trailing?: ReactNode;
 }
 
-export function ProjectFilters({ projects, filter, onChange }: ProjectFiltersProps): ReactElement {
+export function ProjectFilters({
+  projects,
+  filter,
+  onChange,
+  trailing,
+}: ProjectFiltersProps): ReactElement {
   const officerOptions = useMemo(() => listOfficerOptions(projects), [projects]);
+  const hasUnlocatedProject = useMemo(() => !projects.every(getCoordinates), [projects]);
+  const { isLocationMissing = false } = filter;
   return (
     <>
-      <View className="px-4">
-        <SearchField
-          placeholder="Search by name or code"
-          value={filter.searchText ?? ''}
-          onChangeText={searchText => onChange({ ...filter, searchText })}
-        />
+      <View className="flex-row gap-2 px-4">
+        <View className="flex-1">
+          <SearchField
+            placeholder="Search by name or code"
+            value={filter.searchText ?? ''}
+            onChangeText={searchText => onChange({ ...filter, searchText })}
+          />
+        </View>
+        {trailing}
       </View>
       <FilterBar>
         <OptionFilter
@@ -57,9 +72,22 @@ export function ProjectFilters({ projects, filter, onChange }: ProjectFiltersPro
         <OptionFilter
           label="Officer"
           options={officerOptions}
-          selectedValues={filter.officerIds}
+          selectedValues={filter.officerIds?.filter(id => id !== null)}
           onChange={officerIds => onChange({ ...filter, officerIds })}
         />
+        <OptionFilter
+          label="Attention"
+          options={createOptions(ATTENTION_FLAG_LABELS)}
+          selectedValues={filter.attentionFlags}
+          onChange={attentionFlags => onChange({ ...filter, attentionFlags })}
+        />
+        {(hasUnlocatedProject || isLocationMissing) && (
+          <FilterChip
+            label="Location not set"
+            isActive={isLocationMissing}
+            onPress={() => onChange({ ...filter, isLocationMissing: !isLocationMissing })}
+          />
+        )}
       </FilterBar>
     </>
   );

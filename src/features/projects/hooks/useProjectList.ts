@@ -1,39 +1,48 @@
 import {
-  canReadAllProjects,
   filterProjects,
+  indexProjectsForSearch,
+  sortProjects,
   type FlaggedProject,
   type ProjectFilter,
 } from '@kosmark/domain';
-import { useMemo, useState } from 'react';
-import { useCurrentUser, type ListState } from '../../../shared/hooks';
+import { useEffect, useMemo, useState } from 'react';
+import type { ListState } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
-import { formatCount } from '../../../shared/ui';
 import { useProjects } from './useProjects';
+import { useProjectSort, type ProjectSort } from './useProjectSort';
 
-interface ProjectListViewModel {
-  subtitle: string;
-  allProjects: FlaggedProject[];
+const NO_FILTER: ProjectFilter = {};
+
+export interface ProjectListViewModel {
+  /** The projects of `scope`, before the user's search and filters. */
+  scopedProjects: FlaggedProject[];
   matchingProjects: ListState<FlaggedProject>;
   filter: ProjectFilter;
+  sort: ProjectSort;
   setFilter: (filter: ProjectFilter) => void;
   openProject: (projectId: string) => void;
 }
 
-export function useProjectList(): ProjectListViewModel {
+/** `scope` is a filter that the user cannot clear. */
+export function useProjectList(scope: ProjectFilter = NO_FILTER): ProjectListViewModel {
   const navigation = useAppNavigation();
-  const user = useCurrentUser();
   const projects = useProjects();
-  const [filter, setFilter] = useState<ProjectFilter>({});
-  const items = useMemo(() => filterProjects(projects.items, filter), [projects.items, filter]);
-  const projectCount = projects.items.length;
+  const sort = useProjectSort();
+  const [filter, setFilter] = useState(NO_FILTER);
+  // Sorting comes first, so that a keystroke only filters.
+  const scopedProjects = useMemo(
+    () => sortProjects(filterProjects(projects.items, scope), sort.sortOrder, sort.position),
+    [projects.items, scope, sort.sortOrder, sort.position],
+  );
+  const items = useMemo(() => filterProjects(scopedProjects, filter), [scopedProjects, filter]);
+
+  useEffect(() => indexProjectsForSearch(projects.items), [projects.items]);
 
   return {
-    subtitle: canReadAllProjects(user)
-      ? `${formatCount(projectCount, 'project')} in the division`
-      : `${projectCount} assigned to you`,
-    allProjects: projects.items,
+    scopedProjects,
     matchingProjects: { ...projects, items },
     filter,
+    sort,
     setFilter,
     openProject: projectId => navigation.navigate('ProjectDetail', { projectId }),
   };

@@ -1,27 +1,8 @@
-import {
-  addAttentionFlags,
-  type CalendarDate,
-  type FlaggedProject,
-  type Project,
-} from '@kosmark/domain';
-import { orderBy } from 'es-toolkit/array';
+import { buildProjectList, getFlaggedProject, type FlaggedProject } from '@kosmark/domain';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useService, useSync, useToday, type ListState } from '../../../shared/hooks';
 import { ProjectCache } from '../../../shared/infrastructure';
-
-// One live change must not recompute the flags of thousands of projects.
-const flaggedProjectCache = new WeakMap<Project, { date: CalendarDate; result: FlaggedProject }>();
-
-function getFlaggedProject(project: Project, today: CalendarDate): FlaggedProject {
-  const entry = flaggedProjectCache.get(project);
-  if (entry?.date === today) {
-    return entry.result;
-  }
-  const result = addAttentionFlags(project, today);
-  flaggedProjectCache.set(project, { date: today, result });
-  return result;
-}
 
 /** Every project that the user may read, most recently updated first. Works offline. */
 export function useProjects(): ListState<FlaggedProject> {
@@ -29,10 +10,7 @@ export function useProjects(): ListState<FlaggedProject> {
   const { isSyncing, lastSyncTime, runFullSync } = useSync();
   const today = useToday();
   const items = useMemo(
-    () =>
-      orderBy([...projectsById.values()], ['updatedAt'], ['desc']).map(project =>
-        getFlaggedProject(project, today),
-      ),
+    () => buildProjectList(projectsById.values(), today),
     [projectsById, today],
   );
   const hasData = lastSyncTime !== null || items.length > 0;

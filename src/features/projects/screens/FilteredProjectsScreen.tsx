@@ -1,0 +1,39 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../../shared/navigation';
+import { EmptyState, formatCount, StackScreen, SyncBanner, Text } from '../../../shared/ui';
+import { ProjectList } from '../components/ProjectList';
+import { useProjectList } from '../hooks/useProjectList';
+
+/** The projects behind one figure, such as a count of the Summary. */
+export function FilteredProjectsScreen({
+  route,
+  navigation,
+}: ScreenProps<'FilteredProjects'>): ReactElement {
+  const { title, filter } = route.params;
+  const viewModel = useProjectList(filter);
+  return (
+    <StackScreen
+      title={title}
+      headerRight={
+        <Text size="label" color="secondary" className="px-3">
+          {formatCount(viewModel.matchingProjects.items.length, 'project')}
+        </Text>
+      }
+    >
+      <SyncBanner />
+      <ProjectList
+        viewModel={viewModel}
+        emptyState={
+          <EmptyState
+            icon={FolderOpen}
+            tone="neutral"
+            title="No projects here"
+            message={`No project comes under “${title}” at present.`}
+            action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+          />
+        }
+      />
+    </StackScreen>
+  );
+}
