@@ -1,1 +1,2 @@
 export { SiteMap } from './components/SiteMap';
+export { MapScreen } from './screens/MapScreen';
