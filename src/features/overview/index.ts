@@ -1,0 +1,2 @@
+export { useOverviewRows } from './hooks/useOverviewRows';
+export { prefetchProgressHistory } from './infrastructure/overviewApi';

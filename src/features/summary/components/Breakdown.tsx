@@ -1,0 +1,79 @@
+import { formatCompactRupees, type BreakdownDimension, type BreakdownGroup } from '@kosmark/domain';
+import FileDown from 'lucide-react-native/icons/file-down';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAppNavigation } from '../../../shared/navigation';
+import {
+  Card,
+  createOptions,
+  FilterBar,
+  FilterChip,
+  formatCount,
+  ProgressPair,
+  SectionHeader,
+  Text,
+} from '../../../shared/ui';
+import { useOpenProjects } from '../hooks/useOpenProjects';
+
+const DIMENSION_LABELS: Record<BreakdownDimension, string> = {
+  scheme: 'Scheme',
+  workType: 'Work type',
+  officer: 'Officer',
+  contractor: 'Contractor',
+};
+
+interface BreakdownHeaderProps {
+  dimension: BreakdownDimension;
+  onSelect: (dimension: BreakdownDimension) => void;
+}
+
+export function BreakdownHeader({ dimension, onSelect }: BreakdownHeaderProps): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <View>
+      <SectionHeader
+        title={`By ${DIMENSION_LABELS[dimension].toLowerCase()}`}
+        action={{
+          label: 'Monthly report',
+          icon: FileDown,
+          onPress: () => navigation.navigate('MonthlyReport'),
+        }}
+      />
+      <View className="-mx-4 -mb-3 mt-1.5">
+        <FilterBar>
+          {createOptions(DIMENSION_LABELS).map(({ value, label }) => (
+            <FilterChip
+              key={value}
+              label={label}
+              isActive={value === dimension}
+              onPress={() => onSelect(value)}
+            />
+          ))}
+        </FilterBar>
+      </View>
+    </View>
+  );
+}
+
+export function BreakdownCard({ group }: { group: BreakdownGroup }): ReactElement {
+  const openProjects = useOpenProjects();
+  return (
+    <Card onPress={() => openProjects(group.label, group.filter)} className="gap-2.5">
+      <View>
+        <View className="flex-row items-baseline gap-3">
+          <Text weight="semibold" numberOfLines={3} className="flex-1">
+            {group.label}
+          </Text>
+          <Text size="caption" color="secondary">
+            {formatCount(group.projectCount, 'project')}
+          </Text>
+        </View>
+        <Text size="label" color="secondary">
+          {formatCompactRupees(group.spentAmount)} spent of{' '}
+          {formatCompactRupees(group.sanctionedCost)}
+        </Text>
+      </View>
+      <ProgressPair physicalPct={group.physicalPct} financialPct={group.financialPct} />
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import {
+  ATTENTION_FLAG_LABELS,
+  HINDRANCE_CAUSE_LABELS,
+  type PortfolioSummary,
+} from '@kosmark/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card, Skeleton } from '../../../shared/ui';
+import { HINDRANCE_CAUSE_ICONS } from '../../hindrances';
+import { ATTENTION_FLAG_STYLES } from '../../projects';
+import { CountTiles, type CountTileProps } from './CountTiles';
+import { TotalsCard } from './TotalsCard';
+
+export function SummaryFigures({ summary }: { summary: PortfolioSummary }): ReactElement {
+  const attentionTiles = summary.attentionCounts.map(
+    ({ value: flag, projectCount }): CountTileProps => ({
+      label: ATTENTION_FLAG_LABELS[flag],
+      projectCount,
+      filter: { attentionFlags: [flag] },
+      ...ATTENTION_FLAG_STYLES[flag],
+    }),
+  );
+  const hindranceTiles = summary.hindranceCounts.map(
+    ({ value: cause, projectCount }): CountTileProps => ({
+      label: HINDRANCE_CAUSE_LABELS[cause],
+      projectCount,
+      filter: { hindranceCauses: [cause] },
+      icon: HINDRANCE_CAUSE_ICONS[cause],
+      tone: 'warning',
+    }),
+  );
+  return (
+    <>
+      <TotalsCard summary={summary} />
+      <CountTiles title="Needs attention" tiles={attentionTiles} />
+      {hindranceTiles.length > 0 && (
+        <CountTiles title="Works with open hindrances" tiles={hindranceTiles} />
+      )}
+    </>
+  );
+}
+
+export function SummarySkeleton(): ReactElement {
+  return (
+    <Card className="gap-3">
+      <View className="flex-row justify-between">
+        <Skeleton className="h-4 w-36" />
+        <Skeleton className="h-4 w-14" />
+      </View>
+      <Skeleton className="h-8 w-44" />
+      <Skeleton className="h-2.5 w-full" />
+    </Card>
+  );
+}
