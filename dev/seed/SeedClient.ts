@@ -5,7 +5,7 @@ import { createServer, type ServerOptions } from '../../server/src/createServer'
 import { DEMO_PASSWORD, type DemoUser } from './demoUsers';
 
 const SESSION_REUSE_MS = 10 * MINUTE_MS;
-const DEVICE = encodeURIComponent('Samsung SM-A146B, Android 15, 1.0.0 (1)');
+const DEVICE = encodeURIComponent('Samsung SM-A146B, Android 15, Kosmark 1.0.0 (1)');
 
 /** Returns the same id for the same `name` on every run. */
 export function createSeedId(name: string): string {
