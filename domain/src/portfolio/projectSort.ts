@@ -3,30 +3,9 @@ import { calculateDistanceToSite } from '../geography/distance';
 import type { Project } from '../projects/project';
 import { isProjectFinished } from '../projects/status';
 import { convertToPaise } from './paise';
+import { sortByKey } from './sortByKey';
 
 export type ProjectSortOrder = 'last_update' | 'target_date' | 'cost' | 'distance';
-
-type SortKey = string | number | bigint;
-
-function compareAscending(left: SortKey, right: SortKey): number {
-  if (left === right) {
-    return 0;
-  }
-  return left < right ? -1 : 1;
-}
-
-/** Stable, and calls `getKey` once for each item rather than for each comparison. */
-function sortByKey<Item>(
-  items: Item[],
-  direction: 'ascending' | 'descending',
-  getKey: (item: Item) => SortKey,
-): Item[] {
-  const sign = direction === 'ascending' ? 1 : -1;
-  return items
-    .map(item => ({ item, key: getKey(item) }))
-    .sort((left, right) => sign * compareAscending(left.key, right.key))
-    .map(({ item }) => item);
-}
 
 /** Finished works come last, because their target dates no longer call for action. */
 function sortByTargetDate<Item extends Project>(projects: Item[]): Item[] {

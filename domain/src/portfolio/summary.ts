@@ -8,6 +8,7 @@ import { projectStatusSchema, WORK_TYPE_LABELS, type ProjectStatus } from '../pr
 import { convertToPaise } from './paise';
 import { FACET_SELECTORS, type Facet, type FacetValues, type ProjectFilter } from './projectFilter';
 import { calculateProjectTotals, type ProjectTotals } from './projectTotals';
+import { sortByKey } from './sortByKey';
 
 export type BreakdownDimension = 'scheme' | 'workType' | 'officer' | 'contractor';
 
@@ -29,8 +30,6 @@ export interface PortfolioSummary {
   attentionCounts: ProjectCount<AttentionFlag>[];
   /** Only the causes that hold up a project, the most frequent first. */
   hindranceCounts: ProjectCount<HindranceCause>[];
-  /** The largest sanctioned cost first. A project counts in full for each of its officers. */
-  breakdowns: Record<BreakdownDimension, BreakdownGroup[]>;
 }
 
 function groupByFacet<Name extends Facet>(
@@ -60,19 +59,18 @@ function countByFacet<Name extends Facet>(
   return values.map(value => ({ value, projectCount: groups.get(value)?.length ?? 0 }));
 }
 
-function buildBreakdown<Name extends Facet>(
+function sumByFacet<Name extends Facet>(
   projects: FlaggedProject[],
   facet: Name,
   getLabel: (value: FacetValues[Name], group: FlaggedProject[]) => string,
 ): BreakdownGroup[] {
-  return Array.from(groupByFacet(projects, facet), ([value, group]) => ({
+  const groups = Array.from(groupByFacet(projects, facet), ([value, group]) => ({
     id: JSON.stringify([facet, value]),
     label: getLabel(value, group),
     filter: { [facet]: [value] },
     ...calculateProjectTotals(group),
-  })).sort((left, right) =>
-    Number(convertToPaise(right.sanctionedCost) - convertToPaise(left.sanctionedCost)),
-  );
+  }));
+  return sortByKey(groups, 'descending', group => convertToPaise(group.sanctionedCost));
 }
 
 function getOfficerLabel(officerId: string | null, [project]: FlaggedProject[]): string {
@@ -88,11 +86,22 @@ export function summarizePortfolio(projects: FlaggedProject[]): PortfolioSummary
     hindranceCounts: countByFacet(projects, 'hindranceCauses', hindranceCauseSchema.options)
       .filter(({ projectCount }) => projectCount > 0)
       .sort((left, right) => right.projectCount - left.projectCount),
-    breakdowns: {
-      scheme: buildBreakdown(projects, 'schemes', scheme => scheme),
-      workType: buildBreakdown(projects, 'workTypes', workType => WORK_TYPE_LABELS[workType]),
-      officer: buildBreakdown(projects, 'officerIds', getOfficerLabel),
-      contractor: buildBreakdown(projects, 'contractors', name => name ?? 'No contractor'),
-    },
   };
+}
+
+/** The largest sanctioned cost comes first. A project counts in full for each of its officers. */
+export function buildBreakdown(
+  projects: FlaggedProject[],
+  dimension: BreakdownDimension,
+): BreakdownGroup[] {
+  switch (dimension) {
+    case 'scheme':
+      return sumByFacet(projects, 'schemes', scheme => scheme);
+    case 'workType':
+      return sumByFacet(projects, 'workTypes', workType => WORK_TYPE_LABELS[workType]);
+    case 'officer':
+      return sumByFacet(projects, 'officerIds', getOfficerLabel);
+    case 'contractor':
+      return sumByFacet(projects, 'contractors', name => name ?? 'No contractor');
+  }
 }

@@ -1,4 +1,5 @@
 import {
+  buildBreakdown,
   formatRelativeDateTime,
   summarizePortfolio,
   type BreakdownDimension,
@@ -25,6 +26,10 @@ export function useSummary(): SummaryViewModel {
   const today = useToday();
   const [dimension, setDimension] = useState<BreakdownDimension>('scheme');
   const summary = useMemo(() => summarizePortfolio(projects.items), [projects.items]);
+  const groups = useMemo(
+    () => buildBreakdown(projects.items, dimension),
+    [projects.items, dimension],
+  );
   const projectCountText = formatCount(projects.items.length, 'project');
 
   return {
@@ -34,7 +39,7 @@ export function useSummary(): SummaryViewModel {
         : `${projectCountText} · as of ${formatRelativeDateTime(lastSyncTime, today)}`,
     summary,
     dimension,
-    groups: { ...projects, items: summary.breakdowns[dimension] },
+    groups: { ...projects, items: groups },
     setDimension,
   };
 }
