@@ -47,7 +47,7 @@ const convertZodSchemas = createJsonSchemaTransform({ schemaRegistry });
 const FILE_RESPONSE = {
   200: { description: 'The file', content: { '*/*': { schema: z.file() } } },
 };
-const EMPTY_RESPONSE = { 204: z.null().describe('No content') };
+const EMPTY_RESPONSE = { 204: z.null() };
 
 const describeRoute: SwaggerTransform = document => {
   const { schema, url, route } = document;
