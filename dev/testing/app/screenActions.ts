@@ -1,18 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 type Name = string | RegExp;
+/** The queries of one app, for a test that runs two. */
+type View = typeof screen;
 
 /** Waits until the button exists and is enabled. */
-export async function pressButton(name: Name): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+export async function pressButton(name: Name, view: View = screen): Promise<void> {
+  fireEvent.press(await view.findByRole('button', { name, disabled: false }));
 }
 
-export async function pressTab(name: Name): Promise<void> {
-  fireEvent.press(await screen.findByRole('tab', { name }));
+export async function pressTab(name: Name, view: View = screen): Promise<void> {
+  fireEvent.press(await view.findByRole('tab', { name }));
 }
 
-export async function enterText(label: string, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+export async function enterText(label: string, text: string, view: View = screen): Promise<void> {
+  fireEvent.changeText(await view.findByLabelText(label), text);
 }
 
 export async function selectOption(fieldLabel: string, optionName: Name): Promise<void> {
