@@ -22,6 +22,7 @@ export * from './projects/project';
 export * from './projects/projectInputs';
 export * from './projects/revisions';
 export * from './projects/status';
+export * from './reports';
 export * from './updates/attachment';
 export * from './updates/comment';
 export * from './updates/evidence';

@@ -1,16 +1,16 @@
 import type { DependencyContainer } from 'tsyringe';
-import { Synchronizer } from '../../shared/infrastructure';
+import { OutboxSender } from '../../features/outbox';
 import { AppRuntime } from './AppRuntime';
 
-/** `signal` aborts when the operating system is about to suspend the app. */
+/** Drains the outbox. `signal` aborts when the operating system is about to suspend the app. */
 export async function runBackgroundSync(
   container: DependencyContainer,
   signal: AbortSignal,
 ): Promise<void> {
+  const suspension = new Promise(resolve => signal.addEventListener('abort', resolve));
   const runtime = container.resolve(AppRuntime);
   await runtime.startApp();
   const { sessionContainer } = runtime.store.getState();
-  if (!signal.aborted) {
-    await sessionContainer?.resolve(Synchronizer).runFullSync();
-  }
+  // Each uploaded file is checkpointed, so an interrupted drain resumes where it stopped.
+  await Promise.race([sessionContainer?.resolve(OutboxSender).drainOutbox(), suspension]);
 }

@@ -2,6 +2,9 @@ import type { DependencyContainer } from 'tsyringe';
 import { prefetchDocuments } from '../../features/documents';
 import { prefetchFinance } from '../../features/finance';
 import { prefetchHindrances } from '../../features/hindrances';
+import { Outbox, OutboxSender } from '../../features/outbox';
+import { prefetchProgressHistory } from '../../features/overview';
+import { prefetchUpdates } from '../../features/updates';
 import {
   ApiClient,
   CacheUpdater,
@@ -53,7 +56,22 @@ export function startSessionServices(
     ...caches,
     session,
     synchronizer,
-    prefetchFunctions: [prefetchHindrances, prefetchDocuments, prefetchFinance],
+    prefetchFunctions: [
+      prefetchProgressHistory,
+      prefetchUpdates,
+      prefetchHindrances,
+      prefetchDocuments,
+      prefetchFinance,
+    ],
+  });
+  const outbox = new Outbox(adapters, session.userId);
+  const outboxSender = new OutboxSender({
+    ...adapters,
+    api,
+    session,
+    outbox,
+    liveConnection,
+    synchronizer,
   });
 
   const container = appContainer
@@ -64,8 +82,11 @@ export function startSessionServices(
     .registerInstance(QueryStore, caches.queryStore)
     .registerInstance(MediaCache, caches.mediaCache)
     .registerInstance(LiveConnection, liveConnection)
-    .registerInstance(Synchronizer, synchronizer);
+    .registerInstance(Synchronizer, synchronizer)
+    .registerInstance(Outbox, outbox)
+    .registerInstance(OutboxSender, outboxSender);
 
+  outboxSender.startSending();
   offlinePrefetcher.startPrefetching();
   synchronizer.startSync();
   liveConnection.startConnection();

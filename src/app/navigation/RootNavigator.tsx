@@ -1,15 +1,23 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { UpdateFormScreen } from '../../features/capture';
 import { PdfViewerScreen } from '../../features/documents';
 import { FinancialEntryFormScreen } from '../../features/finance';
 import { HindranceFormScreen, HindrancesScreen } from '../../features/hindrances';
+import { NotificationsScreen } from '../../features/notifications';
+import { FilteredProjectsScreen } from '../../features/projects';
+import { ReviewUpdateScreen } from '../../features/reviews';
+import { PhotoViewerScreen, UpdateDetailScreen } from '../../features/updates';
 import type { StackParams } from '../../shared/navigation';
 import { useTheme } from '../../shared/ui';
 import { ProjectDetailScreen } from '../screens/projectDetail/ProjectDetailScreen';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
+
+// The iOS back swipe would compete with swiping between photos.
+const PHOTO_VIEWER_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;
 
 export function RootNavigator(): ReactElement {
   const { colors, colorScheme } = useTheme();
@@ -27,6 +35,16 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
         <Stack.Screen name="Hindrances" component={HindrancesScreen} />
         <Stack.Screen name="HindranceForm" component={HindranceFormScreen} />
+        <Stack.Screen name="FilteredProjects" component={FilteredProjectsScreen} />
+        <Stack.Screen name="UpdateForm" component={UpdateFormScreen} />
+        <Stack.Screen name="UpdateDetail" component={UpdateDetailScreen} />
+        <Stack.Screen
+          name="PhotoViewer"
+          component={PhotoViewerScreen}
+          options={PHOTO_VIEWER_OPTIONS}
+        />
+        <Stack.Screen name="ReviewUpdate" component={ReviewUpdateScreen} />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
+import { NotificationBell } from '../../features/notifications';
 import { useCurrentUser } from '../../shared/hooks';
 import { useAppNavigation } from '../../shared/navigation';
 import { Avatar } from '../../shared/ui';
@@ -9,6 +10,7 @@ export function TabHeaderActions(): ReactElement {
   const user = useCurrentUser();
   return (
     <>
+      <NotificationBell />
       <Pressable
         role="button"
         aria-label="Profile"

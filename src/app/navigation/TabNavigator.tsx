@@ -1,6 +1,13 @@
+import { canWrite, isOfficeUser } from '@kosmark/domain';
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useInterruptedDraft } from '../../features/capture';
+import { MapScreen } from '../../features/map';
+import { OutboxScreen, useUnsentCount } from '../../features/outbox';
 import { ProjectListScreen } from '../../features/projects';
+import { ReviewQueueScreen, usePendingUpdateCount } from '../../features/reviews';
+import { SummaryScreen } from '../../features/summary';
+import { useCurrentUser } from '../../shared/hooks';
 import type { TabParams } from '../../shared/navigation';
 import { TabHeaderActionsContext } from '../../shared/ui';
 import { TabBar } from './TabBar';
@@ -13,10 +20,31 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 export function TabNavigator(): ReactElement {
+  const user = useCurrentUser();
+  const pendingUpdateCount = usePendingUpdateCount();
+  const unsentCount = useUnsentCount();
+  useInterruptedDraft();
+
   return (
     <TabHeaderActionsContext value={<TabHeaderActions />}>
       <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
         <Tab.Screen name="Projects" component={ProjectListScreen} />
+        <Tab.Screen name="Map" component={MapScreen} />
+        <Tab.Screen name="Summary" component={SummaryScreen} />
+        {isOfficeUser(user) && (
+          <Tab.Screen
+            name="Review"
+            component={ReviewQueueScreen}
+            options={{ tabBarBadge: pendingUpdateCount }}
+          />
+        )}
+        {canWrite(user) && (
+          <Tab.Screen
+            name="Outbox"
+            component={OutboxScreen}
+            options={{ tabBarBadge: unsentCount }}
+          />
+        )}
       </Tab.Navigator>
     </TabHeaderActionsContext>
   );

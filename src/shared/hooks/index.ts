@@ -8,6 +8,7 @@ export {
   type QueryState,
 } from './useApiQuery';
 export { useAsyncAction, type AsyncAction } from './useAsyncAction';
+export { useCurrentTime } from './useCurrentTime';
 export { useCurrentUser } from './useCurrentUser';
 export { useIsOnline } from './useIsOnline';
 export { isFreshFix, useLocationFix } from './useLocationFix';

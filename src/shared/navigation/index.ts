@@ -1,4 +1,4 @@
-import type { ProjectFilter, UpdateListQuery } from '@kosmark/domain';
+import type { ProgressUpdate, ProjectFilter, UpdateListQuery } from '@kosmark/domain';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -25,8 +25,8 @@ export type StackParams = {
   FilteredProjects: { title: string; filter: ProjectFilter };
   /** Without `projectId` it creates a project. */
   ProjectEditor: { projectId?: string };
-  /** Without `draftId` it starts a draft. */
-  UpdateForm: ProjectParams & { draftId?: string };
+  /** Without `draftId` it starts a draft, from `returnedUpdate` if that is given. */
+  UpdateForm: ProjectParams & { draftId?: string; returnedUpdate?: ProgressUpdate };
   UpdateDetail: UpdateParams & { shouldShowComments?: boolean };
   ReviewUpdate: UpdateParams & {
     queueFilter?: Pick<UpdateListQuery, 'projectId' | 'authorId' | 'isFlagged'>;

@@ -1,5 +1,5 @@
 import type { FlaggedProject } from '@kosmark/domain';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProjectGuard } from '../../../features/projects';
@@ -12,6 +12,18 @@ import { useProjectTabs } from './useProjectTabs';
 
 const TAB_BAR_INDEX = 1;
 const STICKY_INDICES = [TAB_BAR_INDEX];
+
+// The list draws a sticky row a second time, and screen readers must announce it only once.
+function renderRow({ item, index, target }: ListRenderItemInfo<ReactElement>): ReactElement {
+  return (
+    <View
+      aria-hidden={target === 'StickyHeader'}
+      className={index > TAB_BAR_INDEX ? 'px-4' : 'px-0'}
+    >
+      {item}
+    </View>
+  );
+}
 
 interface ProjectDetailProps {
   project: FlaggedProject;
@@ -33,9 +45,7 @@ function ProjectDetail({ project, selectedTab, onSelectTab }: ProjectDetailProps
       <FlashList
         data={rows}
         keyExtractor={row => String(row.key)}
-        renderItem={({ item, index }) => (
-          <View className={index > TAB_BAR_INDEX ? 'px-4' : 'px-0'}>{item}</View>
-        )}
+        renderItem={renderRow}
         stickyHeaderIndices={STICKY_INDICES}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}

@@ -4,6 +4,8 @@ export interface DownloadRequest {
   /** The local file to write or, for an upload, to read. */
   path: string;
   signal: AbortSignal;
+  /** Replaces the adapter's default, for a response that takes long to generate. */
+  stallTimeoutMs?: number;
 }
 
 export interface UploadRequest extends DownloadRequest {

@@ -84,10 +84,14 @@ export class ApiClient {
     return parseResponseBody(response, schema);
   }
 
-  async downloadFile(url: string, path: string): Promise<void> {
+  async downloadFile(url: string, path: string, stallTimeoutMs?: number): Promise<void> {
     await this.session.runWithAccessToken(accessToken =>
       requireSuccess(
-        this.fileTransfer.downloadFile({ ...this.createTransferRequest(url, accessToken), path }),
+        this.fileTransfer.downloadFile({
+          ...this.createTransferRequest(url, accessToken),
+          path,
+          stallTimeoutMs,
+        }),
       ),
     );
   }

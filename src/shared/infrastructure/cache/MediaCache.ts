@@ -58,9 +58,9 @@ export class MediaCache {
   }
 
   /** Downloads `url` even if it is cached. A `fileName` with a project's id is removed with it. */
-  async downloadFile(url: string, fileName: string): Promise<string> {
+  async downloadFile(url: string, fileName: string, stallTimeoutMs?: number): Promise<string> {
     const path = this.getCachePath(fileName);
-    await this.api.downloadFile(url, path);
+    await this.api.downloadFile(url, path, stallTimeoutMs);
     return path;
   }
 

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ListState } from '../../hooks';
 import { ErrorState } from '../feedback/EmptyState';
@@ -40,6 +40,8 @@ interface DataListProps<Item> extends ListPlaceholderProps {
   renderItem: (item: Item, index: number) => ReactElement;
   header?: ReactElement | null;
   hasFloatingButton?: boolean;
+  /** The list returns to its top when this changes, as after a new search or sort order. */
+  scrollResetKey?: string;
 }
 
 /** A virtualised list with pull to refresh, paging, and loading, error and empty states. */
@@ -47,12 +49,20 @@ export function DataList<Item extends { id: string }>({
   renderItem,
   header,
   hasFloatingButton = false,
+  scrollResetKey,
   ...placeholderProps
 }: DataListProps<Item>): ReactElement {
   const { list, skeleton } = placeholderProps;
   const refreshControl = useRefreshControl(list.refetchData);
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [scrollResetKey]);
+
   return (
     <FlashList
+      ref={listRef}
       data={list.items}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => <View className="pb-3">{renderItem(item, index)}</View>}
