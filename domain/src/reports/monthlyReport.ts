@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array';
 import { getCalendarDate, type CalendarDate } from '../dates/calendar';
 import type { Amount } from '../money/amount';
 import { calculateFinancialPct, sumAmounts } from '../money/arithmetic';

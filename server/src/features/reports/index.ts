@@ -1,0 +1,3 @@
+export type { ReportStore } from './application/ReportStore';
+export { createPostgresReportStore } from './infrastructure/createPostgresReportStore';
+export { registerReportRoutes } from './routes';
