@@ -1,0 +1,86 @@
+import { DAY_MS, MINUTE_MS } from '@kosmark/domain';
+import fc from 'fast-check';
+
+const NETWORK_FAULTS = [
+  'droppedRequest',
+  'droppedResponse',
+  'proxy503',
+  'proxy403',
+  'htmlPage',
+  'stall',
+  'truncatedUpload',
+] as const;
+export type NetworkFault = (typeof NETWORK_FAULTS)[number];
+
+const SIMPLE_STEPS = [
+  'toggleConnectivity',
+  'enterForeground',
+  'reopenSocket',
+  'restartApp',
+  'switchUser',
+  'expireAccessToken',
+  'expireSession',
+  'toggleAssignment',
+  'retryRejected',
+  'resendRejected',
+] as const;
+
+export type Step =
+  | { type: (typeof SIMPLE_STEPS)[number] }
+  | { type: 'saveUpdate'; photoCount: number; documentCount: number }
+  /** Answers `successCount` requests, then applies `fault` to the next one. */
+  | { type: 'answerRequests'; successCount: number; fault: NetworkFault | null }
+  | { type: 'advanceTime'; durationMs: number }
+  | { type: 'jumpClock'; time: number }
+  | { type: 'failWrites'; target: 'outboxStorage' | 'fileSystem'; writeCount: number }
+  | { type: 'failReads'; readCount: number }
+  | { type: 'crashAfterWrites'; writeCount: number };
+
+function createStepArbitrary<Type extends Step['type'], Fields>(
+  type: Type,
+  fields: { [Name in keyof Fields]: fc.Arbitrary<Fields[Name]> },
+): fc.Arbitrary<{ type: Type } & Fields> {
+  return fc.record<Fields>(fields).map(values => ({ type, ...values }));
+}
+
+const saveStep = createStepArbitrary('saveUpdate', {
+  photoCount: fc.integer({ min: 1, max: 2 }),
+  documentCount: fc.nat(1),
+});
+
+const step: fc.Arbitrary<Step> = fc.oneof(
+  { weight: 2, arbitrary: saveStep },
+  {
+    weight: 12,
+    arbitrary: createStepArbitrary('answerRequests', {
+      successCount: fc.nat(3),
+      fault: fc.option(fc.constantFrom(...NETWORK_FAULTS)),
+    }),
+  },
+  { weight: 12, arbitrary: fc.record({ type: fc.constantFrom(...SIMPLE_STEPS) }) },
+  {
+    weight: 4,
+    arbitrary: createStepArbitrary('advanceTime', {
+      durationMs: fc.constantFrom(30_000, 2 * MINUTE_MS, 10 * MINUTE_MS, 3 * DAY_MS),
+    }),
+  },
+  createStepArbitrary('jumpClock', {
+    time: fc.constantFrom(0, Date.UTC(2020, 0), Date.UTC(2099, 0)),
+  }),
+  createStepArbitrary('failWrites', {
+    target: fc.constantFrom('outboxStorage', 'fileSystem'),
+    writeCount: fc.integer({ min: 1, max: 4 }),
+  }),
+  createStepArbitrary('failReads', { readCount: fc.integer({ min: 1, max: 2 }) }),
+  {
+    weight: 2,
+    arbitrary: createStepArbitrary('crashAfterWrites', {
+      writeCount: fc.integer({ min: 1, max: 8 }),
+    }),
+  },
+);
+
+/** Every schedule starts with a save, so that none passes vacuously. */
+export const scheduleArbitrary: fc.Arbitrary<Step[]> = fc
+  .tuple(saveStep, fc.array(step, { maxLength: 40, size: 'max' }))
+  .map(([firstStep, laterSteps]) => [firstStep, ...laterSteps]);
