@@ -1,11 +1,7 @@
-import type { FlaggedProject } from '@kosmark/domain';
+import type { FlaggedProject, Timestamp } from '@kosmark/domain';
 import { createTestProject } from './projectBuilders';
-import {
-  startTestServer,
-  type PersistenceKind,
-  type TestServer,
-  type TestUser,
-} from './startTestServer';
+import { setUpTestServer } from './setUpTestServer';
+import type { PersistenceKind, TestServer, TestUser } from './startTestServer';
 
 interface TestDivision {
   server: TestServer;
@@ -32,14 +28,14 @@ async function createTestDivision(server: TestServer): Promise<TestDivision> {
 
 /**
  * Runs one server for the enclosing `describe`. The returned function gives a test its own users
- * and project on it.
+ * and project on it, and sets the server's clock to `currentTime` or else the real time.
  */
-export function setUpTestDivisions(kind: PersistenceKind): () => Promise<TestDivision> {
-  let server: TestServer;
-  beforeAll(async () => {
-    server = await startTestServer(kind);
-  });
-  afterEach(() => server.setTime(Date.now()));
-  afterAll(() => server.stop());
-  return () => createTestDivision(server);
+export function setUpTestDivisions(
+  kind: PersistenceKind,
+): (currentTime?: Timestamp) => Promise<TestDivision> {
+  const server = setUpTestServer(kind);
+  return currentTime => {
+    server.setTime(currentTime ?? Date.now());
+    return createTestDivision(server);
+  };
 }

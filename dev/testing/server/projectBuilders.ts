@@ -1,6 +1,6 @@
-import type { CreateProjectInput, FlaggedProject } from '@kosmark/domain';
+import type { CreateProjectInput, EditProjectInput, FlaggedProject } from '@kosmark/domain';
 import { randomUUID } from 'node:crypto';
-import type { TestUser } from './startTestServer';
+import type { TestServer, TestUser } from './startTestServer';
 import { requireSuccess } from './TestClient';
 
 type ProjectInput = Partial<CreateProjectInput>;
@@ -28,4 +28,29 @@ export function createTestProject(
   overrides: ProjectInput = {},
 ): Promise<FlaggedProject> {
   return requireSuccess(admin.api.post<FlaggedProject>('/projects', buildProjectInput(overrides)));
+}
+
+export function editTestProject(
+  admin: TestUser,
+  project: { id: string },
+  changes: EditProjectInput,
+): Promise<FlaggedProject> {
+  return requireSuccess(admin.api.patch<FlaggedProject>(`/projects/${project.id}`, changes));
+}
+
+export function stallTestProject(
+  admin: TestUser,
+  project: { id: string },
+  remarks = 'The contractor has left the site.',
+): Promise<FlaggedProject> {
+  return requireSuccess(
+    admin.api.post<FlaggedProject>(`/projects/${project.id}/stall`, { remarks }),
+  );
+}
+
+/** Gives the project the empty location that otherwise only an import produces. */
+export function clearProjectLocation(server: TestServer, project: { id: string }): Promise<void> {
+  return server.persistence.runInTransaction(transaction =>
+    transaction.projects.updateProject(project.id, { lat: null, lng: null }),
+  );
 }

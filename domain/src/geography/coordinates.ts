@@ -21,6 +21,10 @@ export interface OptionalCoordinates {
   lng: number | null;
 }
 
+export function areCoordinatesPaired({ lat, lng }: OptionalCoordinates): boolean {
+  return (lat === null) === (lng === null);
+}
+
 export function getCoordinates({ lat, lng }: OptionalCoordinates): Coordinates | null {
   return lat === null || lng === null ? null : { lat, lng };
 }

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../api/pagination';
-import { accuracySchema, latitudeSchema, longitudeSchema } from '../geography/coordinates';
+import {
+  accuracySchema,
+  areCoordinatesPaired,
+  latitudeSchema,
+  longitudeSchema,
+} from '../geography/coordinates';
 import {
   createTextSchema,
   idListSchema,
@@ -88,10 +93,7 @@ export const submitUpdateSchema = updateFieldsSchema
     attachmentIds: idListSchema.min(1).max(MAX_PHOTO_COUNT + MAX_DOCUMENT_COUNT),
     replacesUpdateId: idSchema.nullable().default(null),
   })
-  .refine(
-    ({ lat, lng }) => (lat === null) === (lng === null),
-    createRuleOptions('incomplete_coordinates', ['lat']),
-  );
+  .refine(areCoordinatesPaired, createRuleOptions('incomplete_coordinates', ['lat']));
 export type SubmitUpdateInput = z.infer<typeof submitUpdateSchema>;
 
 export const approveUpdateSchema = z.object({ overrideLowerPct: z.boolean().default(false) });

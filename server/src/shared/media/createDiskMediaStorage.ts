@@ -1,4 +1,3 @@
-import { ApiError } from '@kosmark/domain';
 import { statSync } from 'node:fs';
 import { mkdir, open, readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -6,7 +5,6 @@ import type { MediaStorage } from './MediaStorage';
 
 /** Two hex digits spread the files over 256 subdirectories. */
 const SUBDIRECTORY_NAME_LENGTH = 2;
-const FULL_DISK_ERROR_CODES = ['ENOSPC', 'EDQUOT'];
 
 async function flushDirectory(directory: string): Promise<void> {
   const handle = await open(directory, 'r');
@@ -40,12 +38,6 @@ async function writeEmptyFile(filePath: string): Promise<void> {
   await writeFile(filePath, '');
 }
 
-function throwWriteError(error: NodeJS.ErrnoException): never {
-  throw FULL_DISK_ERROR_CODES.includes(error.code ?? '')
-    ? new ApiError('unavailable', `The disk of MEDIA_DIRECTORY is full (${error.code})`)
-    : error;
-}
-
 export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
   const markerDirectory = path.join(mediaDirectory, 'pending');
   const getMarkerPath = (key: string): string => path.join(markerDirectory, key);
@@ -54,9 +46,9 @@ export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
 
   return {
     getFilePath,
-    writeFile: (key, content) => writeFlushedFile(getFilePath(key), content).catch(throwWriteError),
+    writeFile: (key, content) => writeFlushedFile(getFilePath(key), content),
     removeFile: key => rm(getFilePath(key), { force: true }),
-    addPendingMarker: key => writeEmptyFile(getMarkerPath(key)).catch(throwWriteError),
+    addPendingMarker: key => writeEmptyFile(getMarkerPath(key)),
     removePendingMarker: key => rm(getMarkerPath(key), { force: true }),
 
     async listPendingKeys(markedBeforeMs) {

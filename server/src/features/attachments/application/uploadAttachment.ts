@@ -15,22 +15,25 @@ export async function uploadAttachment(
   assertPermitted(canWrite(actor), actor, 'upload a file');
 
   const remoteKey = randomUUID();
+  const removeFiles = (): Promise<void> => removeAttachmentFiles(mediaStorage, remoteKey);
+
   await mediaStorage.addPendingMarker(remoteKey);
-  try {
-    const file = await writeAttachmentFiles(mediaStorage, remoteKey, upload);
-    const creation = await createAttachment(context, upload.fields, file);
-    if (creation.isReplay) {
-      await removeAttachmentFiles(mediaStorage, remoteKey);
-    } else {
-      await mediaStorage.removePendingMarker(remoteKey);
-    }
-    return creation;
-  } catch (error) {
-    // After any other error, such as a connection lost during the commit, the row may exist.
-    // The marker then stays for `removeAbandonedUploads`.
-    if (error instanceof ApiError) {
-      await removeAttachmentFiles(mediaStorage, remoteKey);
-    }
-    throw error;
-  }
+  const file = await writeAttachmentFiles(mediaStorage, remoteKey, upload).catch(
+    async (error: unknown) => {
+      await removeFiles();
+      throw error;
+    },
+  );
+  const creation = await createAttachment(context, upload.fields, file).catch(
+    async (error: unknown) => {
+      // Only a refusal proves that no row exists, since a connection can be lost after the commit.
+      // Otherwise the marker stays, and `removeAbandonedUploads` decides.
+      if (error instanceof ApiError) {
+        await removeFiles();
+      }
+      throw error;
+    },
+  );
+  await (creation.isReplay ? removeFiles() : mediaStorage.removePendingMarker(remoteKey));
+  return creation;
 }

@@ -1,20 +1,23 @@
 import {
+  addAttentionFlags,
   canAdminister,
   findScheduleViolations,
+  getCalendarDate,
   type CreateProjectInput,
   type FlaggedProject,
   type OptionalCoordinates,
   type Timestamp,
 } from '@kosmark/domain';
 import { omit } from 'es-toolkit';
-import type { RequestContext } from '../../../Context';
+import type { Caller, RequestContext } from '../../../Context';
 import { assertPermitted } from '../../../shared/errors/assertions';
 import { assertNoViolations } from '../../../shared/errors/validation';
-import { claimRecordId, type Creation } from '../../../shared/idempotency/claimRecordId';
+import type { Creation } from '../../../shared/idempotency/claimRecordId';
+import { createRecordOnce } from '../../../shared/idempotency/createRecordOnce';
+import type { Transaction } from '../../../Stores';
 import { recordAudit } from '../../audit';
 import { assignOfficers } from './assignOfficers';
 import type { NewProject } from './ProjectStore';
-import { getFlaggedProject } from './readProjects';
 import { publishProjectEvent } from './saveProjectChanges';
 
 export function buildNewProject(
@@ -39,29 +42,35 @@ export function buildNewProject(
   };
 }
 
+async function addProject(
+  transaction: Transaction,
+  caller: Caller,
+  input: CreateProjectInput,
+): Promise<void> {
+  await transaction.projects.insertProject(buildNewProject(input, caller.now));
+  await assignOfficers(transaction, caller, input.id, input.assignedOfficerIds);
+  await recordAudit(transaction, caller, {
+    action: 'create',
+    entity: 'project',
+    entityId: input.id,
+    entityLabel: input.code,
+    projectId: input.id,
+    newValues: omit(input, ['id']),
+  });
+  publishProjectEvent(transaction, input, 'project', input.id);
+}
+
 export async function createProject(
   context: RequestContext,
   input: CreateProjectInput,
 ): Promise<Creation<FlaggedProject>> {
-  const { actor } = context;
+  const { actor, now } = context;
   assertPermitted(canAdminister(actor), actor, 'create a project');
   assertNoViolations(input, findScheduleViolations(input));
 
-  return context.runInTransaction(async transaction => {
-    const { isReplay } = await claimRecordId(transaction.idempotency, actor, 'project', input);
-    if (!isReplay) {
-      await transaction.projects.insertProject(buildNewProject(input, context.now));
-      await assignOfficers(transaction, context, input.id, input.assignedOfficerIds);
-      await recordAudit(transaction, context, {
-        action: 'create',
-        entity: 'project',
-        entityId: input.id,
-        entityLabel: input.code,
-        projectId: input.id,
-        newValues: omit(input, ['id']),
-      });
-      publishProjectEvent(transaction, input, 'project', input.id);
-    }
-    return { record: await getFlaggedProject(transaction, context, input.id), isReplay };
+  const { record, isReplay } = await createRecordOnce(context, 'project', input, {
+    addRecord: transaction => addProject(transaction, context, input),
+    findRecord: transaction => transaction.projects.findProject(input.id),
   });
+  return { record: addAttentionFlags(record, getCalendarDate(now)), isReplay };
 }

@@ -1,4 +1,5 @@
 import {
+  areCoordinatesPaired,
   canAdminister,
   findOrderViolation,
   findScheduleViolations,
@@ -9,6 +10,7 @@ import {
   type FlaggedProject,
   type Project,
   type Revision,
+  type RuleViolation,
 } from '@kosmark/domain';
 import { difference, omit } from 'es-toolkit';
 import type { RequestContext } from '../../../Context';
@@ -44,6 +46,13 @@ function applyTermChanges(
   return revisions;
 }
 
+function findProjectViolations(project: Project): RuleViolation[] {
+  // An imported project has no location, so an edit could set only one of its coordinates.
+  return areCoordinatesPaired(project)
+    ? findScheduleViolations(project)
+    : [{ rule: 'incomplete_coordinates', path: ['lat'] }];
+}
+
 export function editProject(
   context: RequestContext,
   projectId: string,
@@ -60,7 +69,7 @@ export function editProject(
       revisions: applyTermChanges(project, input, getCalendarDate(now)),
     };
     const editedProject = { ...project, ...changes };
-    assertNoViolations(editedProject, findScheduleViolations(editedProject));
+    assertNoViolations(editedProject, findProjectViolations(editedProject));
 
     const diff = diffFields(project, changes);
     if (diff) {

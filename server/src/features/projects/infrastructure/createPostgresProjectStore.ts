@@ -1,11 +1,12 @@
-import { normalizeProjectCode, type UserReference } from '@kosmark/domain';
-import { and, DrizzleQueryError, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { normalizeProjectCode, type Project, type UserReference } from '@kosmark/domain';
+import { and, DrizzleQueryError, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import { DatabaseError } from 'pg';
 import type { Database } from '../../../shared/database/connection';
 import { createKeyset } from '../../../shared/database/keyset';
+import { matchAnyValue } from '../../../shared/database/queryFragments';
 import { projects, statusChanges } from '../../../shared/database/schema';
-import { getScopeCondition } from '../../../shared/database/scopeConditions';
+import { getScopeCondition, OFFICER_CONDITION } from '../../../shared/database/scopeConditions';
 import { createDuplicateCodeError } from '../application/projectErrors';
 import type { ProjectStore } from '../application/ProjectStore';
 
@@ -19,6 +20,11 @@ export const PROJECT_COLUMNS = {
 
 const KEYSET = createKeyset(projects.updatedAt, projects.id, 'descending');
 const ID_CONDITION = eq(projects.id, sql.placeholder('id'));
+const IDS_CONDITION = matchAnyValue(projects.id, 'ids');
+
+interface PreparedPageQuery {
+  execute(parameters: Record<string, unknown>): Promise<Project[]>;
+}
 
 function throwCodeWriteError(error: unknown, code: string): never {
   const isDuplicateCode =
@@ -26,6 +32,16 @@ function throwCodeWriteError(error: unknown, code: string): never {
     error.cause instanceof DatabaseError &&
     error.cause.constraint === projects.normalizedCode.uniqueName;
   throw isDuplicateCode ? createDuplicateCodeError(code) : error;
+}
+
+function preparePageQuery(database: Database, name: string, conditions: SQL[]): PreparedPageQuery {
+  return database
+    .select(PROJECT_COLUMNS)
+    .from(projects)
+    .where(and(KEYSET.condition, ...conditions))
+    .orderBy(...KEYSET.order)
+    .limit(KEYSET.limit)
+    .prepare(name);
 }
 
 export function createPostgresProjectStore(database: Database): ProjectStore {
@@ -40,6 +56,15 @@ export function createPostgresProjectStore(database: Database): ProjectStore {
     .where(ID_CONDITION)
     .for('no key update')
     .prepare('lock_project');
+  const selectPage = preparePageQuery(database, 'select_projects', []);
+  const selectPageByIds = preparePageQuery(database, 'select_projects_by_ids', [IDS_CONDITION]);
+  const selectOfficerPage = preparePageQuery(database, 'select_officer_projects', [
+    OFFICER_CONDITION,
+  ]);
+  const selectOfficerPageByIds = preparePageQuery(database, 'select_officer_projects_by_ids', [
+    OFFICER_CONDITION,
+    IDS_CONDITION,
+  ]);
 
   return {
     async findProject(id) {
@@ -52,20 +77,13 @@ export function createPostgresProjectStore(database: Database): ProjectStore {
       return project ?? null;
     },
 
-    listProjects: (filter, range) =>
-      database
-        .select(PROJECT_COLUMNS)
-        .from(projects)
-        .where(
-          and(
-            KEYSET.condition,
-            getScopeCondition(filter),
-            filter.ids && inArray(projects.id, filter.ids),
-          ),
-        )
-        .orderBy(...KEYSET.order)
-        .limit(KEYSET.limit)
-        .execute({ ...KEYSET.getParameters(range), officerId: filter.officerId }),
+    listProjects({ officerId, ids }, range) {
+      const parameters = { ...KEYSET.getParameters(range), officerId, ids };
+      if (ids) {
+        return (officerId ? selectOfficerPageByIds : selectPageByIds).execute(parameters);
+      }
+      return (officerId ? selectOfficerPage : selectPage).execute(parameters);
+    },
 
     listVersions: scope =>
       database
