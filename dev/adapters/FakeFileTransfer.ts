@@ -7,10 +7,11 @@ import type {
 import type { Fetch } from './FakeNetwork';
 import type { InMemoryFileSystem } from './InMemoryFileSystem';
 
-const STALL_TIMEOUT_MS = 60_000;
+const DEFAULT_STALL_TIMEOUT_MS = 60_000;
 
-function addStallTimeout(signal: AbortSignal): AbortSignal {
-  return AbortSignal.any([signal, AbortSignal.timeout(STALL_TIMEOUT_MS)]);
+function createTransferSignal(request: DownloadRequest): AbortSignal {
+  const { signal, stallTimeoutMs = DEFAULT_STALL_TIMEOUT_MS } = request;
+  return AbortSignal.any([signal, AbortSignal.timeout(stallTimeoutMs)]);
 }
 
 export class FakeFileTransfer implements FileTransfer {
@@ -30,14 +31,18 @@ export class FakeFileTransfer implements FileTransfer {
       method: 'POST',
       headers: request.headers,
       body,
-      signal: addStallTimeout(request.signal),
+      signal: createTransferSignal(request),
     });
     request.onProgress?.(bytes.length);
     return { status: response.status, body: await response.text() };
   }
 
-  async downloadFile({ url, headers, path, signal }: DownloadRequest): Promise<TransferResponse> {
-    const response = await this.sendRequest(url, { headers, signal: addStallTimeout(signal) });
+  async downloadFile(request: DownloadRequest): Promise<TransferResponse> {
+    const { url, headers, path } = request;
+    const response = await this.sendRequest(url, {
+      headers,
+      signal: createTransferSignal(request),
+    });
     if (!response.ok) {
       return { status: response.status, body: await response.text() };
     }

@@ -87,13 +87,12 @@ export function scheduleUpdate(timeline: Timeline, work: DemoWork, visit: Visit)
   timeline.scheduleAction(daysAgo, random.getFloat(9.5, 14), async client => {
     const capture = { ...fix, capturedAt: new Date(client.time).toISOString() };
     const provenance = source === 'camera' ? { source, ...capture } : { source };
-    const attachmentIds: string[] = [];
-    for (const [index, photo] of photos.entries()) {
-      const fields = { ...provenance, updateId, id: createSeedId(`${updateId} photo ${index}`) };
-      attachmentIds.push(
-        await uploadFile(client, author, { ...fields, kind: 'photo' }, await photo),
-      );
-    }
+    const attachmentIds = await Promise.all(
+      photos.map(async (photo, index) => {
+        const fields = { ...provenance, updateId, id: createSeedId(`${updateId} photo ${index}`) };
+        return uploadFile(client, author, { ...fields, kind: 'photo' }, await photo);
+      }),
+    );
     if (documentTitle) {
       attachmentIds.push(await uploadDocument(client, author, work, documentTitle, { updateId }));
     }

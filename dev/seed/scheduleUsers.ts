@@ -21,13 +21,11 @@ function createUser(client: SeedClient, user: DemoUser, password: string): Promi
 }
 
 export function scheduleUsers(timeline: Timeline): void {
-  timeline.scheduleAction(FIRST_DAY_DAYS_AGO, 10, ({ options, time }) =>
-    bootstrapAdmin(
-      options.persistence,
-      { ...admin, password: DEMO_PASSWORD },
-      new Date(time).toISOString(),
-    ),
-  );
+  timeline.scheduleAction(FIRST_DAY_DAYS_AGO, 10, async client => {
+    const now = new Date(client.time).toISOString();
+    await bootstrapAdmin(client.options.persistence, { ...admin, password: DEMO_PASSWORD }, now);
+    await client.signIn(admin, DEMO_PASSWORD);
+  });
 
   const staff = [reviewer, viewer, ...Object.values(FIELD_OFFICERS)];
   for (const user of [...staff, DISABLED_OFFICER]) {

@@ -50,7 +50,7 @@ function scheduleCreation(timeline: Timeline, work: DemoWork): void {
 function scheduleApprovedUpdates(timeline: Timeline, work: DemoWork): void {
   const { startDaysAgo, lastUpdateDaysAgo, physicalPct } = work;
   const random = createRandom(work.costLakh);
-  const updateCount = Math.min(5, Math.ceil(physicalPct / 14));
+  const updateCount = Math.min(4, Math.ceil(physicalPct / 14));
   for (const updateNumber of range(1, updateCount + 1)) {
     const fraction = updateNumber / updateCount;
     const shortfallPct = fraction < 1 ? random.getInteger(0, 5) : 0;
