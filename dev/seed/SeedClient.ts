@@ -1,6 +1,5 @@
 import { DEVICE_HEADER, type SessionResponse } from '@kosmark/domain';
 import type { FastifyInstance, InjectOptions } from 'fastify';
-import { writeFile } from 'node:fs/promises';
 import { v5 as createNameBasedId } from 'uuid';
 import { createServer, type ServerOptions } from '../../server/src/createServer';
 import type { DemoUser } from './demoUsers';
@@ -19,16 +18,10 @@ export class SeedClient {
   private readonly accessTokens = new Map<DemoUser, string>();
 
   constructor(readonly options: ServerOptions) {
-    const { persistence, mediaStorage } = options;
     this.server = createServer({
       ...options,
       // The caller goes on to serve from the same persistence.
-      persistence: { ...persistence, close: async () => {} },
-      // Demo files need no flush, which would add seconds.
-      mediaStorage: {
-        ...mediaStorage,
-        writeFile: (key, content) => writeFile(mediaStorage.getFilePath(key), content),
-      },
+      persistence: { ...options.persistence, close: async () => {} },
       getTime: () => this.time,
     });
   }
