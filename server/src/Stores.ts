@@ -6,6 +6,7 @@ import type { FinancialEntryStore } from './features/finance';
 import type { HindranceStore } from './features/hindrances';
 import type { NotificationStore } from './features/notifications';
 import type { ProjectStore } from './features/projects';
+import type { ReportStore } from './features/reports';
 import type { UpdateStore } from './features/updates';
 import type { UserStore } from './features/users';
 import type { EventPublisher } from './shared/events/ServerEvent';
@@ -21,6 +22,7 @@ export interface Stores {
   idempotency: IdempotencyStore;
   notifications: NotificationStore;
   projects: ProjectStore;
+  reports: ReportStore;
   sessions: SessionStore;
   signInFailures: SignInFailureStore;
   updates: UpdateStore;

@@ -6,6 +6,7 @@ import { createPostgresFinancialEntryStore } from './features/finance';
 import { createPostgresHindranceStore } from './features/hindrances';
 import { createPostgresNotificationStore } from './features/notifications';
 import { createPostgresProjectStore } from './features/projects';
+import { createPostgresReportStore } from './features/reports';
 import { createPostgresUpdateStore } from './features/updates';
 import { createPostgresUserStore } from './features/users';
 import type { Database } from './shared/database/connection';
@@ -22,6 +23,7 @@ export function createPostgresStores(database: Database): Stores {
     idempotency: createPostgresIdempotencyStore(database),
     notifications: createPostgresNotificationStore(database),
     projects: createPostgresProjectStore(database),
+    reports: createPostgresReportStore(database),
     sessions: createPostgresSessionStore(database),
     signInFailures: createPostgresSignInFailureStore(database),
     updates: createPostgresUpdateStore(database),

@@ -6,6 +6,7 @@ import { registerFinanceRoutes } from './features/finance';
 import { registerHindranceRoutes } from './features/hindrances';
 import { registerNotificationRoutes } from './features/notifications';
 import { registerProjectRoutes } from './features/projects';
+import { registerReportRoutes } from './features/reports';
 import { registerUpdateRoutes } from './features/updates';
 import { registerUserRoutes } from './features/users';
 import type { Router } from './shared/http/routing';
@@ -20,6 +21,7 @@ export async function registerProtectedRoutes(router: Router): Promise<void> {
   registerHindranceRoutes(router);
   registerNotificationRoutes(router);
   registerProjectRoutes(router);
+  registerReportRoutes(router);
   registerUpdateRoutes(router);
   registerUserRoutes(router);
 }

@@ -7,6 +7,7 @@ import { InMemoryHindranceStore } from './InMemoryHindranceStore';
 import { InMemoryIdempotencyStore } from './InMemoryIdempotencyStore';
 import { InMemoryNotificationStore } from './InMemoryNotificationStore';
 import { InMemoryProjectStore } from './InMemoryProjectStore';
+import { InMemoryReportStore } from './InMemoryReportStore';
 import { InMemorySessionStore } from './InMemorySessionStore';
 import { InMemorySignInFailureStore } from './InMemorySignInFailureStore';
 import { InMemoryUpdateStore } from './InMemoryUpdateStore';
@@ -23,6 +24,7 @@ export function createInMemoryStores(tables: Tables): Stores {
     idempotency: new InMemoryIdempotencyStore(tables),
     notifications: new InMemoryNotificationStore(tables),
     projects: new InMemoryProjectStore(tables),
+    reports: new InMemoryReportStore(tables),
     sessions: new InMemorySessionStore(tables),
     signInFailures: new InMemorySignInFailureStore(tables),
     updates: new InMemoryUpdateStore(tables),
