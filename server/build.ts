@@ -14,6 +14,7 @@ buildSync({
   entryPoints: [...COMMAND_FILES, ...workerFiles].map(file => path.join(SOURCE_DIRECTORY, file)),
   entryNames: '[name]',
   outdir: OUTPUT_DIRECTORY,
+  tsconfig: path.join(__dirname, 'tsconfig.json'),
   bundle: true,
   platform: 'node',
   target: 'node20',

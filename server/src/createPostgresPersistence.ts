@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@kosmark/domain';
 import { noop } from 'es-toolkit';
 import { Pool, type PoolClient } from 'pg';
 import type { Persistence } from './Context';
@@ -8,6 +9,10 @@ import { notifyEvents, PostgresEventListener } from './shared/events/postgresEve
 import type { ServerEvent } from './shared/events/ServerEvent';
 import type { Stores, Transaction } from './Stores';
 
+// A new connection must prepare its statements again, so idle ones are kept.
+const IDLE_CONNECTION_TIMEOUT_MS = 10 * MINUTE_MS;
+const HEALTH_QUERY = { text: 'select 1', query_timeout: 5000 };
+
 function throwTransactionControlError(cause: Error): never {
   throw new TransactionControlError(cause);
 }
@@ -15,7 +20,7 @@ function throwTransactionControlError(cause: Error): never {
 export function createPostgresPersistence(databaseUrl: string): Persistence {
   const connectionConfig = createConnectionConfig(databaseUrl);
   const eventListener = new PostgresEventListener(connectionConfig);
-  const pool = new Pool(connectionConfig);
+  const pool = new Pool({ ...connectionConfig, idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS });
   // A lost connection rejects its queries and leaves the pool. Without listeners it would also
   // terminate the process.
   pool.on('error', noop);
@@ -58,7 +63,7 @@ export function createPostgresPersistence(databaseUrl: string): Persistence {
     runInTransaction,
     subscribeToEvents: subscriber => eventListener.startListening(subscriber),
     checkHealth: async () => {
-      await pool.query('select 1');
+      await pool.query(HEALTH_QUERY);
     },
     close: async () => {
       await Promise.all([eventListener.stopListening(), pool.end()]);
