@@ -1,0 +1,88 @@
+import ts from 'typescript';
+
+interface StyleRule {
+  /** The style declarations. */
+  d?: unknown[];
+  variables?: unknown[];
+}
+
+/** NativeWind's compiled rules, by class name. */
+export type NativeRules = Record<
+  string,
+  { normal?: StyleRule[]; important?: StyleRule[]; warnings?: unknown[] }
+>;
+
+const CLASS_HOLDER_PATTERN = /(class(_?names?|es)?|^clsx)$/i;
+
+function hasNativeStyle(className: string, rules: NativeRules): boolean {
+  const { normal = [], important = [], warnings = [] } = rules[className] ?? {};
+  return (
+    warnings.length === 0 &&
+    [...normal, ...important].some(rule => rule.d?.length || rule.variables?.length)
+  );
+}
+
+function getHolderName(node: ts.Node): string | null {
+  if (ts.isCallExpression(node)) {
+    return node.expression.getText();
+  }
+  return ts.isJsxAttribute(node) || ts.isVariableDeclaration(node) ? node.name.getText() : null;
+}
+
+function isComparisonOrLookup(node: ts.Node): boolean {
+  return (
+    ts.isElementAccessExpression(node) ||
+    (ts.isBinaryExpression(node) && ['===', '!==', 'in'].includes(node.operatorToken.getText()))
+  );
+}
+
+function isValueLiteral(node: ts.Node): node is ts.StringLiteralLike {
+  return (
+    ts.isStringLiteralLike(node) &&
+    !isComparisonOrLookup(node.parent) &&
+    !ts.isLiteralTypeNode(node.parent) &&
+    !(ts.isPropertyAssignment(node.parent) && node.parent.name === node)
+  );
+}
+
+/**
+ * A string is a class list if its nearest attribute, variable or call is named as one
+ * (`className`, `TONE_CLASSES`, `clsx`), or if it contains a hyphenated class that resolves.
+ */
+function isClassList(literal: ts.Node, words: string[], rules: NativeRules): boolean {
+  const holder = ts.findAncestor(literal, node => getHolderName(node) !== null);
+  return (
+    CLASS_HOLDER_PATTERN.test((holder && getHolderName(holder)) ?? '') ||
+    words.some(word => word.includes('-') && hasNativeStyle(word, rules))
+  );
+}
+
+/** Returns an error for each class in `sourceText` that has no effect on a phone. */
+export function findUnresolvedClasses(
+  filePath: string,
+  sourceText: string,
+  rules: NativeRules,
+): string[] {
+  const sourceFile = ts.createSourceFile(filePath, sourceText, ts.ScriptTarget.Latest, true);
+  const errors: string[] = [];
+
+  function visitNode(node: ts.Node): void {
+    if (
+      isValueLiteral(node) ||
+      ts.isTemplateHead(node) ||
+      ts.isTemplateMiddleOrTemplateTail(node)
+    ) {
+      const words = node.text.split(/\s+/).filter(Boolean);
+      if (isClassList(node, words, rules)) {
+        const { line } = sourceFile.getLineAndCharacterOfPosition(node.getStart());
+        for (const className of words.filter(word => !hasNativeStyle(word, rules))) {
+          errors.push(`${filePath}:${line + 1}: class "${className}" has no native style`);
+        }
+      }
+    }
+    node.forEachChild(visitNode);
+  }
+
+  visitNode(sourceFile);
+  return errors;
+}

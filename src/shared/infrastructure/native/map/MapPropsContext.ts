@@ -1,0 +1,14 @@
+import { createContext, useContext } from 'react';
+import type { MapViewProps } from '../../../application/ports';
+
+type MapChildProps = Omit<MapViewProps, 'accessibilityLabel' | 'bounds'>;
+
+/**
+ * The clustering library rebuilds its index whenever its `children` change identity. The children
+ * read changing props from this context instead, so that only a new `pins` array rebuilds it.
+ */
+export const MapPropsContext = createContext<MapChildProps>({ colorScheme: 'light', pins: [] });
+
+export function useMapProps(): MapChildProps {
+  return useContext(MapPropsContext);
+}
