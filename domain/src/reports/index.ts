@@ -3,4 +3,3 @@ export * from './monthlyReport';
 export * from './reportFiles';
 export * from './reportPeriod';
 export * from './reportRecords';
-export * from './weightedProgress';

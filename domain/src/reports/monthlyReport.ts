@@ -2,6 +2,7 @@ import { groupBy } from 'es-toolkit/array';
 import { getCalendarDate, type CalendarDate } from '../dates/calendar';
 import type { Amount } from '../money/amount';
 import { calculateFinancialPct, sumAmounts } from '../money/arithmetic';
+import { calculateProjectTotals, type ProjectTotals } from '../portfolio/projectTotals';
 import type { ProjectStatus } from '../projects/project';
 import { getOriginalTerm, getTermOnDate } from '../projects/revisions';
 import {
@@ -19,7 +20,6 @@ import {
   listOrderRemarks,
   listStallRemarks,
 } from './reportRemarks';
-import { calculateWeightedPhysicalPct } from './weightedProgress';
 
 /** The figures of one project, one scheme or the whole report. */
 export interface ReportFigures extends PhysicalProgress, Spending {
@@ -121,25 +121,28 @@ function buildRow(project: ProjectHistory, serial: number, period: ReportPeriod)
   };
 }
 
+function calculateTotals(rows: ReportRow[], physicalField: keyof PhysicalProgress): ProjectTotals {
+  return calculateProjectTotals(
+    rows.map(row => ({
+      sanctionedCost: row.revisedCost,
+      spentAmount: row.spentInAll,
+      physicalPct: row[physicalField],
+    })),
+  );
+}
+
 function sumFigures(rows: ReportRow[]): ReportFigures {
-  const sumField = (field: keyof Spending | 'originalCost' | 'revisedCost'): Amount =>
-    sumAmounts(rows.map(row => row[field]));
-  const averageField = (field: keyof PhysicalProgress): number =>
-    calculateWeightedPhysicalPct(
-      rows.map(row => ({ physicalPct: row[field], sanctionedCost: row.revisedCost })),
-    );
-  const revisedCost = sumField('revisedCost');
-  const spentInAll = sumField('spentInAll');
+  const totals = calculateTotals(rows, 'physicalPctThisMonth');
   return {
-    originalCost: sumField('originalCost'),
-    revisedCost,
-    physicalPctLastMonth: averageField('physicalPctLastMonth'),
-    physicalPctThisMonth: averageField('physicalPctThisMonth'),
-    spentUpToLastMarch: sumField('spentUpToLastMarch'),
-    spentThisYear: sumField('spentThisYear'),
-    spentThisMonth: sumField('spentThisMonth'),
-    spentInAll,
-    financialPct: calculateFinancialPct(spentInAll, revisedCost),
+    originalCost: sumAmounts(rows.map(row => row.originalCost)),
+    revisedCost: totals.sanctionedCost,
+    physicalPctLastMonth: calculateTotals(rows, 'physicalPctLastMonth').physicalPct,
+    physicalPctThisMonth: totals.physicalPct,
+    spentUpToLastMarch: sumAmounts(rows.map(row => row.spentUpToLastMarch)),
+    spentThisYear: sumAmounts(rows.map(row => row.spentThisYear)),
+    spentThisMonth: sumAmounts(rows.map(row => row.spentThisMonth)),
+    spentInAll: totals.spentAmount,
+    financialPct: totals.financialPct,
   };
 }
 

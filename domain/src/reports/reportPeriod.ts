@@ -33,6 +33,11 @@ export function addMonths(month: CalendarMonth, monthCount: number): CalendarMon
   return getCalendarMonth(firstDay.toISOString());
 }
 
+/** April of `startYear` to the following March. */
+export function listFinancialYearMonths(startYear: number): CalendarMonth[] {
+  return MONTH_NAMES.map((_name, index) => addMonths(`${startYear}-04`, index));
+}
+
 /** `December 2026` */
 export function formatMonth(month: CalendarMonth): string {
   return `${MONTH_NAMES[Number(month.slice(5)) - 1]} ${month.slice(0, 4)}`;

@@ -31,8 +31,8 @@ export interface ReportPhoto {
     ProgressUpdate,
     'physicalPct' | 'effectiveAt' | 'authorName' | 'evidenceFlags' | 'lat' | 'lng' | 'distanceM'
   >;
-  /** A JPEG with an aspect ratio of 4:3. */
-  dataUrl: string;
+  /** Has an aspect ratio of 4:3. */
+  jpeg: Uint8Array;
 }
 
 export interface ProjectReportTask extends ReportOrigin {

@@ -7,14 +7,13 @@ import type { ReportPhoto } from './ReportTask';
 const PRINT_SIZE = { width: 880, height: 660 };
 const PRINT_QUALITY = 70;
 
-async function readPrintImage(filePath: string): Promise<string> {
+function readPrintImage(filePath: string): Promise<Buffer> {
   // `contain` pads the photo, because cropping would remove evidence.
-  const jpeg = await sharp(filePath)
+  return sharp(filePath)
     .autoOrient()
     .resize({ ...PRINT_SIZE, fit: 'contain', background: 'whitesmoke' })
     .jpeg({ quality: PRINT_QUALITY })
     .toBuffer();
-  return `data:image/jpeg;base64,${jpeg.toString('base64')}`;
 }
 
 /** Takes as many photos as one update can hold from the approved updates, newest capture first. */
@@ -39,7 +38,7 @@ export async function loadLatestPhotos(
   return Promise.all(
     photos.slice(0, MAX_PHOTO_COUNT).map(async photo => ({
       ...photo,
-      dataUrl: await readPrintImage(mediaStorage.getFilePath(photo.attachment.remoteKey)),
+      jpeg: await readPrintImage(mediaStorage.getFilePath(photo.attachment.remoteKey)),
     })),
   );
 }

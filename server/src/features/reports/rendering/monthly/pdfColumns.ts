@@ -3,116 +3,108 @@ import {
   formatFinancialPct,
   formatLakh,
   PROJECT_STATUS_LABELS,
-  type Amount,
   type ReportFigures,
   type ReportRow,
 } from '@kosmark/domain';
-import type { Content, TableCell } from 'pdfmake/interfaces';
-import { buildText } from '../pdfText';
+import type { Alignment, Paragraph } from '../pdf/elements';
 import { COLORS } from '../reportStyle';
 
-// A4 is too narrow for 19 columns, so related texts and the three dates share a cell.
-export const COLUMN_WIDTHS = [18, 131, 72, 45, 45, 43, 21, 21, 45, 45, 40, 45, 29, 107];
-
-const SPANNED_CELL: TableCell = {};
-
-export function buildHeaderRows(): TableCell[][] {
-  const buildHeader = (text: string, span: { rowSpan?: number; colSpan?: number }): TableCell => ({
-    text,
-    ...span,
-    bold: true,
-    alignment: 'center',
-    fillColor: COLORS.headerFill,
-  });
-  const headers: [title: string, ...subtitles: string[]][] = [
-    ['Sr. no.'],
-    ['Code and name of work'],
-    ['Contractor and officers'],
-    ['Sanctioned cost (₹ lakh)', 'Original', 'Revised'],
-    ['Start\nTarget\nExtended'],
-    ['Physical', 'Last month', 'This month'],
-    ['Spent (₹ lakh)', 'Up to last March', 'This year', 'This month', 'In all'],
-    ['Financial'],
-    ['Status and remarks'],
-  ];
-  return [
-    headers.flatMap(([title, ...subtitles]) =>
-      subtitles.length > 0
-        ? spanColumns(buildHeader(title, { colSpan: subtitles.length }), subtitles.length)
-        : [buildHeader(title, { rowSpan: 2 })],
-    ),
-    headers.flatMap(([, ...subtitles]) =>
-      subtitles.length > 0 ? subtitles.map(subtitle => buildHeader(subtitle, {})) : [SPANNED_CELL],
-    ),
-  ];
+interface PdfColumn {
+  title: string;
+  width: number;
+  alignment?: Alignment;
+  listParagraphs: (row: ReportRow) => Paragraph[];
+  formatTotal?: (figures: ReportFigures, label: string) => string;
 }
 
-/** pdfmake requires a placeholder for each column that `cell` covers. */
-function spanColumns(cell: TableCell, columnCount: number): TableCell[] {
-  return [cell, ...Array<TableCell>(columnCount - 1).fill(SPANNED_CELL)];
-}
-
-function listFigureTexts(figures: ReportFigures): { costs: string[]; progress: string[] } {
-  const formatAmounts = (...amounts: Amount[]): string[] => amounts.map(formatLakh);
-  const { spentUpToLastMarch, spentThisYear, spentThisMonth, spentInAll } = figures;
+function defineFigureColumn(
+  title: string,
+  width: number,
+  formatFigure: (figures: ReportFigures) => string,
+): PdfColumn {
   return {
-    costs: formatAmounts(figures.originalCost, figures.revisedCost),
-    progress: [
-      `${figures.physicalPctLastMonth}%`,
-      `${figures.physicalPctThisMonth}%`,
-      ...formatAmounts(spentUpToLastMarch, spentThisYear, spentThisMonth, spentInAll),
-      formatFinancialPct(figures.financialPct),
-    ],
-  };
-}
-
-function buildDateLines({ startDate, originalTargetDate, extendedTargetDate }: ReportRow): Content {
-  return {
-    stack: [
-      { text: formatDate(startDate), color: COLORS.secondaryText },
-      formatDate(originalTargetDate),
-      ...(extendedTargetDate ? [{ text: formatDate(extendedTargetDate), bold: true }] : []),
-    ],
+    title,
+    width,
     alignment: 'right',
+    listParagraphs: row => [{ text: formatFigure(row) }],
+    formatTotal: formatFigure,
   };
 }
 
-export function buildSchemeRow(scheme: string): TableCell[] {
-  const style = { bold: true, fontSize: 7.5, color: COLORS.accent, fillColor: COLORS.accentFill };
-  const colSpan = COLUMN_WIDTHS.length;
-  return spanColumns({ ...buildText(scheme, style), colSpan }, colSpan);
-}
-
-export function buildProjectRow(row: ReportRow): TableCell[] {
-  const { costs, progress } = listFigureTexts(row);
-  const buildFigure = (text: string): TableCell => ({ text, alignment: 'right' });
-  const statusColor = row.status === 'stalled' ? COLORS.danger : COLORS.text;
-  return [
-    buildFigure(String(row.serial)),
-    [buildText(row.code, { bold: true }), buildText(row.name)],
-    [
-      buildText(row.contractor ?? '–'),
-      buildText(row.officerNames.join(', '), { color: COLORS.secondaryText }),
+const WORK_COLUMNS: PdfColumn[] = [
+  {
+    title: 'Sr. no.',
+    width: 27,
+    alignment: 'center',
+    listParagraphs: row => [{ text: String(row.serial) }],
+  },
+  {
+    title: 'Code and name',
+    width: 133,
+    listParagraphs: row => [{ text: row.code, isBold: true }, { text: row.name }],
+    formatTotal: (_figures, label) => label,
+  },
+  {
+    title: 'Contractor and officers',
+    width: 76,
+    listParagraphs: row => [
+      { text: row.contractor ?? '–' },
+      { text: row.officerNames.join(', '), color: COLORS.secondaryText },
     ],
-    ...costs.map(buildFigure),
-    buildDateLines(row),
-    ...progress.map(buildFigure),
-    [
-      { text: PROJECT_STATUS_LABELS[row.status], bold: true, color: statusColor },
-      ...row.remarks.map(remark => buildText(remark, { marginTop: 1.5 })),
-    ],
-  ];
-}
+  },
+];
 
-export function buildTotalRow(
-  label: string,
-  figures: ReportFigures,
-  fillColor: string,
-): TableCell[] {
-  const { costs, progress } = listFigureTexts(figures);
-  const style = { bold: true, alignment: 'right', fillColor } as const;
-  return [
-    ...spanColumns({ text: label, colSpan: 3, ...style }, 3),
-    ...[...costs, '', ...progress, ''].map(text => ({ text, ...style })),
-  ];
-}
+const DATES_COLUMN: PdfColumn = {
+  title: 'Start, target, extended',
+  width: 50,
+  alignment: 'right',
+  listParagraphs: ({ startDate, originalTargetDate, extendedTargetDate }) => [
+    { text: formatDate(startDate), color: COLORS.secondaryText },
+    { text: formatDate(originalTargetDate) },
+    { text: extendedTargetDate ? formatDate(extendedTargetDate) : '', isBold: true },
+  ],
+};
+
+const STATUS_COLUMN: PdfColumn = {
+  title: 'Status and remarks',
+  width: 108,
+  listParagraphs: ({ status, remarks }) => [
+    {
+      text: PROJECT_STATUS_LABELS[status],
+      isBold: true,
+      color: status === 'stalled' ? COLORS.danger : COLORS.text,
+    },
+    ...remarks.map(remark => ({ text: `• ${remark}` })),
+  ],
+};
+
+/** A4 is too narrow for the workbook's 19 columns, so related texts and the dates share a cell. */
+export const PDF_COLUMN_GROUPS: { title: string; columns: PdfColumn[] }[] = [
+  { title: 'Work', columns: WORK_COLUMNS },
+  {
+    title: 'Sanctioned cost (₹ lakh)',
+    columns: [
+      defineFigureColumn('Original', 52, figures => formatLakh(figures.originalCost)),
+      defineFigureColumn('Revised', 52, figures => formatLakh(figures.revisedCost)),
+    ],
+  },
+  { title: 'Dates', columns: [DATES_COLUMN] },
+  {
+    title: 'Physical',
+    columns: [
+      defineFigureColumn('Last month', 28, figures => `${figures.physicalPctLastMonth}%`),
+      defineFigureColumn('This month', 28, figures => `${figures.physicalPctThisMonth}%`),
+    ],
+  },
+  {
+    title: 'Spent (₹ lakh)',
+    columns: [
+      defineFigureColumn('Up to last March', 52, figures => formatLakh(figures.spentUpToLastMarch)),
+      defineFigureColumn('This year', 52, figures => formatLakh(figures.spentThisYear)),
+      defineFigureColumn('This month', 48, figures => formatLakh(figures.spentThisMonth)),
+      defineFigureColumn('In all', 52, figures => formatLakh(figures.spentInAll)),
+      defineFigureColumn('Financial %', 36, figures => formatFinancialPct(figures.financialPct)),
+    ],
+  },
+  { title: 'Position', columns: [STATUS_COLUMN] },
+];

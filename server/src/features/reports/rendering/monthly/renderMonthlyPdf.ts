@@ -4,15 +4,16 @@ import {
   type MonthlyReport,
   type SchemeGroup,
 } from '@kosmark/domain';
-import type { Content, TableCell } from 'pdfmake/interfaces';
 import type { ReportOrigin } from '../../application/ReportTask';
 import {
   buildLetterhead,
   buildSignatureLines,
+  buildSpacer,
   buildStatisticTiles,
-  createGridLayout,
-  renderPdf,
-} from '../pdfDocument';
+  buildTextBlock,
+} from '../pdf/commonElements';
+import type { PdfElement, Section } from '../pdf/elements';
+import { PAGE_FORMATS, renderPdf } from '../pdf/renderPdf';
 import { COLORS } from '../reportStyle';
 import {
   formatTitle,
@@ -21,79 +22,72 @@ import {
   listSubtitles,
   NO_WORKS_MESSAGE,
 } from './monthlyWording';
-import {
-  buildHeaderRows,
-  buildProjectRow,
-  buildSchemeRow,
-  buildTotalRow,
-  COLUMN_WIDTHS,
-} from './pdfColumns';
+import { buildHeaderRows, buildProjectRow, buildTotalRow } from './pdfRows';
 
-const CELL_PADDING = 2.9;
+const WIDTH = PAGE_FORMATS.landscape.contentWidth;
 
-function buildOverview({ projectCount, total }: MonthlyReport): Content {
-  return buildStatisticTiles([
-    { label: 'Works', value: String(projectCount) },
-    { label: 'Sanctioned (₹ lakh)', value: formatLakh(total.revisedCost) },
-    { label: 'Spent this month', value: formatLakh(total.spentThisMonth) },
-    { label: 'Spent this year', value: formatLakh(total.spentThisYear) },
-    { label: 'Spent in all', value: formatLakh(total.spentInAll) },
-    { label: 'Physical progress', value: `${total.physicalPctThisMonth}%` },
-    { label: 'Financial progress', value: formatFinancialPct(total.financialPct) },
-  ]);
-}
-
-/** Each scheme has its own table, so its name repeats with the column titles on every page. */
-function buildSchemeTable(group: SchemeGroup, closingRows: TableCell[][]): Content {
-  const { scheme, rows, subtotal } = group;
-  const headerRows = [buildSchemeRow(scheme), ...buildHeaderRows()];
-  return {
-    layout: createGridLayout(CELL_PADDING),
-    table: {
-      widths: COLUMN_WIDTHS,
-      headerRows: headerRows.length,
-      keepWithHeaderRows: 1,
-      dontBreakRows: true,
-      body: [
-        ...headerRows,
-        ...rows.map(buildProjectRow),
-        buildTotalRow(`Subtotal, ${formatWorkCount(rows.length)}`, subtotal, COLORS.subtleFill),
-        ...closingRows,
-      ],
-    },
-    marginBottom: 10,
-  };
-}
-
-function buildTables({ groups, projectCount, total }: MonthlyReport): Content {
-  const totalRow = buildTotalRow(
-    `Grand total, ${formatWorkCount(projectCount)}`,
-    total,
-    COLORS.headerFill,
-  );
-  return groups.map(group => buildSchemeTable(group, group === groups.at(-1) ? [totalRow] : []));
-}
-
-function buildBody(report: MonthlyReport): Content[] {
-  if (report.projectCount === 0) {
-    return [{ text: NO_WORKS_MESSAGE, fontSize: 11, alignment: 'center', marginTop: 80 }];
+function buildOverview({ projectCount, total }: MonthlyReport): PdfElement {
+  if (projectCount === 0) {
+    return buildTextBlock(WIDTH, 11, [{ text: NO_WORKS_MESSAGE }]);
   }
-  const notes = { ol: listNotes(report.period), color: COLORS.secondaryText };
+  return buildStatisticTiles(WIDTH, {
+    Works: String(projectCount),
+    'Sanctioned (₹ lakh)': formatLakh(total.revisedCost),
+    'Spent this month': formatLakh(total.spentThisMonth),
+    'Spent this year': formatLakh(total.spentThisYear),
+    'Spent in all': formatLakh(total.spentInAll),
+    'Physical progress': `${total.physicalPctThisMonth}%`,
+    'Financial progress': formatFinancialPct(total.financialPct),
+  });
+}
+
+function buildClosing({ period, projectCount, total }: MonthlyReport): PdfElement[] {
+  const notes = listNotes(period).map((note, index) => ({
+    text: `${index + 1}. ${note}`,
+    color: COLORS.secondaryText,
+  }));
   return [
-    buildOverview(report),
-    buildTables(report),
-    { stack: [notes, buildSignatureLines()], unbreakable: true },
+    buildTotalRow(`Grand total, ${formatWorkCount(projectCount)}`, total, COLORS.accentFill),
+    buildSpacer(8),
+    buildTextBlock(WIDTH, 6.5, notes),
+    buildSignatureLines(WIDTH),
   ];
 }
 
+/** The last row stays with the subtotal and `closing`, so that no page holds only those. */
+function buildSchemeSection(
+  { scheme, rows, subtotal }: SchemeGroup,
+  closing: PdfElement[],
+): Section {
+  const projectRows = rows.map(buildProjectRow);
+  const subtotalRow = buildTotalRow(
+    `Subtotal, ${formatWorkCount(rows.length)}`,
+    subtotal,
+    COLORS.subtleFill,
+  );
+  return {
+    header: [
+      buildSpacer(9),
+      buildTextBlock(WIDTH, 9, [{ text: scheme, isBold: true, color: COLORS.accent }]),
+      buildSpacer(3),
+      ...buildHeaderRows(),
+    ],
+    groups: [
+      ...projectRows.slice(0, -1).map(row => [row]),
+      [...projectRows.slice(-1), subtotalRow, ...closing],
+    ],
+  };
+}
+
 export function renderMonthlyPdf(report: MonthlyReport, origin: ReportOrigin): Promise<Buffer> {
-  const title = formatTitle(report.period);
-  return renderPdf({
-    title,
-    origin,
-    orientation: 'landscape',
-    margin: 24,
-    fontSize: 6.5,
-    content: [buildLetterhead(title, listSubtitles(report.period, origin)), ...buildBody(report)],
-  });
+  const { period, groups } = report;
+  const title = formatTitle(period);
+  const letterhead = buildLetterhead(WIDTH, title, listSubtitles(period, origin));
+  const sections = [
+    { groups: [[...letterhead, buildOverview(report)]] },
+    ...groups.map(group =>
+      buildSchemeSection(group, group === groups.at(-1) ? buildClosing(report) : []),
+    ),
+  ];
+  return renderPdf({ title, origin, orientation: 'landscape', sections });
 }

@@ -83,7 +83,7 @@ function buildProjectRow(row: ReportRow): Row {
     estimateLineCount(cell, width),
   );
   const height = Math.min(Math.max(...lineCounts) * LINE_HEIGHT + ROW_PADDING, MAX_ROW_HEIGHT);
-  return cells.map(cell => ({ ...GRID_STYLE, height, ...cell }));
+  return cells.map(cell => ({ height, ...GRID_STYLE, ...cell }));
 }
 
 function buildTotalRow(label: string, figures: ReportFigures, backgroundColor: string): Row {

@@ -31,7 +31,7 @@ function defineTextColumn(
   width: number,
   getText: (row: ReportRow) => string,
 ): WorkbookColumn {
-  return { title, width, buildCell: row => ({ ...buildTextCell(getText(row)), wrap: true }) };
+  return { title, width, buildCell: row => ({ wrap: true, ...buildTextCell(getText(row)) }) };
 }
 
 function defineDateColumn(
@@ -89,6 +89,10 @@ export const WORKBOOK_COLUMNS: WorkbookColumn[] = [
   defineAmountColumn('Spent this month', figures => figures.spentThisMonth),
   defineAmountColumn('Spent in all', figures => figures.spentInAll),
   definePctColumn('Financial %', '0.00', figures => figures.financialPct),
-  defineTextColumn('Status', 11, row => PROJECT_STATUS_LABELS[row.status]),
+  {
+    title: 'Status',
+    width: 11,
+    buildCell: row => ({ value: PROJECT_STATUS_LABELS[row.status], align: 'center' }),
+  },
   defineTextColumn('Remarks', 30, row => row.remarks.join('\n')),
 ];

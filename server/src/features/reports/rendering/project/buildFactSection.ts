@@ -12,11 +12,10 @@ import {
   WORK_TYPE_LABELS,
   type Project,
 } from '@kosmark/domain';
-import { zip } from 'es-toolkit';
-import type { Content, TableCell } from 'pdfmake/interfaces';
-import { createGridLayout } from '../pdfDocument';
-import { buildText } from '../pdfText';
+import { zipWith } from 'es-toolkit';
+import type { Cell, Section } from '../pdf/elements';
 import { COLORS } from '../reportStyle';
+import { TABLE_STYLE } from './sections';
 
 type Fact = [label: string, value: string];
 
@@ -61,21 +60,21 @@ function listTermFacts(project: Project): Fact[] {
   ];
 }
 
-function buildFactCells([label, value]: Fact): TableCell[] {
+function buildFactCells([label, value]: Fact, labelWidth: number, valueWidth: number): Cell[] {
   return [
-    { text: label, color: COLORS.secondaryText, fillColor: COLORS.subtleFill },
-    buildText(value),
+    {
+      width: labelWidth,
+      paragraphs: [{ text: label, color: COLORS.secondaryText }],
+      fillColor: COLORS.subtleFill,
+    },
+    { width: valueWidth, paragraphs: [{ text: value }] },
   ];
 }
 
-export function buildFactSection(project: Project): Content {
-  const factPairs = zip(listWorkFacts(project), listTermFacts(project));
-  return {
-    layout: createGridLayout(5),
-    table: {
-      widths: ['13%', '41%', '17%', '29%'],
-      dontBreakRows: true,
-      body: factPairs.map(facts => facts.flatMap(buildFactCells)),
-    },
-  };
+export function buildFactSection(project: Project): Section {
+  const rows = zipWith(listWorkFacts(project), listTermFacts(project), (workFact, termFact) => ({
+    ...TABLE_STYLE,
+    cells: [...buildFactCells(workFact, 66, 214), ...buildFactCells(termFact, 85, 150)],
+  }));
+  return { groups: rows.map(row => [row]) };
 }

@@ -14,20 +14,17 @@ import {
   type Revision,
 } from '@kosmark/domain';
 import { sortBy } from 'es-toolkit';
-import type { Content } from 'pdfmake/interfaces';
+import type { Section } from '../pdf/elements';
 import { buildEmptySection, buildTableSection } from './sections';
 
-export function buildMilestoneSection({ milestones, physicalPct }: Project): Content {
-  if (milestones.length === 0) {
-    return [];
-  }
+export function buildMilestoneSection({ milestones, physicalPct }: Project): Section {
   return buildTableSection({
     heading: 'Milestones',
     columns: [
-      { title: 'Due', width: '15%' },
-      { title: 'Milestone', width: '55%' },
-      { title: 'Position', width: '15%' },
-      { title: 'Cumulative', width: '15%', alignment: 'right' },
+      { title: 'Due', widthPct: 15 },
+      { title: 'Milestone', widthPct: 55 },
+      { title: 'Position', widthPct: 15 },
+      { title: 'Cumulative', widthPct: 15, alignment: 'right' },
     ],
     rows: milestones.map(({ name, date, cumulativePct }) => [
       formatDate(date),
@@ -38,18 +35,15 @@ export function buildMilestoneSection({ milestones, physicalPct }: Project): Con
   });
 }
 
-export function buildOrderSection(revisions: Revision[]): Content {
-  if (revisions.length === 0) {
-    return [];
-  }
+export function buildOrderSection(revisions: Revision[]): Section {
   return buildTableSection({
     heading: 'Time extensions and revised sanctions',
     columns: [
-      { title: 'Date', width: '15%' },
-      { title: 'Order', width: '20%' },
-      { title: 'Reason', width: '29%' },
-      { title: 'From', width: '18%', alignment: 'right' },
-      { title: 'To', width: '18%', alignment: 'right' },
+      { title: 'Date', widthPct: 15 },
+      { title: 'Order', widthPct: 20 },
+      { title: 'Reason', widthPct: 29 },
+      { title: 'From', widthPct: 18, alignment: 'right' },
+      { title: 'To', widthPct: 18, alignment: 'right' },
     ],
     rows: sortBy(revisions, ['orderDate']).map(
       ({ kind, orderDate, orderNo, reason, previousValue, newValue }) => [
@@ -62,17 +56,14 @@ export function buildOrderSection(revisions: Revision[]): Content {
   });
 }
 
-export function buildHindranceSection(hindrances: Hindrance[], today: CalendarDate): Content {
-  if (hindrances.length === 0) {
-    return [];
-  }
+export function buildHindranceSection(hindrances: Hindrance[], today: CalendarDate): Section {
   return buildTableSection({
     heading: `Hindrances (days lost: ${countDaysLost(hindrances, today)})`,
     columns: [
-      { title: 'Since', width: '15%' },
-      { title: 'Cause', width: '20%' },
-      { title: 'Remarks', width: '50%' },
-      { title: 'Cleared', width: '15%', alignment: 'right' },
+      { title: 'Since', widthPct: 15 },
+      { title: 'Cause', widthPct: 20 },
+      { title: 'Remarks', widthPct: 50 },
+      { title: 'Cleared', widthPct: 15, alignment: 'right' },
     ],
     rows: hindrances.map(({ startDate, cause, remarks, clearedDate }) => [
       formatDate(startDate),
@@ -83,18 +74,18 @@ export function buildHindranceSection(hindrances: Hindrance[], today: CalendarDa
   });
 }
 
-export function buildPaymentSection(entries: FinancialEntry[]): Content {
+export function buildPaymentSection(entries: FinancialEntry[]): Section {
   if (entries.length === 0) {
     return buildEmptySection('Payments', 'No payments are recorded.');
   }
   return buildTableSection({
     heading: 'Payments',
     columns: [
-      { title: 'Date', width: '15%' },
-      { title: 'Type', width: '20%' },
-      { title: 'Reference', width: '23%' },
-      { title: 'Entered by', width: '21%' },
-      { title: 'Amount', width: '21%', alignment: 'right' },
+      { title: 'Date', widthPct: 15 },
+      { title: 'Type', widthPct: 20 },
+      { title: 'Reference', widthPct: 23 },
+      { title: 'Entered by', widthPct: 21 },
+      { title: 'Amount', widthPct: 21, alignment: 'right' },
     ],
     rows: entries.map(entry => [
       formatDate(entry.date),
@@ -103,6 +94,6 @@ export function buildPaymentSection(entries: FinancialEntry[]): Content {
       entry.enteredByName,
       formatRupees(getSignedAmount(entry)),
     ]),
-    total: { label: 'Spent in all', value: formatRupees(calculateSpentAmount(entries)) },
+    totalRow: ['', 'Spent in all', '', '', formatRupees(calculateSpentAmount(entries))],
   });
 }

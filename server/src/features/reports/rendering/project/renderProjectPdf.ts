@@ -11,55 +11,66 @@ import {
   type CalendarDate,
   type FlaggedProject,
 } from '@kosmark/domain';
-import type { Content } from 'pdfmake/interfaces';
+import { compact } from 'es-toolkit';
 import type { ProjectReportTask } from '../../application/ReportTask';
 import {
   buildLetterhead,
   buildSignatureLines,
+  buildSpacer,
   buildStatisticTiles,
-  renderPdf,
-} from '../pdfDocument';
-import { buildText } from '../pdfText';
+  buildTextBlock,
+} from '../pdf/commonElements';
+import type { Paragraph, Section } from '../pdf/elements';
+import { renderPdf } from '../pdf/renderPdf';
 import { COLORS } from '../reportStyle';
 import { buildFactSection } from './buildFactSection';
 import { buildPhotoSection } from './buildPhotoSection';
-import { drawProgressChart } from './drawProgressChart';
+import { buildProgressChart } from './buildProgressChart';
 import {
   buildHindranceSection,
   buildMilestoneSection,
   buildOrderSection,
   buildPaymentSection,
 } from './recordSections';
-import { buildHeading } from './sections';
+import { buildHeading, CONTENT_WIDTH, FONT_SIZE } from './sections';
 
-function buildOverview(project: FlaggedProject, today: CalendarDate): Content {
-  const flagLabels = project.attentionFlags.map(flag => ATTENTION_FLAG_LABELS[flag]).join(' · ');
-  const warningStyle = { color: COLORS.danger, marginBottom: 8 };
-  return [
-    buildText(project.name, { fontSize: 12, bold: true, lineHeight: 1.1, marginBottom: 9 }),
-    buildStatisticTiles([
-      { label: 'Status', value: PROJECT_STATUS_LABELS[project.status] },
-      { label: 'Physical progress', value: `${project.physicalPct}%` },
-      { label: 'Planned progress', value: `${calculatePlannedPct(project, today)}%` },
-      { label: 'Financial progress', value: formatFinancialPct(project.financialPct) },
-    ]),
-    flagLabels ? buildText(`Needs attention: ${flagLabels}`, warningStyle) : [],
-    project.stallRemarks ? buildText(`Stalled: ${project.stallRemarks}`, warningStyle) : [],
+function listWarnings({ attentionFlags, stallRemarks }: FlaggedProject): Paragraph[] {
+  const flagLabels = attentionFlags.map(flag => ATTENTION_FLAG_LABELS[flag]).join(' · ');
+  return compact([
+    flagLabels && `Needs attention: ${flagLabels}`,
+    stallRemarks && `Stalled: ${stallRemarks}`,
+  ]).map(text => ({ text, color: COLORS.danger }));
+}
+
+function buildOverviewSection(project: FlaggedProject, today: CalendarDate): Section {
+  const details = [project.code, `Position as on ${formatDate(today)}`];
+  const elements = [
+    ...buildLetterhead(CONTENT_WIDTH, 'Project report', details),
+    buildTextBlock(CONTENT_WIDTH, 12, [{ text: project.name, isBold: true }]),
+    buildSpacer(8),
+    buildStatisticTiles(CONTENT_WIDTH, {
+      Status: PROJECT_STATUS_LABELS[project.status],
+      'Physical progress': `${project.physicalPct}%`,
+      'Planned progress': `${calculatePlannedPct(project, today)}%`,
+      'Financial progress': formatFinancialPct(project.financialPct),
+    }),
+    { ...buildTextBlock(CONTENT_WIDTH, FONT_SIZE, listWarnings(project)), paddingY: 6 },
   ];
+  return { groups: [elements] };
 }
 
 function buildChartSection(
   { project, approvals, entries }: ProjectReportTask,
   today: CalendarDate,
-): Content {
+): Section {
   const series = {
     planned: getPlanPoints(project),
     physical: buildPhysicalHistory(approvals),
     financial: buildFinancialHistory(entries, project.sanctionedCost),
   };
   return {
-    stack: [buildHeading('Progress over time'), { svg: drawProgressChart(series, today) }],
-    unbreakable: true,
+    header: buildHeading('Progress over time'),
+    groups: [[buildProgressChart(series, today)]],
   };
 }
 
@@ -70,11 +81,8 @@ export function renderProjectPdf(task: ProjectReportTask): Promise<Buffer> {
     title: `Project report, ${project.code}`,
     origin: task,
     orientation: 'portrait',
-    margin: 40,
-    fontSize: 8.5,
-    content: [
-      buildLetterhead('Project report', [project.code, `Position as on ${formatDate(today)}`]),
-      buildOverview(project, today),
+    sections: [
+      buildOverviewSection(project, today),
       buildFactSection(project),
       buildChartSection(task, today),
       buildMilestoneSection(project),
@@ -82,7 +90,7 @@ export function renderProjectPdf(task: ProjectReportTask): Promise<Buffer> {
       buildHindranceSection(task.hindrances, today),
       buildPaymentSection(task.entries),
       buildPhotoSection(task.photos),
-      buildSignatureLines(),
+      { groups: [[buildSignatureLines(CONTENT_WIDTH)]] },
     ],
   });
 }

@@ -1,71 +1,63 @@
-import type { Alignment, Content, TableCell } from 'pdfmake/interfaces';
-import { createGridLayout } from '../pdfDocument';
-import { buildText } from '../pdfText';
+import { zipWith } from 'es-toolkit';
+import { buildSpacer, buildTextBlock } from '../pdf/commonElements';
+import type { Alignment, PdfElement, Row, Section } from '../pdf/elements';
+import { PAGE_FORMATS } from '../pdf/renderPdf';
 import { COLORS } from '../reportStyle';
+
+export const CONTENT_WIDTH = PAGE_FORMATS.portrait.contentWidth;
+export const FONT_SIZE = 8.5;
+export const TABLE_STYLE = { fontSize: FONT_SIZE, paddingX: 5, paddingY: 3, hasBorders: true };
 
 interface TableColumn {
   title: string;
-  /** A share of the page's width, such as `20%`. Unlike `*`, a long word cannot widen it. */
-  width: string;
+  /** A percentage of `CONTENT_WIDTH`. */
+  widthPct: number;
   alignment?: Alignment;
 }
 
-interface TableSection {
+interface Table {
   heading: string;
   columns: TableColumn[];
   rows: string[][];
-  total?: { label: string; value: string };
+  totalRow?: string[];
 }
 
-export function buildHeading(heading: string): Content {
-  return { text: heading, fontSize: 10.5, bold: true, margin: [0, 14, 0, 5] };
-}
-
-function buildSpanningCells(content: Content, colSpan: number): TableCell[] {
-  return [{ stack: [content], colSpan }, ...Array.from({ length: colSpan - 1 }, () => ({}))];
-}
-
-/** The heading is a header row, so it stays with the table and repeats after a page break. */
-export function buildTableSection({ heading, columns, rows, total }: TableSection): Content {
-  const buildRow = (texts: string[], isBold = false): TableCell[] =>
-    texts.map((text, index) =>
-      buildText(text, { alignment: columns[index]?.alignment, bold: isBold }),
-    );
-  const body = [
-    buildSpanningCells({ stack: [buildHeading(heading)], margin: [-5, -3] }, columns.length),
-    buildRow(
-      columns.map(column => column.title),
-      true,
-    ),
-    ...rows.map(row => buildRow(row)),
+export function buildHeading(text: string): PdfElement[] {
+  return [
+    buildSpacer(13),
+    buildTextBlock(CONTENT_WIDTH, 10.5, [{ text, isBold: true }]),
+    buildSpacer(4),
   ];
-  if (total) {
-    const style = { bold: true, alignment: 'right' } as const;
-    body.push([
-      ...buildSpanningCells({ text: total.label, ...style }, columns.length - 1),
-      { text: total.value, ...style },
-    ]);
+}
+
+/** A table without rows is omitted, with its heading. */
+export function buildTableSection({ heading, columns, rows, totalRow }: Table): Section {
+  if (rows.length === 0) {
+    return { groups: [] };
+  }
+  const buildRow = (texts: string[]): Row => ({
+    ...TABLE_STYLE,
+    cells: zipWith(columns, texts, ({ widthPct, alignment }, text) => ({
+      width: (CONTENT_WIDTH * widthPct) / 100,
+      alignment,
+      paragraphs: [{ text }],
+    })),
+  });
+  const titleRow = buildRow(columns.map(column => column.title));
+  const groups = rows.map(row => [buildRow(row)]);
+  if (totalRow) {
+    groups.at(-1)?.push({ ...buildRow(totalRow), isBold: true, fillColor: COLORS.subtleFill });
   }
   return {
-    layout: {
-      ...createGridLayout(5),
-      hLineWidth: lineIndex => (lineIndex < 2 ? 0 : 0.4),
-      vLineWidth: () => 0,
-      fillColor: rowIndex => (rowIndex === 1 ? COLORS.headerFill : null),
-    },
-    table: {
-      widths: columns.map(column => column.width),
-      headerRows: 2,
-      keepWithHeaderRows: 1,
-      dontBreakRows: true,
-      body,
-    },
+    header: [...buildHeading(heading), { ...titleRow, isBold: true, fillColor: COLORS.headerFill }],
+    groups,
   };
 }
 
-export function buildEmptySection(heading: string, message: string): Content {
+export function buildEmptySection(heading: string, message: string): Section {
+  const paragraph = { text: message, color: COLORS.secondaryText };
   return {
-    stack: [buildHeading(heading), { text: message, color: COLORS.secondaryText }],
-    unbreakable: true,
+    header: buildHeading(heading),
+    groups: [[buildTextBlock(CONTENT_WIDTH, FONT_SIZE, [paragraph])]],
   };
 }

@@ -1,0 +1,2 @@
+export { ShareProjectReportButton } from './components/ShareProjectReportButton';
+export { MonthlyReportScreen } from './screens/MonthlyReportScreen';

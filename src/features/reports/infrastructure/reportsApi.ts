@@ -1,0 +1,36 @@
+import {
+  getMonthlyReportFileName,
+  getProjectReportFileName,
+  type CalendarDate,
+  type MonthlyReportQuery,
+  type ReportFormat,
+} from '@kosmark/domain';
+
+export interface ReportRequest {
+  url: string;
+  format: ReportFormat;
+  /** The name that users see. */
+  fileName: string;
+  cacheFileName: string;
+}
+
+export function createMonthlyReportRequest(query: MonthlyReportQuery): ReportRequest {
+  const { month, format } = query;
+  const fileName = getMonthlyReportFileName(query);
+  return {
+    url: `/reports/monthly?month=${month}&format=${format}`,
+    format,
+    fileName,
+    cacheFileName: fileName,
+  };
+}
+
+export function createProjectReportRequest(projectId: string, today: CalendarDate): ReportRequest {
+  return {
+    url: `/projects/${projectId}/report`,
+    format: 'pdf',
+    fileName: getProjectReportFileName(today),
+    // The media cache removes a file with this id when the user loses the project.
+    cacheFileName: `${projectId}.report.pdf`,
+  };
+}
