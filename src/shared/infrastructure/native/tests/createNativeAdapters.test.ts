@@ -20,6 +20,7 @@ jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-keychain', () => ({}));
 jest.mock('react-native-maps', () => jest.requireActual('./mapsMock'));
 jest.mock('react-native-pdf', () => ({}));
+jest.mock('react-native-permissions', () => ({}));
 jest.mock('react-native-share', () => ({}));
 
 describe('createNativeAdapters', () => {
