@@ -16,6 +16,7 @@ module.exports = {
       detail: ['14px', '20px'],
       body: ['15px', '21px'],
       title: ['16px', '22px'],
+      navigation: ['17px', '23px'],
       heading: ['19px', '25px'],
       display: ['24px', '30px'],
       hero: ['30px', '38px'],

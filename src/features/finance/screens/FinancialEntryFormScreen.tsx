@@ -1,5 +1,4 @@
 import { ENTRY_TYPE_LABELS, type FinancialEntry, type Project } from '@kosmark/domain';
-import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useApiList, useToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
@@ -9,7 +8,6 @@ import {
   createOptions,
   DateField,
   IconTile,
-  Notice,
   ProjectCaption,
   RecordFormLoader,
   ScrollBody,
@@ -52,7 +50,13 @@ function EntryForm({ project, entries, editedEntry }: EntryFormProps): ReactElem
         {mutation.conflictingRecord && (
           <ConflictNotice description={describeEntry(mutation.conflictingRecord)} />
         )}
-        <SelectField form={form} name="type" label="Type" options={TYPE_OPTIONS} />
+        <SelectField
+          form={form}
+          name="type"
+          label="Type"
+          options={TYPE_OPTIONS}
+          hint="Enter bills at their gross amount. A deduction is a recovery, such as of an advance or a penalty, not tax or deposit withheld."
+        />
         <AmountField form={form} name="amount" label="Amount" nextField="refNo" />
         <TextField
           form={form}
@@ -70,11 +74,6 @@ function EntryForm({ project, entries, editedEntry }: EntryFormProps): ReactElem
             sanctionedCost={project.sanctionedCost}
           />
         )}
-        <Notice
-          tone="neutral"
-          icon={Info}
-          message="Enter bills at their gross amount. A deduction is a recovery, such as of an advance or a penalty, not tax or deposit withheld."
-        />
         {editedEntry && (
           <DeleteEntryButton
             entry={editedEntry}

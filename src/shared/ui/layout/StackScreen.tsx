@@ -41,7 +41,7 @@ export function StackScreen({
         />
         <Text
           role="heading"
-          size="title"
+          size="navigation"
           weight="semibold"
           numberOfLines={2}
           maxFontSizeMultiplier={1.5}

@@ -8,6 +8,7 @@ const SIZE_CLASSES = {
   detail: 'text-detail',
   body: 'text-body',
   title: 'text-title',
+  navigation: 'text-navigation',
   heading: 'text-heading',
   display: 'text-display tracking-[-0.4px]',
   hero: 'text-hero tracking-[-0.6px]',
