@@ -7,6 +7,7 @@ import { FinancialEntryFormScreen } from '../../features/finance';
 import { HindranceFormScreen, HindrancesScreen } from '../../features/hindrances';
 import { NotificationsScreen } from '../../features/notifications';
 import { FilteredProjectsScreen } from '../../features/projects';
+import { MonthlyReportScreen } from '../../features/reports';
 import { ReviewUpdateScreen } from '../../features/reviews';
 import { PhotoViewerScreen, UpdateDetailScreen } from '../../features/updates';
 import type { StackParams } from '../../shared/navigation';
@@ -45,6 +46,7 @@ export function RootNavigator(): ReactElement {
         />
         <Stack.Screen name="ReviewUpdate" component={ReviewUpdateScreen} />
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        <Stack.Screen name="MonthlyReport" component={MonthlyReportScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

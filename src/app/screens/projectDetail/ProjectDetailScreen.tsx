@@ -3,6 +3,7 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProjectGuard } from '../../../features/projects';
+import { ShareProjectReportButton } from '../../../features/reports';
 import { useSync } from '../../../shared/hooks';
 import type { ProjectTab, ScreenProps } from '../../../shared/navigation';
 import { StackScreen, SyncBanner, useRefreshControl } from '../../../shared/ui';
@@ -40,7 +41,11 @@ function ProjectDetail({ project, selectedTab, onSelectTab }: ProjectDetailProps
     ...content.rows,
   ];
   return (
-    <StackScreen title={project.code} footer={content.footer}>
+    <StackScreen
+      title={project.code}
+      headerRight={<ShareProjectReportButton project={project} />}
+      footer={content.footer}
+    >
       <SyncBanner />
       <FlashList
         data={rows}
