@@ -22,19 +22,28 @@ const uploadFieldsSchema = attachmentFieldsSchema
     createRuleOptions('incomplete_coordinates', ['lat']),
   );
 
+/** The app retries `checksum_mismatch`, whereas `validation_failed` would fail its update. */
+function createTruncationError(): ApiError {
+  return new ApiError('checksum_mismatch', 'The multipart body ended before the end of file');
+}
+
+function throwParserError(error: Error): never {
+  throw error.message === 'Unexpected end of multipart data'
+    ? createTruncationError()
+    : new ApiError('validation_failed', `Invalid multipart body: ${error.message}`);
+}
+
 async function* readFileChunks(part: MultipartFile): AsyncGenerator<Buffer> {
   try {
     yield* part.file;
   } catch {
-    throw new ApiError('checksum_mismatch', 'The multipart body ended before the end of file');
+    throw createTruncationError();
   }
 }
 
 /** Parses the fields that precede the file, and leaves the file unread. */
 export async function readUpload(request: FastifyRequest): Promise<Upload> {
-  const part = await request.file({ limits: MULTIPART_LIMITS }).catch((error: Error) => {
-    throw new ApiError('validation_failed', `Invalid multipart body: ${error.message}`);
-  });
+  const part = await request.file({ limits: MULTIPART_LIMITS }).catch(throwParserError);
   if (!part) {
     throw createValidationError({}, 'file', 'the multipart body has no file part');
   }

@@ -1,5 +1,3 @@
-export { getScopeCondition } from '../../shared/database/scopeConditions';
-export { getProjectScope, type ProjectScope } from '../../shared/projectScope';
 export { buildNewProject } from './application/createProject';
 export {
   assertProjectOpen,
