@@ -1,5 +1,13 @@
 // Packages published only as ES modules, which Jest's CommonJS loader needs transformed.
-const ES_MODULE_PACKAGES = ['uuid', 'd3-[a-z]+', '@noble', 'jest-cucumber', '@cucumber'];
+const ES_MODULE_PACKAGES = [
+  'uuid',
+  'd3-[a-z]+',
+  '@noble',
+  'supercluster',
+  'kdbush',
+  'jest-cucumber',
+  '@cucumber',
+];
 const REACT_NATIVE_PACKAGES = [
   '@?react-native[^/]*',
   '@react-navigation',
