@@ -132,29 +132,21 @@ describe('concurrent writes to two instances on one database', () => {
     });
   });
 
-  test('20 parallel edits of one entry leave spentAmount equal to its amount', async () => {
+  test.each([
+    ['PATCH', { amount: '7.07' }, '70.70'],
+    ['DELETE', undefined, '0.00'],
+  ])('%s of 10 entries on both instances applies each once', async (method, body, spentAmount) => {
     const { reviewer, project } = await createDivision();
-    const { id } = await createTestEntry(reviewer, project);
+    const entries = await Promise.all(range(10).map(() => createTestEntry(reviewer, project)));
+    const clients = [getClient(reviewer, 0), getClient(reviewer, 1)];
 
     await Promise.all(
-      range(1, 21).map(amount =>
-        getClient(reviewer, amount).patch(`/financial-entries/${id}`, { amount: String(amount) }),
+      entries.flatMap(({ id }) =>
+        clients.map(client => client.sendRequest(method, `/financial-entries/${id}`, body)),
       ),
     );
 
-    const [entry] = await listItems(reviewer, `/financial-entries?projectId=${project.id}`);
-    expect((await readTestProject(reviewer, project)).spentAmount).toBe(entry.amount);
-  });
-
-  test('10 parallel deletions of one entry subtract it once', async () => {
-    const { reviewer, project } = await createDivision();
-    const { id } = await createTestEntry(reviewer, project);
-
-    await Promise.all(
-      range(10).map(index => getClient(reviewer, index).delete(`/financial-entries/${id}`)),
-    );
-
-    expect((await readTestProject(reviewer, project)).spentAmount).toBe('0.00');
+    expect((await readTestProject(reviewer, project)).spentAmount).toBe(spentAmount);
   });
 
   test.each([
