@@ -27,6 +27,14 @@ const PALETTES = [
   { sky: '#A9C4D8', haze: '#EEF3F4', farHills: '#9DB7B8', nearHills: '#719C80', field: '#76A356' },
 ];
 
+/** The whole scene and a closer view, each also mirrored. */
+const VIEWPOINT_TRANSFORMS = [
+  'scale(1)',
+  'translate(800 0) scale(-1 1)',
+  'translate(-100 -150) scale(1.3)',
+  'translate(900 -150) scale(-1.3 1.3)',
+];
+
 function drawGradient(id: string, topColor: string, bottomColor: string): string {
   return `<linearGradient id="${id}" x2="0" y2="1"><stop stop-color="${topColor}"/><stop offset="1" stop-color="${bottomColor}"/></linearGradient>`;
 }
@@ -63,5 +71,6 @@ export function drawSiteIllustration(scene: SiteScene, widthPx: number): string 
     ),
     ...DRAW_BY_WORK_TYPE[scene.workType](scene.physicalPct, random),
   ];
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 800 600" width="${widthPx}" height="${widthPx * 0.75}">${shapes.join('')}</svg>`;
+  const transform = random.pickItem(VIEWPOINT_TRANSFORMS);
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 800 600" width="${widthPx}" height="${widthPx * 0.75}"><g transform="${transform}">${shapes.join('')}</g></svg>`;
 }

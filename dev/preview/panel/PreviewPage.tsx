@@ -23,9 +23,14 @@ export function PreviewPage(): ReactElement {
   const [settings, setSettings] = useState(loadPhoneSettings);
   const [screenSize, setScreenSize] = useState(SCREEN_SIZES['390 × 844']);
   const [colorScheme, setColorScheme] = useState('light');
+  const [isPhoneLoaded, setIsPhoneLoaded] = useState(false);
 
   const getPhoneWindow = (): Window => frameRef.current?.contentWindow as Window;
-  const restartApp = (): void => getPhoneWindow().location.reload();
+
+  function restartApp(): void {
+    setIsPhoneLoaded(false);
+    getPhoneWindow().location.reload();
+  }
 
   const signIn = useMutation({
     mutationFn: async (email: string) =>
@@ -43,10 +48,11 @@ export function PreviewPage(): ReactElement {
       <iframe
         ref={frameRef}
         title="Phone"
+        onLoad={() => setIsPhoneLoaded(true)}
         src={`phone.html?device=${DEVICE_NUMBER}`}
         style={{ ...screenSize, colorScheme }}
       />
-      <aside>
+      <fieldset disabled={!isPhoneLoaded}>
         <header>
           <h1>Kosmark · Phone {DEVICE_NUMBER}</h1>
           <a href={`?device=${DEVICE_NUMBER + 1}`} target="_blank">
@@ -99,7 +105,7 @@ export function PreviewPage(): ReactElement {
         </section>
         <LocationSection settings={settings} onChange={changeSettings} />
         <FaultSection />
-      </aside>
+      </fieldset>
     </main>
   );
 }

@@ -22,7 +22,9 @@ iframe {
   box-shadow: 0 20px 50px #0f172a40;
 }
 
-aside {
+fieldset {
+  padding: 0;
+  border: 0;
   display: grid;
   gap: 12px;
   width: 380px;

@@ -74,5 +74,12 @@ export function LeafletMapView(props: MapViewProps): ReactElement {
     return showLayer(map, createPinLayer({ pins, selectedPinId, shouldCluster }, reportPress));
   }, [map, pins, selectedPinId, shouldCluster]);
 
-  return <div ref={containerRef} className="map-view" aria-label={props.accessibilityLabel} />;
+  return (
+    <div
+      ref={containerRef}
+      className="map-view"
+      data-color-scheme={colorScheme}
+      aria-label={props.accessibilityLabel}
+    />
+  );
 }

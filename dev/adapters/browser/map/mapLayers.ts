@@ -15,6 +15,7 @@ import type { MapPin, MapViewProps } from '../../../../src/shared/application/po
 import { THEME_COLORS } from '../../../../src/shared/ui/theme/colors';
 
 const SHAPE_COLOR = THEME_COLORS.light.primary;
+const PIN_TIP_HEIGHT_FRACTION = 0.92;
 const INSEPARABLE_DISTANCE_M = 40;
 
 // The phone's own marker images. Vite would bundle all of them if it saw `import.meta.url` in place.
@@ -33,7 +34,7 @@ class PinMarker extends Marker {
     const icon = new Icon({
       iconUrl: getImageUrl(`pin-${pin.status}-${pin.workType}${isSelected ? '-selected' : ''}`),
       iconSize: [width, height],
-      iconAnchor: [width / 2, height],
+      iconAnchor: [width / 2, height * PIN_TIP_HEIGHT_FRACTION],
     });
     super(pin, { icon, alt: pin.accessibilityLabel, zIndexOffset: isSelected ? 1000 : 0 });
   }
@@ -46,7 +47,7 @@ function createDot(center: Coordinates, imageName: string, size: number): Marker
 
 function createClusterGroup(onPinsPress: (pinIds: string[]) => void): FeatureGroup {
   const group = leaflet.markerClusterGroup({
-    maxClusterRadius: 50,
+    maxClusterRadius: 60,
     showCoverageOnHover: false,
     spiderfyOnMaxZoom: false,
     zoomToBoundsOnClick: false,

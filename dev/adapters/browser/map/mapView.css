@@ -14,3 +14,8 @@
   font: 700 14px/40px Inter;
   text-align: center;
 }
+
+[data-color-scheme='dark'] .map-cluster {
+  background: #f8fafc;
+  color: #0f172a;
+}
