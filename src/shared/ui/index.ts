@@ -23,6 +23,7 @@ export * from './forms/useDiscardConfirmation';
 export * from './forms/useFormExit';
 export * from './forms/useZodForm';
 export * from './forms/validationMessages';
+export * from './layout/KeyboardSafeView';
 export * from './layout/ScrollBody';
 export * from './layout/StackScreen';
 export * from './layout/TabScreen';

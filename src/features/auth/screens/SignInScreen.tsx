@@ -1,11 +1,12 @@
 import Mail from 'lucide-react-native/icons/mail';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Button,
   Icon,
+  KeyboardSafeView,
   Notice,
   PasswordField,
   Text,
@@ -20,11 +21,7 @@ export function SignInScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      className="flex-1 bg-background"
-      style={{ paddingTop: insets.top }}
-    >
+    <KeyboardSafeView className="bg-background">
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow gap-3 px-6 py-4"
@@ -80,6 +77,6 @@ export function SignInScreen(): ReactElement {
           </Text>
         </View>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }

@@ -1,11 +1,12 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../../navigation';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
+import { KeyboardSafeView } from './KeyboardSafeView';
 
 interface StackScreenProps {
   title: string;
@@ -26,13 +27,7 @@ export function StackScreen({
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   return (
-    // The keyboard covers the bottom inset, so the offset removes that much of its padding.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      className="flex-1 bg-background"
-      style={{ paddingTop: insets.top }}
-    >
+    <KeyboardSafeView className="bg-background">
       <View className="min-h-14 flex-row items-center gap-1 px-1">
         <IconButton
           icon={isForm ? X : ArrowLeft}
@@ -58,6 +53,6 @@ export function StackScreen({
       >
         {footer ? <View className="gap-2 px-4 py-3">{footer}</View> : null}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }

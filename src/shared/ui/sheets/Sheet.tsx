@@ -1,7 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardSafeView } from '../layout/KeyboardSafeView';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
 import { ThemeProvider, useTheme } from '../theme/ThemeProvider';
@@ -34,13 +35,8 @@ export function Sheet({
       onRequestClose={onClose}
     >
       <ThemeProvider colorScheme={colorScheme}>
-        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/50">
-          <Pressable
-            aria-hidden
-            onPress={onClose}
-            className="min-h-6 flex-1"
-            style={{ marginTop: insets.top }}
-          />
+        <KeyboardSafeView className="bg-black/50">
+          <Pressable aria-hidden onPress={onClose} className="min-h-6 flex-1" />
           <View
             onAccessibilityEscape={onClose}
             className="shrink rounded-t-3xl bg-card"
@@ -61,7 +57,7 @@ export function Sheet({
             {children}
             <View className="gap-2 px-4 py-3">{footer}</View>
           </View>
-        </KeyboardAvoidingView>
+        </KeyboardSafeView>
       </ThemeProvider>
     </Modal>
   );
