@@ -6,20 +6,14 @@ interface StyleRule {
   variables?: unknown[];
 }
 
-/** NativeWind's compiled rules, by class name. */
-export type NativeRules = Record<
-  string,
-  { normal?: StyleRule[]; important?: StyleRule[]; warnings?: unknown[] }
->;
+/** NativeWind's compiled rules by class name: `n` holds the normal ones and `i` the important. */
+export type NativeRules = Record<string, { n?: StyleRule[]; i?: StyleRule[] }>;
 
 const CLASS_HOLDER_PATTERN = /(class(_?names?|es)?|^clsx)$/i;
 
 function hasNativeStyle(className: string, rules: NativeRules): boolean {
-  const { normal = [], important = [], warnings = [] } = rules[className] ?? {};
-  return (
-    warnings.length === 0 &&
-    [...normal, ...important].some(rule => rule.d?.length || rule.variables?.length)
-  );
+  const { n: normalRules = [], i: importantRules = [] } = rules[className] ?? {};
+  return [...normalRules, ...importantRules].some(rule => rule.d?.length || rule.variables?.length);
 }
 
 function getHolderName(node: ts.Node): string | null {

@@ -1,9 +1,7 @@
+import { cssToReactNativeRuntime } from 'react-native-css-interop/css-to-rn';
 import { findUnresolvedClasses } from '../inspectClassNames';
 
-const RULES = {
-  'flex-1': { normal: [{ d: [[{ flexGrow: 1 }]] }] },
-  grid: { warnings: [{ type: 'IncompatibleNativeValue', property: 'display' }] },
-};
+const { rules = {} } = cssToReactNativeRuntime('.flex-1 { flex: 1 } .grid { display: grid }');
 
 describe('findUnresolvedClasses', () => {
   test.each([
@@ -14,13 +12,13 @@ describe('findUnresolvedClasses', () => {
     ['a constant named as classes', "const TONE_CLASSES = { 'off-site': 'grid' }"],
     ['a string with another class', "const layouts = { wide: 'flex-1 grid' }"],
   ])('reports a browser-only class in %s', (_description, sourceText) => {
-    expect(findUnresolvedClasses('A.tsx', sourceText, RULES)).toEqual([
+    expect(findUnresolvedClasses('A.tsx', sourceText, rules)).toEqual([
       'A.tsx:1: class "grid" has no native style',
     ]);
   });
 
   test('reports a misspelled class with its line number', () => {
-    expect(findUnresolvedClasses('A.tsx', '\n<View className="flx-1" />', RULES)).toEqual([
+    expect(findUnresolvedClasses('A.tsx', '\n<View className="flx-1" />', rules)).toEqual([
       'A.tsx:2: class "flx-1" has no native style',
     ]);
   });
@@ -31,6 +29,6 @@ describe('findUnresolvedClasses', () => {
     ['an argument of another function', "<View className={getTone('info')} />"],
     ['text for users', '<Field label="Show as a grid" />'],
   ])('ignores %s', (_description, sourceText) => {
-    expect(findUnresolvedClasses('A.tsx', sourceText, RULES)).toEqual([]);
+    expect(findUnresolvedClasses('A.tsx', sourceText, rules)).toEqual([]);
   });
 });

@@ -11,6 +11,11 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('@react-native-documents/picker', () => ({ types: {} }));
+// axios looks for XMLHttpRequest while it loads; React Native defines it, but its Jest preset does not.
+jest.mock('axios', () => {
+  Object.assign(globalThis, { XMLHttpRequest: jest.fn() });
+  return jest.requireActual('axios');
+});
 jest.mock('react-native-blob-util', () => jest.requireActual('./blobUtilMock'));
 jest.mock('react-native-bootsplash', () => ({}));
 jest.mock('react-native-device-info', () =>
