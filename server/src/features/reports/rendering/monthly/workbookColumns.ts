@@ -53,7 +53,7 @@ function defineAmountColumn(
     const value = convertToLakh(getAmount(figures));
     return { value, format: value < 0 ? NEGATIVE_LAKH_FORMAT : LAKH_FORMAT };
   };
-  return { title: `${title} (₹\u00A0lakh)`, width: 12.5, buildCell, buildTotalCell: buildCell };
+  return { title: `${title} (₹ lakh)`, width: 12.5, buildCell, buildTotalCell: buildCell };
 }
 
 function definePctColumn(
