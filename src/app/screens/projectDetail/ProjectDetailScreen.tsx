@@ -1,5 +1,5 @@
 import type { FlaggedProject } from '@kosmark/domain';
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProjectGuard } from '../../../features/projects';
@@ -11,21 +11,6 @@ import { ProjectHeading } from './ProjectHeading';
 import { ProjectTabBar } from './ProjectTabBar';
 import { useProjectTabs } from './useProjectTabs';
 
-const TAB_BAR_INDEX = 1;
-const STICKY_INDICES = [TAB_BAR_INDEX];
-
-// The list draws a sticky row a second time, and screen readers must announce it only once.
-function renderRow({ item, index, target }: ListRenderItemInfo<ReactElement>): ReactElement {
-  return (
-    <View
-      aria-hidden={target === 'StickyHeader'}
-      className={index > TAB_BAR_INDEX ? 'px-4' : 'px-0'}
-    >
-      {item}
-    </View>
-  );
-}
-
 interface ProjectDetailProps {
   project: FlaggedProject;
   selectedTab: ProjectTab;
@@ -35,11 +20,6 @@ interface ProjectDetailProps {
 function ProjectDetail({ project, selectedTab, onSelectTab }: ProjectDetailProps): ReactElement {
   const content = useProjectTabs(project)[selectedTab];
   const refreshControl = useRefreshControl(useSync().runFullSync);
-  const rows = [
-    <ProjectHeading key="heading" project={project} />,
-    <ProjectTabBar key="tab-bar" selectedTab={selectedTab} onSelect={onSelectTab} />,
-    ...content.rows,
-  ];
   return (
     <StackScreen
       title={project.code}
@@ -48,10 +28,15 @@ function ProjectDetail({ project, selectedTab, onSelectTab }: ProjectDetailProps
     >
       <SyncBanner />
       <FlashList
-        data={rows}
+        data={content.rows}
         keyExtractor={row => String(row.key)}
-        renderItem={renderRow}
-        stickyHeaderIndices={STICKY_INDICES}
+        renderItem={({ item }) => <View className="px-4">{item}</View>}
+        ListHeaderComponent={
+          <>
+            <ProjectHeading project={project} />
+            <ProjectTabBar selectedTab={selectedTab} onSelect={onSelectTab} />
+          </>
+        }
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         onEndReached={content.loadNextPage}
