@@ -21,7 +21,7 @@ const DETAILS_BY_PLATFORM = {
   ios: { model: 'Apple iPhone 13', operatingSystem: 'iOS 26.1', appVersion: '1.0.0 (1)' },
 };
 
-export type ViewAdapters = Pick<DeviceAdapters, 'DatePicker' | 'MapView' | 'PdfView'>;
+type ViewAdapters = Pick<DeviceAdapters, 'DatePicker' | 'MapView' | 'PdfView'>;
 
 /** The adapters that need no React Native, so that they also run in plain Node. */
 export type ServiceAdapters = Omit<DeviceAdapters, keyof ViewAdapters>;
