@@ -44,8 +44,12 @@ describe.each(PERSISTENCE_KINDS)('access on %s', kind => {
     if (status >= 300) {
       return status;
     }
-    const isFiltered = policy.unassigned.includes('omitted');
-    return isFiltered && !JSON.stringify(body).includes(scenario.project.id) ? 'omitted' : 'ok';
+    if (!policy.unassigned.includes('omitted')) {
+      return 'ok';
+    }
+    const { id, code } = scenario.project;
+    const hasProject = [id, code].some(identifier => JSON.stringify(body).includes(identifier));
+    return hasProject ? 'ok' : 'omitted';
   }
 
   test('the table covers exactly the registered routes', () => {

@@ -5,23 +5,10 @@ import {
   buildUploadForm,
   createTestJpeg,
   createTestPdf,
-  uploadTestDocument,
-  uploadTestPhoto,
 } from '../../../dev/testing/server/attachmentBuilders';
-import { buildEntryInput, createTestEntry } from '../../../dev/testing/server/financeBuilders';
-import {
-  buildHindranceInput,
-  createTestHindrance,
-} from '../../../dev/testing/server/hindranceBuilders';
+import { buildEntryInput } from '../../../dev/testing/server/financeBuilders';
+import { buildHindranceInput } from '../../../dev/testing/server/hindranceBuilders';
 import { buildProjectInput } from '../../../dev/testing/server/projectBuilders';
-import { openSocket } from '../../../dev/testing/server/TestSocket';
-import {
-  closeTestProject,
-  createApprovedUpdate,
-  createTestComment,
-  prepareUpdateInput,
-  submitTestUpdate,
-} from '../../../dev/testing/server/updateBuilders';
 import {
   ADMINS,
   ASSIGNED_WRITERS,
@@ -36,47 +23,22 @@ import {
   UPLOADER_ONLY,
   WRITERS,
 } from './accessPolicies';
-
-const REMARKS = { remarks: 'Land is not handed over.' };
-
-const createUserId = async ({ server }) => (await server.createUser('field')).id;
-const createUpdateId = async ({ officer, project }) =>
-  (await submitTestUpdate(officer, project)).id;
-const createEntryId = async ({ admin, project }) => (await createTestEntry(admin, project)).id;
-const createHindranceId = async ({ officer, project }) =>
-  (await createTestHindrance(officer, project)).id;
-const createPhotoKey = async ({ officer, project }) =>
-  (await submitTestUpdate(officer, project)).attachments[0].remoteKey;
-const createUnsubmittedPhotoKey = async ({ officer }) => (await uploadTestPhoto(officer)).remoteKey;
-const createDocumentKey = async ({ officer, project }) =>
-  (await uploadTestDocument(officer, { projectId: project.id })).remoteKey;
-const stallProject = async ({ admin, project }) =>
-  (await admin.api.post(`/projects/${project.id}/stall`, REMARKS)).body.id;
-const completeProject = async ({ officer, admin, project }) =>
-  (await createApprovedUpdate(officer, admin, project, { physicalPct: 100 })).projectId;
-const closeProject = async ({ officer, admin, project }) =>
-  (await closeTestProject(officer, admin, project)).id;
-
-function createUpdateBody({ caller, officer, project }) {
-  const canUpload = ['field', 'reviewer', 'admin'].includes(caller.role);
-  return prepareUpdateInput(canUpload ? caller : officer, project);
-}
-
-async function receiveProjectEvents({ admin, officer, project, caller }) {
-  const socket = await openSocket(caller.api);
-  socket.sendMessage({ type: 'authenticate', accessToken: caller.api.accessToken ?? '' });
-  if ((await socket.waitForMessage({})).type === 'unauthorized') {
-    return { status: 401 };
-  }
-  await createTestComment(admin, await submitTestUpdate(officer, project));
-  await createTestEntry(admin, project);
-  await createTestHindrance(admin, project);
-  await uploadTestDocument(admin, { projectId: project.id });
-  // Every user receives an edit of their own account, which marks the end of the events.
-  await admin.api.patch(`/users/${caller.id}`, { name: 'Renamed user' });
-  await socket.waitForMessage({ entity: 'user', id: caller.id });
-  return { status: 200, body: socket.messages };
-}
+import {
+  closeProject,
+  completeProject,
+  createDocumentKey,
+  createEntryId,
+  createHindranceId,
+  createPhotoKey,
+  createUnsubmittedPhotoKey,
+  createUpdateBody,
+  createUpdateId,
+  createUserId,
+  downloadMonthlyWorkbook,
+  receiveProjectEvents,
+  REMARKS,
+  stallProject,
+} from './accessRequests';
 
 /**
  * A row is a route, its policy and how to make a valid request:
@@ -201,6 +163,9 @@ export const ACCESS_TABLE = [
     CONTRIBUTORS,
     { arrange: createHindranceId, createBody: () => REMARKS },
   ],
+
+  ['GET /reports/monthly', LIST_READERS, { sendRequest: downloadMonthlyWorkbook }],
+  ['GET /projects/:id/report', READERS],
 
   ['GET /notifications', RECIPIENTS],
   ['POST /notifications/read', SIGNED_IN],

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { buildUserInput } from '../../../dev/testing/server/accountRequests';
+import { createTestProject } from '../../../dev/testing/server/projectBuilders';
 import { createEmptyDatabase } from '../../../dev/testing/server/testDatabase';
 import { TestDeployment } from '../../../dev/testing/server/TestDeployment';
 
@@ -54,6 +55,15 @@ describe('server:start', () => {
     expect(output).toMatch(
       /^DATABASE_URL is unusable: the database has 0 of \d+ migrations; run npm run db:migrate$/,
     );
+  });
+
+  test('renders a report in the built worker', async () => {
+    const admin = await deployment.createAdmin((await deployment.startServer()).api);
+    const project = await createTestProject(admin);
+
+    const { body } = await admin.api.get(`/projects/${project.id}/report`);
+
+    expect(body.toString('latin1', 0, 5)).toBe('%PDF-');
   });
 
   test('names PORT when it is in use', async () => {

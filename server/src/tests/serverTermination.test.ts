@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { hash, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { request as createRequest } from 'node:http';
+import { Agent, request as createRequest } from 'node:http';
 import {
   buildUploadForm,
   createTestPdf,
@@ -41,6 +41,8 @@ async function startPartialUpload({ api }, { fields, content }) {
   const body = Buffer.from(await form.arrayBuffer());
   const request = createRequest(`${api.baseUrl}/attachments`, {
     method: 'POST',
+    // Like a proxy, this agent never closes an idle connection.
+    agent: new Agent({ keepAlive: true }),
     headers: {
       authorization: `Bearer ${api.accessToken}`,
       'content-type': form.headers.get('content-type'),
