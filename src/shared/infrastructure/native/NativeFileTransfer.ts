@@ -25,7 +25,7 @@ async function runTransfer(
   }
   const request = startRequest(stallTimeoutMs);
   const cancelRequest = (): void => {
-    request.cancel();
+    void request.cancel();
   };
   const restartStallTimer = debounce(cancelRequest, stallTimeoutMs);
   restartStallTimer();

@@ -3,6 +3,9 @@ import { chunk } from 'es-toolkit/array';
 import { Mutex } from 'es-toolkit/promise';
 import { MAX_STORED_VALUE_BYTES, type KeyValueStorage } from '../../application/ports';
 
+// Hermes implements it, but React Native's types omit it.
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+
 // SQLite binds at most 999 variables in a statement before Android 12.
 const MAX_KEYS_PER_QUERY = 900;
 

@@ -21,7 +21,7 @@ export function AndroidDatePicker(props: DatePickerProps): null {
   useEffect(() => {
     openDialog();
     return () => {
-      DateTimePickerAndroid.dismiss('date');
+      void DateTimePickerAndroid.dismiss('date');
     };
   }, []);
 
