@@ -3,7 +3,9 @@ import { clsx } from 'clsx';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { MapPin } from '../../../shared/application/ports';
-import { getSiteCircle } from '../application/mapBounds';
+import { useService } from '../../../shared/hooks';
+import { ProjectCache } from '../../../shared/infrastructure';
+import { calculateProjectBounds, getSiteCircle } from '../application/mapBounds';
 import { useMapTiles } from '../hooks/useMapTiles';
 import { useSiteCamera } from '../hooks/useSiteCamera';
 import { MapCanvas } from './MapCanvas';
@@ -27,8 +29,15 @@ export function SiteMap({
   className = 'min-h-48 rounded-2xl border border-border',
 }: SiteMapProps): ReactElement {
   const tiles = useMapTiles();
+  const projectStore = useService(ProjectCache).store;
   const isEditable = onMapPress !== undefined;
-  const { bounds, recordPress } = useSiteCamera(site, position, isEditable);
+  const { bounds, recordPress } = useSiteCamera({
+    site,
+    position,
+    isEditable,
+    getDefaultBounds: () =>
+      calculateProjectBounds([...projectStore.getState().projectsById.values()]),
+  });
   const { lat, lng, status, workType } = site;
   const pins = useMemo((): MapPin[] => {
     const point = getCoordinates({ lat, lng });

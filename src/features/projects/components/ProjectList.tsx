@@ -56,6 +56,7 @@ export function ProjectList({
         skeleton={<ProjectCardSkeleton />}
         header={isPositionMissing ? <DistanceSortNotice sort={sort} /> : header}
         hasFloatingButton={hasFloatingButton}
+        scrollResetKey={JSON.stringify([filter, sort.sortOrder])}
         renderItem={project => (
           <ProjectCard
             project={project}

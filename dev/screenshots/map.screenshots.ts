@@ -1,0 +1,56 @@
+import { DEMO_CODES } from '../seed/demoCodes';
+import { test } from '../testing/browser/fixtures';
+import type { Phone } from '../testing/browser/Phone';
+
+async function openMap(phone: Phone): Promise<Phone> {
+  await phone.page.getByText(DEMO_CODES.featured).waitFor();
+  await phone.page.getByRole('tab', { name: 'Map' }).click();
+  return phone;
+}
+
+test('map', async ({ openPhone }) => {
+  const phone = await openMap(await openPhone({ role: 'reviewer' }));
+  const { page } = phone;
+  await phone.captureScreenshot('map');
+
+  await page.getByRole('button', { name: 'Near me' }).click();
+  await phone.captureScreenshot('map-near-me');
+
+  await page.getByRole('searchbox').fill(DEMO_CODES.featured);
+  await page.getByRole('button', { name: `${DEMO_CODES.featured},` }).click();
+  await phone.captureScreenshot('map-selected');
+
+  await page.getByRole('searchbox').fill('metro station');
+  await page.getByText('No matching projects').waitFor();
+  await phone.captureScreenshot('map-no-matches');
+});
+
+test('map with two projects at one coordinate', async ({ openPhone }) => {
+  const phone = await openPhone({ role: 'field' });
+  const { page } = phone;
+  await page.getByRole('searchbox').fill(DEMO_CODES.lowerPct);
+  await page.getByText(DEMO_CODES.lowerPct).click();
+  await page.getByRole('button', { name: 'Site radius' }).click();
+  await phone.captureScreenshot('map-shared-site');
+  await page.getByRole('button', { name: 'projects at this location' }).click();
+  await phone.captureScreenshot('map-shared-site-sheet');
+});
+
+test('map without the location permission', async ({ openPhone }) => {
+  const phone = await openMap(await openPhone({ role: 'field', locationPermission: 'blocked' }));
+  await phone.captureScreenshot('map-location-denied');
+});
+
+test('map without tiles', async ({ openPhone }) => {
+  const phone = await openMap(await openPhone({ role: 'field', mapCondition: 'tiles_failing' }));
+  await phone.page.getByRole('button', { name: 'Near me' }).waitFor();
+  await phone.advanceTime(15_000);
+  await phone.captureScreenshot('map-tiles-failed');
+  await phone.changeSettings({ isOnline: false });
+  await phone.captureScreenshot('map-offline');
+});
+
+test('map without a key', async ({ openPhone }) => {
+  const phone = await openMap(await openPhone({ role: 'field', mapCondition: 'key_missing' }));
+  await phone.captureScreenshot('map-key-missing');
+});
