@@ -25,6 +25,12 @@ export const REVISION_KIND_LABELS: Record<RevisionKind, string> = {
   revised_sanction: 'Revised sanction',
 };
 
+/** The fields of a project edit that carry each term's new value and its order. */
+export const REVISABLE_TERMS = [
+  { kind: 'time_extension', valueField: 'targetDate', orderField: 'timeExtension' },
+  { kind: 'revised_sanction', valueField: 'sanctionedCost', orderField: 'revisedSanction' },
+] as const;
+
 interface RevisableTerms {
   targetDate: CalendarDate;
   sanctionedCost: Amount;

@@ -5,6 +5,7 @@ import {
   findScheduleViolations,
   getCalendarDate,
   getRevisionsAfterChange,
+  REVISABLE_TERMS,
   type CalendarDate,
   type EditProjectInput,
   type FlaggedProject,
@@ -21,11 +22,6 @@ import { assignOfficers } from './assignOfficers';
 import { assertProjectOpen, lockReadableProject } from './projectAccess';
 import { getFlaggedProject } from './readProjects';
 import { saveProjectChanges } from './saveProjectChanges';
-
-const REVISABLE_TERMS = [
-  { kind: 'time_extension', valueField: 'targetDate', orderField: 'timeExtension' },
-  { kind: 'revised_sanction', valueField: 'sanctionedCost', orderField: 'revisedSanction' },
-] as const;
 
 function applyTermChanges(
   project: Project,

@@ -15,7 +15,7 @@ import {
   buildProjectInput,
   createTestProject,
 } from '../../../../../dev/testing/server/projectBuilders';
-import { listItems, readTestProject } from '../../../../../dev/testing/server/recordReaders';
+import { readTestProject } from '../../../../../dev/testing/server/recordReaders';
 import { TestClient } from '../../../../../dev/testing/server/TestClient';
 import { openAuthenticatedSocket } from '../../../../../dev/testing/server/TestSocket';
 import {
