@@ -8,6 +8,7 @@ export * from './dates/dateFormats';
 export * from './finance/financialEntry';
 export * from './geography/coordinates';
 export * from './geography/distance';
+export * from './geography/typedCoordinates';
 export * from './hindrances/hindrance';
 export * from './money/amount';
 export * from './money/arithmetic';

@@ -11,7 +11,7 @@ export { useAsyncAction, type AsyncAction } from './useAsyncAction';
 export { useCurrentTime } from './useCurrentTime';
 export { useCurrentUser } from './useCurrentUser';
 export { useIsOnline } from './useIsOnline';
-export { isFreshFix, useLocationFix } from './useLocationFix';
+export { isFreshFix, useLocationFix, watchFreshFixes } from './useLocationFix';
 export { useMediaFile } from './useMediaFile';
 export { isPermissionGranted, usePermission } from './usePermission';
 export { useRecordMutation, type RecordMutation } from './useRecordMutation';

@@ -13,7 +13,7 @@ export function isFreshFix(fix: TimestampedFix, currentTime: number): boolean {
   return Math.abs(currentTime - fix.timestamp) <= MAX_FIX_AGE_MS;
 }
 
-function watchFreshFixes(
+export function watchFreshFixes(
   { clock, locationProvider }: Pick<DeviceAdapters, 'clock' | 'locationProvider'>,
   listener: (fix: TimestampedFix) => void,
 ): Unsubscribe {

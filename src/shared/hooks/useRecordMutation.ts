@@ -19,7 +19,7 @@ interface RecordMutationOptions<StoredRecord> {
   editedRecord: StoredRecord | undefined;
   /** The live list of the collection. */
   records: StoredRecord[];
-  onSuccess: (record: StoredRecord) => void;
+  onSuccess: (record: StoredRecord, submittedFields: Fields) => void;
   onError?: (error: unknown) => void;
 }
 

@@ -13,21 +13,29 @@ export function formatLastSync(lastSyncTime: number | null, today: CalendarDate)
   return `Last synced ${isToday ? formatTime(lastSyncTime) : formatDateTime(lastSyncTime)}`;
 }
 
+/** Returns null while synchronisation works. */
+export function describeSyncProblem(isOnline: boolean, hasFailed: boolean): string | null {
+  if (!isOnline) {
+    return 'Offline';
+  }
+  return hasFailed ? 'Server not reachable' : null;
+}
+
 /** Appears while the screen shows stored data, because the phone is offline or the server is down. */
 export function SyncBanner(): ReactElement | null {
   const isOnline = useIsOnline();
   const { hasFailed, lastSyncTime } = useSync();
   const today = useToday();
-  if (isOnline && !hasFailed) {
+  const problem = describeSyncProblem(isOnline, hasFailed);
+  if (!problem) {
     return null;
   }
-  const cause = isOnline ? 'Server not reachable' : 'Offline';
   return (
     <View className="px-4 pb-3">
       <Notice
         tone="warning"
         icon={CloudOff}
-        message={`${cause} · ${formatLastSync(lastSyncTime, today)}`}
+        message={`${problem} · ${formatLastSync(lastSyncTime, today)}`}
       />
     </View>
   );

@@ -22,17 +22,18 @@ export function WriteNotice({ error }: { error: unknown }): ReactElement {
 
 interface SubmitFooterProps extends Action {
   mutation: Pick<AsyncAction<never>, 'isPending' | 'error'>;
-  /** Points to field errors, which can be scrolled out of view. */
-  hasFieldErrors?: boolean;
+  /** The form's errors. The footer points to them, because they can be scrolled out of view. */
+  fieldErrors?: object;
 }
 
 /** The footer of a form that writes to the server. */
 export function SubmitFooter({
   mutation,
-  hasFieldErrors = false,
+  fieldErrors = {},
   ...action
 }: SubmitFooterProps): ReactElement {
   const isOnline = useIsOnline();
+  const hasFieldErrors = Object.keys(fieldErrors).length > 0;
   return (
     <>
       {hasFieldErrors && isOnline ? (

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, View } from 'react-native';
@@ -11,6 +12,8 @@ interface SheetProps {
   title: string;
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
+  /** For content that fills the space it is given, such as a map. */
+  isFullHeight?: boolean;
   onClose: () => void;
 }
 
@@ -21,6 +24,7 @@ interface SheetProps {
 export function Sheet({
   title,
   footer,
+  isFullHeight = false,
   onClose,
   children,
 }: PropsWithChildren<SheetProps>): ReactElement {
@@ -36,10 +40,14 @@ export function Sheet({
     >
       <ThemeProvider colorScheme={colorScheme}>
         <KeyboardSafeView className="bg-black/50">
-          <Pressable aria-hidden onPress={onClose} className="min-h-6 flex-1" />
+          <Pressable
+            aria-hidden
+            onPress={onClose}
+            className={clsx('min-h-6', !isFullHeight && 'flex-1')}
+          />
           <View
             onAccessibilityEscape={onClose}
-            className="shrink rounded-t-3xl bg-card"
+            className={clsx('rounded-t-3xl bg-card', isFullHeight ? 'flex-1' : 'shrink')}
             style={{ paddingBottom: insets.bottom }}
           >
             <View className="flex-row items-center gap-2 pb-1 pl-4 pr-1.5 pt-2.5">
