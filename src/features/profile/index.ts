@@ -1,0 +1,2 @@
+export { ChangePasswordScreen } from './screens/ChangePasswordScreen';
+export { ProfileScreen } from './screens/ProfileScreen';
