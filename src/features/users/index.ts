@@ -1,0 +1,6 @@
+export { createOfficerOption } from './components/createOfficerOption';
+export { useUsers } from './hooks/useUsers';
+export { TransferProjectsScreen } from './screens/TransferProjectsScreen';
+export { UserDetailScreen } from './screens/UserDetailScreen';
+export { UserFormScreen } from './screens/UserFormScreen';
+export { UserListScreen } from './screens/UserListScreen';
