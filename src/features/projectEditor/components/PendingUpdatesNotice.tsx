@@ -1,0 +1,31 @@
+import { formatDate, getCalendarDate, progressUpdateSchema, type Project } from '@kosmark/domain';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useApiList } from '../../../shared/hooks';
+import { createProjectKey } from '../../../shared/infrastructure';
+import { formatCount, Notice } from '../../../shared/ui';
+
+export function PendingUpdatesNotice({ project }: { project: Project }): ReactElement {
+  const pendingUpdates = useApiList({
+    queryKey: createProjectKey(project.id, 'updates', 'pending'),
+    fetchData: api =>
+      api.getAllPages('/updates', progressUpdateSchema, {
+        projectId: project.id,
+        state: 'submitted',
+      }),
+  });
+  const updateLines = pendingUpdates.items.map(
+    ({ physicalPct, authorName, effectiveAt }) =>
+      `${physicalPct}% by ${authorName}, ${formatDate(getCalendarDate(effectiveAt))}`,
+  );
+  return (
+    <Notice
+      tone="warning"
+      icon={TriangleAlert}
+      title={`${formatCount(project.pendingUpdateCount, 'update')} awaiting review`}
+      message={[...updateLines, 'After closing, an update can be returned but not approved.'].join(
+        '\n',
+      )}
+    />
+  );
+}

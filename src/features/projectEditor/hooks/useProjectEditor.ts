@@ -1,0 +1,53 @@
+import { hasErrorCode, projectSchema, type Project } from '@kosmark/domain';
+import { useRecordMutation, useToday, type RecordMutation } from '../../../shared/hooks';
+import { useAppNavigation } from '../../../shared/navigation';
+import { getErrorMessage, useDiscardConfirmation, useToast, useZodForm } from '../../../shared/ui';
+import {
+  createInitialValues,
+  createProjectFormSchema,
+  createProjectRequest,
+  type ProjectForm,
+} from '../application/projectForm';
+
+interface ProjectEditorViewModel {
+  form: ProjectForm;
+  mutation: RecordMutation<Project>;
+  submitForm: () => void;
+}
+
+export function useProjectEditor(
+  projects: Project[],
+  editedProject: Project | undefined,
+): ProjectEditorViewModel {
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const today = useToday();
+  const form = useZodForm(
+    createProjectFormSchema(editedProject, today),
+    createInitialValues(editedProject, today),
+  );
+  const { skipConfirmation } = useDiscardConfirmation(form.formState.isDirty);
+
+  const mutation = useRecordMutation({
+    entity: 'project',
+    collectionUrl: '/projects',
+    recordSchema: projectSchema,
+    projectId: editedProject?.id,
+    editedRecord: editedProject,
+    records: projects,
+    onSuccess: project => {
+      showToast('Project saved');
+      skipConfirmation();
+      // For a new project no detail is open, so `popTo` replaces the editor with one.
+      navigation.popTo('ProjectDetail', { projectId: project.id });
+    },
+    onError: error => {
+      if (hasErrorCode(error, 'duplicate_code')) {
+        form.setError('code', { message: getErrorMessage(error) }, { shouldFocus: true });
+      }
+    },
+  });
+  const saveProject = form.handleSubmit(values => mutation.runAction(createProjectRequest(values)));
+
+  return { form, mutation, submitForm: () => void saveProject() };
+}

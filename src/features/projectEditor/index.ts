@@ -1,0 +1,2 @@
+export { ProjectAdminActions } from './components/ProjectAdminActions';
+export { ProjectEditorScreen } from './screens/ProjectEditorScreen';
