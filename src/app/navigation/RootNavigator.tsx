@@ -1,15 +1,26 @@
+import { canAdminister } from '@kosmark/domain';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AuditLogScreen } from '../../features/audit';
 import { UpdateFormScreen } from '../../features/capture';
 import { PdfViewerScreen } from '../../features/documents';
 import { FinancialEntryFormScreen } from '../../features/finance';
 import { HindranceFormScreen, HindrancesScreen } from '../../features/hindrances';
 import { NotificationsScreen } from '../../features/notifications';
+import { ChangePasswordScreen, ProfileScreen } from '../../features/profile';
+import { ProjectEditorScreen } from '../../features/projectEditor';
 import { FilteredProjectsScreen } from '../../features/projects';
 import { MonthlyReportScreen } from '../../features/reports';
 import { ReviewUpdateScreen } from '../../features/reviews';
 import { PhotoViewerScreen, UpdateDetailScreen } from '../../features/updates';
+import {
+  TransferProjectsScreen,
+  UserDetailScreen,
+  UserFormScreen,
+  UserListScreen,
+} from '../../features/users';
+import { useCurrentUser } from '../../shared/hooks';
 import type { StackParams } from '../../shared/navigation';
 import { useTheme } from '../../shared/ui';
 import { ProjectDetailScreen } from '../screens/projectDetail/ProjectDetailScreen';
@@ -21,6 +32,7 @@ const Stack = createNativeStackNavigator<StackParams>();
 const PHOTO_VIEWER_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;
 
 export function RootNavigator(): ReactElement {
+  const user = useCurrentUser();
   const { colors, colorScheme } = useTheme();
   const navigationTheme = {
     ...DefaultTheme,
@@ -47,6 +59,18 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="ReviewUpdate" component={ReviewUpdateScreen} />
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
         <Stack.Screen name="MonthlyReport" component={MonthlyReportScreen} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        {canAdminister(user) && (
+          <Stack.Group>
+            <Stack.Screen name="ProjectEditor" component={ProjectEditorScreen} />
+            <Stack.Screen name="Users" component={UserListScreen} />
+            <Stack.Screen name="UserDetail" component={UserDetailScreen} />
+            <Stack.Screen name="UserForm" component={UserFormScreen} />
+            <Stack.Screen name="TransferProjects" component={TransferProjectsScreen} />
+            <Stack.Screen name="AuditLog" component={AuditLogScreen} />
+          </Stack.Group>
+        )}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,10 +1,11 @@
-import type { FlaggedProject } from '@kosmark/domain';
+import { canAdminister, type FlaggedProject } from '@kosmark/domain';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { ProjectAdminActions } from '../../../features/projectEditor';
 import { ProjectGuard } from '../../../features/projects';
 import { ShareProjectReportButton } from '../../../features/reports';
-import { useSync } from '../../../shared/hooks';
+import { useCurrentUser, useSync } from '../../../shared/hooks';
 import type { ProjectTab, ScreenProps } from '../../../shared/navigation';
 import { StackScreen, SyncBanner, useRefreshControl } from '../../../shared/ui';
 import { ProjectHeading } from './ProjectHeading';
@@ -18,12 +19,18 @@ interface ProjectDetailProps {
 }
 
 function ProjectDetail({ project, selectedTab, onSelectTab }: ProjectDetailProps): ReactElement {
+  const user = useCurrentUser();
   const content = useProjectTabs(project)[selectedTab];
   const refreshControl = useRefreshControl(useSync().runFullSync);
   return (
     <StackScreen
       title={project.code}
-      headerRight={<ShareProjectReportButton project={project} />}
+      headerRight={
+        <>
+          <ShareProjectReportButton project={project} />
+          {canAdminister(user) && <ProjectAdminActions project={project} />}
+        </>
+      }
       footer={content.footer}
     >
       <SyncBanner />
