@@ -38,7 +38,11 @@ export class ScheduleRun {
     const { division, phone } = this;
     await phone.observeWrites();
     await this.waitUntilIdle();
-    for (const step of [{ type: 'switchUser' } as const, ...steps]) {
+    for (const step of steps) {
+      if (!phone.services) {
+        await phone.switchUser(division.officers[0]);
+        await this.waitUntilIdle();
+      }
       await this.applyStep(step);
       await this.waitUntilIdle();
     }

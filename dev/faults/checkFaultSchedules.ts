@@ -5,7 +5,7 @@ import { ScheduleRun, type RunCounts } from './ScheduleRun';
 import { startSimulatedDivision } from './startSimulatedDivision';
 
 /** An in-memory transaction copies every table, so the server slows down as it fills. */
-const SCHEDULES_PER_SERVER = 100;
+const SCHEDULES_PER_SERVER = 50;
 
 /** Rejects with the smallest schedule that violates an invariant. */
 export async function checkFaultSchedules(scheduleCount: number, seed: number): Promise<RunCounts> {

@@ -1,28 +1,30 @@
+import { range } from 'es-toolkit';
+import { fork } from 'node:child_process';
 import { randomInt } from 'node:crypto';
+import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
-import { checkFaultSchedules } from './checkFaultSchedules';
+
+/** Fixed rather than taken from the host, so that a seed gives the same schedules everywhere. */
+const SHARD_COUNT = 4;
 
 const optionsSchema = z.object({
   schedules: z.coerce.number().int().positive().default(10_000),
   seed: z.coerce
     .number()
     .int()
-    .default(() => randomInt(2 ** 31)),
+    .default(randomInt(2 ** 30)),
 });
 
-async function runFaultSimulation(): Promise<void> {
-  const { values } = parseArgs({
-    options: { schedules: { type: 'string' }, seed: { type: 'string' } },
+const { values } = parseArgs({
+  options: { schedules: { type: 'string' }, seed: { type: 'string' } },
+});
+const { schedules, seed } = optionsSchema.parse(values);
+console.log(`Running ${schedules} schedules in ${SHARD_COUNT} processes with --seed ${seed}`);
+
+for (const shardIndex of range(SHARD_COUNT)) {
+  const shardArguments = [Math.ceil(schedules / SHARD_COUNT), seed + shardIndex].map(String);
+  fork(path.join(__dirname, 'runShard.ts'), shardArguments).on('exit', exitCode => {
+    process.exitCode ||= exitCode ?? 1;
   });
-  const { schedules, seed } = optionsSchema.parse(values);
-  console.log(`Running ${schedules} schedules with seed ${seed}`);
-  const counts = await checkFaultSchedules(schedules, seed);
-  console.log(`Every invariant held. Duration: ${Math.round(process.uptime())} s`);
-  console.table(counts);
 }
-
-runFaultSimulation().catch((error: unknown) => {
-  console.error(error instanceof z.ZodError ? z.prettifyError(error) : error);
-  process.exitCode = 1;
-});

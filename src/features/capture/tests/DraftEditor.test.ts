@@ -1,0 +1,211 @@
+import { MINUTE_MS } from '@kosmark/domain';
+import { FakeClock } from '../../../../dev/adapters/FakeClock';
+import type { FakeDevice } from '../../../../dev/adapters/FakeDevice';
+import { createTestDevice } from '../../../../dev/testing/app/createTestDevice';
+import { Outbox } from '../../outbox';
+import { describeLocation } from '../application/describeLocation';
+import { DraftEditor } from '../application/DraftEditor';
+import { createDraft } from '../application/drafts';
+import { importPhoto } from '../application/importPhoto';
+
+const PROJECT = { id: 'project', code: 'RD/2026/014', name: 'Wai–Pachwad road' };
+const SITE = { lat: 17.9012, lng: 73.9481, siteRadiusM: 300, alignmentPoints: [] };
+const SITE_FIX = { lat: 17.9012, lng: 73.9485, accuracyM: 8, isMockLocation: false };
+const OFFICE_FIX = { ...SITE_FIX, lat: 17.6914, lng: 74.0009 };
+
+let device: FakeDevice;
+let outbox: Outbox;
+let editor: DraftEditor;
+
+beforeEach(() => {
+  device = createTestDevice({ clock: new FakeClock(Date.parse('2027-01-08T04:00:00Z')) });
+  outbox = new Outbox(device, 'officer');
+  editor = new DraftEditor(outbox, device.clock, createDraft(PROJECT, device.clock.getTime()));
+});
+
+function receiveFix(fix, elapsedMinutes = 0) {
+  device.clock.advanceTime(elapsedMinutes * MINUTE_MS);
+  editor.receiveFix({ ...fix, timestamp: device.clock.getTime() });
+}
+
+async function addPhoto(source) {
+  const path = await device.camera.takePhoto();
+  const photo = await importPhoto({ ...device, outbox }, editor.getDraft().id, path, source);
+  await editor.addAttachment(photo);
+  return photo;
+}
+
+describe('the position and time of a draft', () => {
+  const siteVisit = { position: SITE_FIX, capturedAt: '2027-01-08T04:00:00.000Z' };
+
+  test('are those of the first input, not of the opening of the form', async () => {
+    receiveFix(OFFICE_FIX);
+    receiveFix(SITE_FIX, 120);
+
+    await editor.editDraft({ physicalPct: 40 });
+
+    expect(editor.getDraft()).toMatchObject({
+      position: SITE_FIX,
+      capturedAt: '2027-01-08T06:00:00.000Z',
+    });
+  });
+
+  test('stay when the remarks are finished in the office', async () => {
+    receiveFix(SITE_FIX);
+    await addPhoto('camera');
+
+    receiveFix(OFFICE_FIX, 120);
+    await editor.editDraft({ remarks: 'Finished in the office' });
+
+    expect(editor.getDraft()).toMatchObject(siteVisit);
+  });
+
+  test('stay when a gallery photo is added in the office', async () => {
+    receiveFix(SITE_FIX);
+    await editor.editDraft({ physicalPct: 40 });
+
+    receiveFix(OFFICE_FIX, 120);
+    await addPhoto('gallery');
+
+    expect(editor.getDraft()).toMatchObject({
+      ...siteVisit,
+      attachments: [{ position: null, capturedAt: null }],
+    });
+  });
+
+  test('follow another camera photo, while the earlier photo keeps its own', async () => {
+    receiveFix(SITE_FIX);
+    await addPhoto('camera');
+
+    receiveFix(OFFICE_FIX, 120);
+    await addPhoto('camera');
+
+    const officeVisit = { position: OFFICE_FIX, capturedAt: '2027-01-08T06:00:00.000Z' };
+    expect(editor.getDraft()).toMatchObject({
+      ...officeVisit,
+      attachments: [siteVisit, officeVisit],
+    });
+  });
+
+  test('stay together when another camera photo gets no fix', async () => {
+    receiveFix(SITE_FIX);
+    await addPhoto('camera');
+
+    device.clock.advanceTime(120 * MINUTE_MS);
+    await addPhoto('camera');
+
+    expect(editor.getDraft()).toMatchObject({
+      ...siteVisit,
+      attachments: [siteVisit, { position: null }],
+    });
+  });
+
+  test('take a first fix that arrives 1 minute after the photo', async () => {
+    await addPhoto('camera');
+
+    receiveFix(SITE_FIX, 1);
+
+    expect(editor.getDraft()).toMatchObject({ ...siteVisit, attachments: [siteVisit] });
+  });
+
+  test('ignore a first fix that arrives 3 minutes after the photo', async () => {
+    await addPhoto('camera');
+
+    receiveFix(OFFICE_FIX, 3);
+
+    expect(editor.getDraft().position).toBeNull();
+  });
+
+  test('ignore a fix received before the drive to the site', async () => {
+    receiveFix(OFFICE_FIX);
+    device.clock.advanceTime(120 * MINUTE_MS);
+
+    await addPhoto('camera');
+
+    expect(editor.getDraft().position).toBeNull();
+  });
+
+  test('ignore a fix with an accuracy of 101 m', async () => {
+    receiveFix({ ...SITE_FIX, accuracyM: 101 });
+
+    await addPhoto('camera');
+
+    expect(editor.getDraft().position).toBeNull();
+  });
+});
+
+describe('DraftEditor', () => {
+  test('leaves no row or file when the only photo is removed', async () => {
+    const photo = await addPhoto('camera');
+
+    await editor.removeAttachment(photo.id);
+
+    expect(await device.outboxStorage.getKeys()).toEqual([]);
+    expect(device.fileSystem.listDescendantPaths('/device')).toEqual([]);
+  });
+
+  test('stores the input of a failed write with the next change', async () => {
+    device.outboxStorage.failingWriteCount = 1;
+    await editor.editDraft({ remarks: 'Typed on a full disk' });
+
+    await editor.editDraft({ physicalPct: 40 });
+
+    expect(outbox.store.getState().records).toMatchObject([
+      { remarks: 'Typed on a full disk', physicalPct: 40 },
+    ]);
+  });
+
+  test('does not recreate a submitted update on a late change', async () => {
+    await addPhoto('camera');
+    await editor.queueUpdate({ physicalPct: 40, remarks: 'Sub-base laid.' });
+    await outbox.removeSubmitted(editor.getDraft().id);
+
+    await editor.editDraft({ remarks: 'Late keystroke' });
+
+    expect(await device.outboxStorage.getKeys()).toEqual([]);
+  });
+});
+
+describe('describeLocation', () => {
+  const road = { ...SITE, alignmentPoints: [SITE, { lat: 17.9012, lng: 74.0 }] };
+
+  test.each([
+    ['On site · 42 m from the pin', {}],
+    ['Off-site · 24.0 km from the pin', { liveFix: OFFICE_FIX }],
+    ['On site · 0 m from the alignment', { site: road, liveFix: { ...SITE_FIX, lng: 73.986 } }],
+    ['Position recorded', { site: { ...SITE, lat: null, lng: null } }],
+    ['Simulated location', { liveFix: { ...SITE_FIX, isMockLocation: true } }],
+    ['Weak GPS signal', { liveFix: { ...SITE_FIX, accuracyM: 101 } }],
+    ['Finding your location…', { liveFix: null }],
+    ['Location unavailable', { liveFix: null, permissionStatus: 'blocked' }],
+  ])('gives "%s" for %j', (expectedTitle, overrides) => {
+    const { title } = describeLocation({
+      draft: editor.getDraft(),
+      site: SITE,
+      liveFix: SITE_FIX,
+      permissionStatus: 'granted',
+      currentTime: device.clock.getTime(),
+      ...overrides,
+    });
+
+    expect(title).toBe(expectedTitle);
+  });
+
+  test('gives the recorded position and its time rather than the live fix', async () => {
+    receiveFix(SITE_FIX);
+    await addPhoto('camera');
+
+    const summary = describeLocation({
+      draft: editor.getDraft(),
+      site: SITE,
+      liveFix: OFFICE_FIX,
+      permissionStatus: 'granted',
+      currentTime: Date.parse('2027-01-08T06:00:00Z'),
+    });
+
+    expect(summary).toMatchObject({
+      title: 'On site · 42 m from the pin',
+      details: ['recorded today 09:30'],
+    });
+  });
+});
