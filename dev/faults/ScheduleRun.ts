@@ -1,5 +1,5 @@
 import { MINUTE_MS, type Project } from '@kosmark/domain';
-import { noop, range } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 import { hash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { createSampleJpeg, createSamplePdf } from '../adapters/sampleFiles';
@@ -72,7 +72,7 @@ export class ScheduleRun {
     const { appLifecycle, clock, connectivity, outboxStorage } = phone.device;
     switch (step.type) {
       case 'saveUpdate':
-        return this.saveUpdate(step.photoCount, step.documentCount);
+        return this.saveUpdate(step.hasDocument);
       case 'answerRequests':
         return this.answerRequests(step.successCount, step.fault);
       case 'advanceTime':
@@ -127,19 +127,15 @@ export class ScheduleRun {
   }
 
   // The user's actions are not awaited, because the calls of a killed app never settle.
-  private saveUpdate(photoCount: number, documentCount: number): void {
+  private saveUpdate(hasDocument: boolean): void {
     const { device, services } = this.phone;
     if (!services) {
       return;
     }
     const remarks = `Site visit ${this.model.expectedUpdates.length + 1}`;
-    const files = [
-      ...range(photoCount).map(() => ({ kind: 'photo' as const, bytes: createSampleJpeg() })),
-      ...range(documentCount).map(() => ({
-        kind: 'document' as const,
-        bytes: createSamplePdf(remarks),
-      })),
-    ];
+    const photo = { kind: 'photo', bytes: createSampleJpeg() } as const;
+    const pdf = { kind: 'document', bytes: createSamplePdf(remarks) } as const;
+    const files = hasDocument ? [photo, pdf] : [photo];
     const expectedUpdate = {
       remarks,
       authorId: services.userId,

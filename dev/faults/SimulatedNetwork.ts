@@ -21,7 +21,8 @@ export class SimulatedNetwork implements Transport {
   constructor(private readonly server: FastifyInstance) {}
 
   readonly fetch: Fetch = (input, init) => {
-    const request = new Request(input, { ...init, signal: null });
+    const request =
+      input instanceof Request ? input : new Request(input, { ...init, signal: null });
     if (/\/auth\/(login|logout)$/.test(request.url)) {
       return this.forwardRequest(request);
     }

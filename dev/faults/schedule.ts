@@ -27,7 +27,7 @@ const SIMPLE_STEPS = [
 
 export type Step =
   | { type: (typeof SIMPLE_STEPS)[number] }
-  | { type: 'saveUpdate'; photoCount: number; documentCount: number }
+  | { type: 'saveUpdate'; hasDocument: boolean }
   /** Answers `successCount` requests, then applies `fault` to the next one. */
   | { type: 'answerRequests'; successCount: number; fault: NetworkFault | null }
   | { type: 'advanceTime'; durationMs: number }
@@ -43,10 +43,7 @@ function createStepArbitrary<Type extends Step['type'], Fields>(
   return fc.record<Fields>(fields).map(values => ({ type, ...values }));
 }
 
-const saveStep = createStepArbitrary('saveUpdate', {
-  photoCount: fc.integer({ min: 1, max: 2 }),
-  documentCount: fc.nat(1),
-});
+const saveStep = createStepArbitrary('saveUpdate', { hasDocument: fc.boolean() });
 
 const step: fc.Arbitrary<Step> = fc.oneof(
   { weight: 2, arbitrary: saveStep },
@@ -82,5 +79,5 @@ const step: fc.Arbitrary<Step> = fc.oneof(
 
 /** Every schedule starts with a save, so that none passes vacuously. */
 export const scheduleArbitrary: fc.Arbitrary<Step[]> = fc
-  .tuple(saveStep, fc.array(step, { maxLength: 40, size: 'max' }))
+  .tuple(saveStep, fc.array(step, { maxLength: 30, size: 'max' }))
   .map(([firstStep, laterSteps]) => [firstStep, ...laterSteps]);

@@ -83,6 +83,15 @@ test('progress update form', async ({ openPhone, server }) => {
   await phone.page.getByText('10 of 10').waitFor();
   await phone.page.getByRole('textbox', { name: 'Physical progress' }).fill('35');
   await phone.captureScreenshot('update-form-ten-photos-lower');
+
+  await Promise.all([phone.page.waitForEvent('filechooser'), getButton(phone, 'Add PDF').click()]);
+  await phone.restartApp();
+  await phone.page.getByText('Your draft is safe').waitFor();
+  await phone.page.evaluate(async () => {
+    (await window.phoneControls).device.outboxStorage.failingWriteCount = Infinity;
+  });
+  await getButton(phone, 'Save update').click();
+  await phone.captureScreenshot('update-form-restored-disk-full');
 });
 
 test('correction with permissions denied', async ({ openPhone, server }) => {
@@ -140,4 +149,23 @@ test('outbox', async ({ openPhone, server }) => {
   await phone.changeSettings({ isOnline: true });
   await page.getByText('This project has been closed').waitFor();
   await phone.captureScreenshot('outbox');
+});
+
+test('outbox with damaged storage', async ({ openPhone, server }) => {
+  const officer = await server.createUser('field', { name: 'Anil Patil' });
+  const phone = await openPhone({ user: officer });
+  await phone.page.getByRole('tab', { name: 'Outbox' }).click();
+  await phone.page.evaluate(async userId => {
+    const { outboxStorage, appLifecycle } = (await window.phoneControls).device;
+    await outboxStorage.setItems({ [`${userId}:1`]: '{', [`${userId}:2`]: '{"version":2}' });
+    appLifecycle.enterForeground();
+  }, officer.id);
+  await phone.captureScreenshot('outbox-unreadable');
+
+  await phone.page.evaluate(async () => {
+    const { outboxStorage, appLifecycle } = (await window.phoneControls).device;
+    outboxStorage.failingReadCount = Infinity;
+    appLifecycle.enterForeground();
+  });
+  await phone.captureScreenshot('outbox-error');
 });

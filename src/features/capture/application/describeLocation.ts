@@ -49,7 +49,7 @@ function describePosition(position: LocationFix, site: Site | undefined): Locati
   const origin = site.alignmentPoints.length > 0 ? 'alignment' : 'pin';
   const distance = `${formatDistance(distanceM)} from the ${origin}`;
   if (isOffSite(distanceM, site)) {
-    const advice = 'You can still save. The update will be flagged for review.';
+    const advice = 'You can still save. It will be flagged for review.';
     return { status: 'flagged', title: `Off-site · ${distance}`, details, advice };
   }
   return { status: 'recorded', title: `On site · ${distance}`, details };

@@ -21,7 +21,7 @@ export function LocationCard({ editor }: { editor: DraftEditor }): ReactElement 
   const { status, title, subtitle, advice, hasSettingsLink, openSettings } =
     useVisitLocation(editor);
   return (
-    <Card className="gap-2.5">
+    <Card className="gap-2.5 py-3">
       <View accessible className="flex-row items-center gap-3">
         <IconTile {...STATUS_TILES[status]} />
         <View className="flex-1">

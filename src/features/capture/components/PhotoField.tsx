@@ -54,7 +54,7 @@ export function PhotoField({ projectId, attachments, hasError }: PhotoFieldProps
         <Notice
           tone="warning"
           icon={CameraOff}
-          message="Kosmark may not use the camera. Allow it in Settings, or add photos from the gallery."
+          message="Camera access is off. Allow it in Settings, or add photos from the gallery."
           action={{ label: 'Open Settings', onPress: attachments.openSettings }}
         />
       )}

@@ -30,7 +30,7 @@ export function ProgressCard({ form, project, physicalPct }: ProgressCardProps):
   const milestone = project && findNextMilestone(project.milestones, project.physicalPct);
 
   return (
-    <Card className="gap-1">
+    <Card className="py-3">
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text weight="semibold">Physical progress</Text>
@@ -62,7 +62,7 @@ export function ProgressCard({ form, project, physicalPct }: ProgressCardProps):
         </View>
       </View>
       {fieldState.error && (
-        <Text role="alert" size="label" weight="medium" color="danger" className="text-right">
+        <Text role="alert" size="label" weight="medium" color="danger" className="pt-1 text-right">
           {fieldState.error.message}
         </Text>
       )}
@@ -82,12 +82,16 @@ export function ProgressCard({ form, project, physicalPct }: ProgressCardProps):
         style={styles.slider}
       />
       {milestone && (
-        <View className="flex-row gap-2">
+        <View accessible className="flex-row items-center gap-2.5">
           <Icon icon={Flag} size={16} />
-          <Text size="label" color="secondary" className="flex-1">
-            Next milestone: {milestone.name}, {milestone.cumulativePct}% by{' '}
-            {formatDate(milestone.date)}
-          </Text>
+          <View className="flex-1">
+            <Text size="label" weight="medium">
+              Next milestone: {milestone.name}
+            </Text>
+            <Text size="caption" color="secondary">
+              {milestone.cumulativePct}% by {formatDate(milestone.date)}
+            </Text>
+          </View>
         </View>
       )}
       {project && physicalPct !== null && isLowerThanApproved({ physicalPct }, project) && (

@@ -1,4 +1,5 @@
 import { MAX_PHOTO_COUNT, type PhotoSource } from '@kosmark/domain';
+import { usePreventRemove } from '@react-navigation/native';
 import { partition } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useStore } from 'zustand';
@@ -49,6 +50,11 @@ export function useDraftAttachments(editor: DraftEditor): DraftAttachments {
     await editor.editDraft({ isPickerOpen: true });
     await addFiles().finally(() => editor.editDraft({ isPickerOpen: false }));
   }, showFailure);
+
+  // If the form closed now, it could be reopened without the pending photos and overwrite them.
+  usePreventRemove(pendingPhotoCount > 0, () =>
+    showToast('Wait a moment while the photos are saved.', 'error'),
+  );
 
   // One at a time, because each is decoded in full. A photo that fails does not stop the rest.
   async function addPhotos(paths: string[], source: PhotoSource): Promise<void> {

@@ -178,7 +178,7 @@ describe('describeLocation', () => {
     ['Weak GPS signal', { liveFix: { ...SITE_FIX, accuracyM: 101 } }],
     ['Finding your location…', { liveFix: null }],
     ['Location unavailable', { liveFix: null, permissionStatus: 'blocked' }],
-  ])('gives "%s" for %j', (expectedTitle, overrides) => {
+  ])('gives the title "%s"', (expectedTitle, overrides) => {
     const { title } = describeLocation({
       draft: editor.getDraft(),
       site: SITE,

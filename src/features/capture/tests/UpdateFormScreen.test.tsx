@@ -25,7 +25,8 @@ describe('the fields', () => {
   test('show the next milestone', async () => {
     await openUpdateForm();
 
-    expect(screen.getByText('Next milestone: Bituminous layers, 70% by 28 Feb 2027')).toBeVisible();
+    expect(screen.getByText('Next milestone: Bituminous layers')).toBeVisible();
+    expect(screen.getByText('70% by 28 Feb 2027')).toBeVisible();
   });
 
   test.each([

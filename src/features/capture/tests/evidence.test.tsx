@@ -71,6 +71,18 @@ describe('attachments', () => {
     expect(screen.getByText('1 of 10')).toBeVisible();
   });
 
+  test('keep the form open until they are stored', async () => {
+    const { device } = await openUpdateForm();
+    jest.spyOn(device.photoResizer, 'resizeToJpeg').mockReturnValue(new Promise(() => {}));
+    await pressButton('Camera');
+    await screen.findByLabelText('Preparing photo');
+
+    await pressButton('Close form');
+
+    expect(await screen.findByText('Wait a moment while the photos are saved.')).toBeVisible();
+    expect(screen.getByLabelText('Remarks')).toBeVisible();
+  });
+
   test('from the camera are removed after a confirmation', async () => {
     await openUpdateForm();
     await addPhoto('Camera');

@@ -52,16 +52,16 @@ export function OutboxCard({ item, actions }: OutboxCardProps): ReactElement {
           photo={item.attachments.find(({ kind }) => kind === 'photo')}
           className="h-12 w-12 self-start"
         />
-        <View className="flex-1 gap-0.5">
-          <View className="flex-row items-start gap-2">
-            <Text size="detail" weight="semibold" numberOfLines={3} className="flex-1">
-              {item.projectName}
+        <View className="flex-1 gap-1">
+          <Text size="detail" weight="semibold" numberOfLines={3}>
+            {item.projectName}
+          </Text>
+          <View className="flex-row flex-wrap items-center gap-1">
+            <Text size="caption" color="secondary" className="min-w-24 flex-1">
+              {item.projectCode} · {details}
             </Text>
             <OutboxStateChip state={item.state} />
           </View>
-          <Text size="caption" color="secondary">
-            {item.projectCode} · {details}
-          </Text>
         </View>
       </View>
       {!isDraft && <OutboxStatus item={item} />}
