@@ -1,5 +1,12 @@
-import { formatDateParts, getCalendarDate, type ProgressUpdate } from '@kosmark/domain';
-import ImageIcon from 'lucide-react-native/icons/image';
+import {
+  formatDateParts,
+  getCalendarDate,
+  type Attachment,
+  type ProgressUpdate,
+} from '@kosmark/domain';
+import { compact, countBy } from 'es-toolkit/array';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useApiQuery } from '../../../shared/hooks';
@@ -20,7 +27,7 @@ function PreviousPhoto({ update }: { update: ProgressUpdate }): ReactElement {
   if (!photo) {
     return (
       <View className="flex-1 items-center justify-center gap-2 rounded-xl bg-muted">
-        <Icon icon={ImageIcon} size={24} />
+        <Icon icon={Images} size={24} />
         <Text size="label" color="secondary" className="px-4 text-center">
           {PLACEHOLDER_TEXTS[status]}
         </Text>
@@ -40,7 +47,25 @@ function PreviousPhoto({ update }: { update: ProgressUpdate }): ReactElement {
   );
 }
 
-/** The last approved photo beside the first new one, then every new photo. */
+function PhotoSourceSummary({ photos }: { photos: Attachment[] }): ReactElement {
+  const { camera, gallery, unknown } = countBy(photos, photo => photo.source ?? 'unknown');
+  const summary = compact([
+    camera && `${camera} taken with the camera`,
+    gallery && `${gallery} from the gallery`,
+    unknown && `${unknown} of unknown source`,
+  ]).join(' · ');
+  const color = camera === photos.length ? 'secondary' : 'warning';
+  return (
+    <View className="flex-row items-center gap-1.5 pt-0.5">
+      <Icon icon={camera ? Camera : Images} size={15} color={color} />
+      <Text size="label" color={color} className="flex-1">
+        {summary}
+      </Text>
+    </View>
+  );
+}
+
+/** The last approved photo beside the first new one, then the new photos and their sources. */
 export function PhotoComparison({ update }: { update: ProgressUpdate }): ReactElement | null {
   const photos = listPhotos(update);
   const [firstPhoto] = photos;
@@ -59,7 +84,8 @@ export function PhotoComparison({ update }: { update: ProgressUpdate }): ReactEl
           className="aspect-square"
         />
       </View>
-      {photos.length > 1 && <PhotoGrid update={update} columnCount={4} />}
+      {photos.length > 1 && <PhotoGrid update={update} columnCount={4} isSingleRow />}
+      <PhotoSourceSummary photos={photos} />
     </View>
   );
 }

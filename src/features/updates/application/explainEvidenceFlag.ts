@@ -5,6 +5,7 @@ import {
   getCalendarDate,
   isOffSite,
   MAX_ACCURACY_M,
+  type Attachment,
   type DuplicatePhoto,
   type EvidenceFlag,
   type ProgressUpdate,
@@ -13,12 +14,19 @@ import {
 import { uniq } from 'es-toolkit/array';
 import { listPhotos } from './photos';
 
+interface UpdateEvidence extends Pick<
+  ProgressUpdate,
+  'distanceM' | 'capturedAt' | 'duplicatePhotos'
+> {
+  attachments: Pick<Attachment, 'id' | 'kind' | 'distanceM'>[];
+}
+
 /** `1`, `1 and 2` or `1, 2 and 3` */
 function formatList(items: string[]): string {
   return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
 }
 
-function explainOffSite(update: ProgressUpdate, site: Site): string {
+function explainOffSite(update: UpdateEvidence, site: Site): string {
   const measurements = [
     { subject: 'Saved', distanceM: update.distanceM },
     ...listPhotos(update).map(({ distanceM }, index) => ({
@@ -40,7 +48,7 @@ function formatEarlierUse({ original }: DuplicatePhoto): string {
     : 'with an earlier update';
 }
 
-function explainDuplicatePhotos(update: ProgressUpdate): string {
+function explainDuplicatePhotos(update: UpdateEvidence): string {
   const photoIds = listPhotos(update).map(photo => photo.id);
   const photoNumbers = update.duplicatePhotos.map(({ attachmentId }) =>
     String(photoIds.indexOf(attachmentId) + 1),
@@ -55,7 +63,7 @@ function explainDuplicatePhotos(update: ProgressUpdate): string {
 /** Returns one sentence that tells a reviewer why `update` has `flag`. */
 export function explainEvidenceFlag(
   flag: EvidenceFlag,
-  update: ProgressUpdate,
+  update: UpdateEvidence,
   site: Site,
 ): string {
   switch (flag) {

@@ -1,6 +1,8 @@
-import type { Attachment, ProgressUpdate } from '@kosmark/domain';
+import type { Attachment } from '@kosmark/domain';
 
-export function listPhotos(update: Pick<ProgressUpdate, 'attachments'>): Attachment[] {
+export function listPhotos<Item extends Pick<Attachment, 'kind'>>(update: {
+  attachments: Item[];
+}): Item[] {
   return update.attachments.filter(attachment => attachment.kind === 'photo');
 }
 

@@ -1,4 +1,5 @@
 import { EVIDENCE_FLAG_LABELS, formatRelativeDateTime, type ProgressUpdate } from '@kosmark/domain';
+import { upperFirst } from 'es-toolkit/string';
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { useToday } from '../../../shared/hooks';
@@ -27,8 +28,8 @@ export function DecisionNotice({ update }: { update: ProgressUpdate }): ReactEle
     <Notice
       tone={tone}
       icon={icon}
-      title={`${decision} · ${time}`}
-      message={update.returnReason}
+      title={decision}
+      message={`${upperFirst(time)} · ${update.returnReason}`}
       action={
         updateId
           ? {

@@ -1,36 +1,15 @@
-import {
-  canAddUpdate,
-  canReviewUpdate,
-  getCalendarDate,
-  type CalendarDate,
-  type ProgressUpdate,
-  type Project,
-} from '@kosmark/domain';
-import { orderBy } from 'es-toolkit/array';
+import { canAddUpdate, canReviewUpdate, type ProgressUpdate, type Project } from '@kosmark/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import { useCurrentUser, usePagedApiQuery } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import { EmptyState, ListPlaceholder, SkeletonList, type TabContent } from '../../../shared/ui';
 import { useOutboxItems, type OutboxItem } from '../../outbox';
+import { buildTimeline } from '../application/buildTimeline';
 import { TimelineRow, TimelineRowSkeleton } from '../components/TimelineRow';
 import { UnsentUpdateCard } from '../components/UnsentUpdateCard';
 import { UpdateCard } from '../components/UpdateCard';
 import { createTimelineQuery } from '../infrastructure/updateApi';
-
-interface TimelineEntry {
-  id: string;
-  date: CalendarDate;
-  card: ReactElement;
-}
-
-function renderRows(entries: TimelineEntry[]): ReactElement[] {
-  return entries.map(({ id, date, card }, index) => (
-    <TimelineRow key={id} date={date === entries[index - 1]?.date ? null : date}>
-      {card}
-    </TimelineRow>
-  ));
-}
 
 function EmptyTimelineState({ project }: { project: Project }): ReactElement {
   const message = canAddUpdate(useCurrentUser(), project)
@@ -45,10 +24,7 @@ export function useProgressTab(project: Project): Omit<TabContent, 'footer'> {
   const navigation = useAppNavigation();
   const user = useCurrentUser();
   const timeline = usePagedApiQuery(createTimelineQuery(projectId));
-  // After a lost response, an update is both in the outbox and on the server.
-  const unsentItems = useOutboxItems().filter(
-    item => item.projectId === projectId && !timeline.items.some(({ id }) => id === item.updateId),
-  );
+  const outboxItems = useOutboxItems().filter(item => item.projectId === projectId);
 
   function openUnsentItem(item: OutboxItem): void {
     if (item.state === 'draft') {
@@ -67,18 +43,18 @@ export function useProgressTab(project: Project): Omit<TabContent, 'footer'> {
     }
   }
 
-  const rows = renderRows([
-    ...orderBy(unsentItems, ['capturedAt'], ['desc']).map(item => ({
-      id: `outbox-${item.id}`,
-      date: getCalendarDate(item.capturedAt),
-      card: <UnsentUpdateCard item={item} onPress={() => openUnsentItem(item)} />,
-    })),
-    ...timeline.items.map(update => ({
-      id: update.id,
-      date: getCalendarDate(update.effectiveAt),
-      card: <UpdateCard update={update} onPress={() => openUpdate(update)} />,
-    })),
-  ]);
+  const rows = buildTimeline(outboxItems, timeline.items).map(entry => (
+    <TimelineRow key={entry.id} date={entry.isFirstOfDay ? entry.date : null}>
+      {'update' in entry ? (
+        <UpdateCard update={entry.update} onPress={() => openUpdate(entry.update)} />
+      ) : (
+        <UnsentUpdateCard
+          item={entry.unsentItem}
+          onPress={() => openUnsentItem(entry.unsentItem)}
+        />
+      )}
+    </TimelineRow>
+  ));
   if (timeline.status !== 'ready' || rows.length === 0) {
     rows.push(
       <ListPlaceholder

@@ -1,0 +1,34 @@
+import { getCalendarDate, type CalendarDate, type ProgressUpdate } from '@kosmark/domain';
+import { orderBy } from 'es-toolkit/array';
+import type { OutboxItem } from '../../outbox';
+
+type TimelineEntry<Item, Update> = ({ unsentItem: Item } | { update: Update }) & {
+  id: string;
+  date: CalendarDate;
+  isFirstOfDay: boolean;
+};
+
+/** Puts `outboxItems`, dated by when they were saved, above `updates`, which keep their order. */
+export function buildTimeline<
+  Item extends Pick<OutboxItem, 'updateId' | 'editedAt'>,
+  Update extends Pick<ProgressUpdate, 'id' | 'effectiveAt'>,
+>(outboxItems: Item[], updates: Update[]): TimelineEntry<Item, Update>[] {
+  // After a lost response, an update is both in the outbox and on the server.
+  const unsentItems = outboxItems.filter(item => !updates.some(({ id }) => id === item.updateId));
+  const entries = [
+    ...orderBy(unsentItems, ['editedAt'], ['desc']).map(unsentItem => ({
+      unsentItem,
+      id: unsentItem.updateId,
+      date: getCalendarDate(unsentItem.editedAt),
+    })),
+    ...updates.map(update => ({
+      update,
+      id: update.id,
+      date: getCalendarDate(update.effectiveAt),
+    })),
+  ];
+  return entries.map((entry, index) => ({
+    ...entry,
+    isFirstOfDay: entry.date !== entries[index - 1]?.date,
+  }));
+}
