@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { CalendarDate } from '../dates/calendar';
-import { calendarMonthSchema } from './reportPeriod';
+import { formatDate } from '../dates/dateFormats';
+import { calendarMonthSchema, formatMonth } from './reportPeriod';
 
 export const reportFormatSchema = z.enum(['pdf', 'xlsx']);
 export type ReportFormat = z.infer<typeof reportFormatSchema>;
@@ -17,10 +18,10 @@ export const monthlyReportQuerySchema = z.object({
 export type MonthlyReportQuery = z.infer<typeof monthlyReportQuerySchema>;
 
 export function getMonthlyReportFileName({ month, format }: MonthlyReportQuery): string {
-  return `monthly-progress-report-${month}.${format}`;
+  return `Progress report ${formatMonth(month)}.${format}`;
 }
 
 /** The name omits the project's code, which can contain slashes. */
 export function getProjectReportFileName(today: CalendarDate): string {
-  return `project-report-${today}.pdf`;
+  return `Project report ${formatDate(today)}.pdf`;
 }

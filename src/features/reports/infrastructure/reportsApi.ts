@@ -16,12 +16,11 @@ export interface ReportRequest {
 
 export function createMonthlyReportRequest(query: MonthlyReportQuery): ReportRequest {
   const { month, format } = query;
-  const fileName = getMonthlyReportFileName(query);
   return {
     url: `/reports/monthly?month=${month}&format=${format}`,
     format,
-    fileName,
-    cacheFileName: fileName,
+    fileName: getMonthlyReportFileName(query),
+    cacheFileName: `${month}.report.${format}`,
   };
 }
 

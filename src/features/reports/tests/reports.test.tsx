@@ -70,7 +70,7 @@ describe('MonthlyReportScreen', () => {
     await pressButton('Open PDF');
 
     expect(await screen.findByTestId('pdf-view')).toHaveAccessibilityValue({
-      text: /monthly-progress-report-2026-12\.pdf$/,
+      text: /2026-12\.report\.pdf$/,
     });
   });
 
@@ -90,7 +90,7 @@ describe('MonthlyReportScreen', () => {
     await pressButton('Share workbook');
 
     expect(await waitForSharedFile()).toMatchObject({
-      fileName: 'monthly-progress-report-2026-12.xlsx',
+      fileName: 'Progress report December 2026.xlsx',
       mime: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
     });
   });

@@ -53,7 +53,7 @@ describe.each(PERSISTENCE_KINDS)('the report routes on %s', kind => {
 
     expect(Object.fromEntries(headers)).toMatchObject({
       'content-type': mime,
-      'content-disposition': `attachment; filename="monthly-progress-report-2026-12.${format}"`,
+      'content-disposition': `attachment; filename="Progress report December 2026.${format}"`,
     });
   });
 
