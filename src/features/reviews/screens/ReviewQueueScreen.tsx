@@ -7,10 +7,10 @@ import {
   FilterBar,
   FilterChip,
   NoMatchesState,
+  SingleOptionFilter,
   TabScreen,
 } from '../../../shared/ui';
 import { QueueCard, QueueCardSkeleton } from '../components/QueueCard';
-import { SingleOptionFilter } from '../components/SingleOptionFilter';
 import { useReviewQueue } from '../hooks/useReviewQueue';
 
 export function ReviewQueueScreen(): ReactElement {

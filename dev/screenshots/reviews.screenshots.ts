@@ -1,0 +1,122 @@
+import type { Page } from '@playwright/test';
+import { DEMO_CODES } from '../seed/demoCodes';
+import { createSitePhoto } from '../seed/demoFiles';
+import { test } from '../testing/browser/fixtures';
+import { enterText, pressButton, pressTab } from '../testing/browser/pageActions';
+import { createTestProject } from '../testing/server/projectBuilders';
+import {
+  createApprovedUpdate,
+  returnTestUpdate,
+  submitTestUpdate,
+} from '../testing/server/updateBuilders';
+
+async function buildIllustratedUpdate(physicalPct: number) {
+  const content = await createSitePhoto({ workType: 'road', physicalPct, seed: physicalPct }, '');
+  return { physicalPct, photos: [{ source: 'camera' as const, content }] };
+}
+
+async function openReview(page: Page, code: string) {
+  await pressTab(page, 'Review');
+  await page.getByRole('button', { name: new RegExp(`${code}.*From \\d+%`) }).click();
+  await page.getByText('Physical progress').waitFor();
+}
+
+test('review queue', async ({ openPhone }) => {
+  const phone = await openPhone({ role: 'reviewer' });
+  const { page } = phone;
+  await pressTab(page, 'Review');
+  await phone.captureScreenshot('review-queue');
+
+  await pressButton(page, 'Flagged');
+  await pressButton(page, 'Project');
+  await phone.captureScreenshot('review-queue-project-filter');
+
+  await page.getByRole('radio', { name: DEMO_CODES.lowerPct }).click();
+  await phone.captureScreenshot('review-queue-no-matches');
+});
+
+test('review queue without data', async ({ openPhone, server }) => {
+  const phone = await openPhone({ user: await server.createUser('reviewer') });
+  await phone.failRequests('/updates');
+  await pressTab(phone.page, 'Review');
+  await phone.captureScreenshot('review-queue-error');
+
+  await phone.restoreRequests();
+  await pressButton(phone.page, 'Retry');
+  await phone.captureScreenshot('review-queue-empty');
+
+  await phone.stallRequests('/updates');
+  await pressButton(phone.page, 'Flagged');
+  await phone.captureScreenshot('review-queue-loading');
+});
+
+test('review of an off-site update', async ({ openPhone }) => {
+  const phone = await openPhone({ role: 'reviewer' });
+  const { page } = phone;
+  await openReview(page, DEMO_CODES.offSite);
+  await phone.captureScreenshot('review-off-site');
+
+  await page.getByText('No comments yet').scrollIntoViewIfNeeded();
+  await phone.captureScreenshot('review-map');
+
+  await pressButton(page, 'Return');
+  await pressButton(page, 'Return update');
+  await phone.captureScreenshot('review-return-without-reason');
+
+  await pressButton(page, 'Close');
+  await phone.changeSettings({ isOnline: false });
+  await phone.captureScreenshot('review-offline');
+});
+
+test('review of a lower percentage', async ({ openPhone }) => {
+  const phone = await openPhone({ role: 'reviewer' });
+  await openReview(phone.page, DEMO_CODES.lowerPct);
+  await pressButton(phone.page, 'Approve');
+  await phone.captureScreenshot('review-override');
+});
+
+test('review of ten photos with comments', async ({ openPhone }) => {
+  const phone = await openPhone({ role: 'reviewer' });
+  await openReview(phone.page, DEMO_CODES.tenPhotos);
+  await phone.captureScreenshot('review-ten-photos');
+
+  await pressButton(phone.page, 'Add comment');
+  await enterText(phone.page, 'Comment', 'Please send the 28-day cube results when they arrive.');
+  await phone.captureScreenshot('review-comment');
+});
+
+test('review of doubtful evidence', async ({ openPhone }) => {
+  const phone = await openPhone({ role: 'reviewer' });
+  const codesByScreenshot = {
+    'review-gallery-photos': DEMO_CODES.longName,
+    'review-mock-location': DEMO_CODES.devanagariName,
+    'review-reused-photo': DEMO_CODES.reusedPhoto,
+  };
+  for (const [name, code] of Object.entries(codesByScreenshot)) {
+    await openReview(phone.page, code);
+    await phone.captureScreenshot(name);
+    await pressButton(phone.page, 'Back');
+  }
+});
+
+test('review without an approval', async ({ openPhone, server }) => {
+  const admin = await server.createUser('admin', { name: 'Sanjay Deshmukh' });
+  const author = await server.createUser('reviewer', { name: 'Meera Kulkarni' });
+  const code = 'RD/2026/014';
+  const project = await createTestProject(admin, { code, assignedOfficerIds: [author.id] });
+  const update = await submitTestUpdate(author, project, await buildIllustratedUpdate(90));
+  await createApprovedUpdate(author, admin, project, await buildIllustratedUpdate(100));
+  await admin.api.post(`/projects/${project.id}/close`);
+
+  const phone = await openPhone({ user: admin });
+  await openReview(phone.page, code);
+  await phone.captureScreenshot('review-closed-project');
+
+  await phone.signIn(author);
+  await openReview(phone.page, code);
+  await phone.captureScreenshot('review-own-update');
+
+  await returnTestUpdate(admin, update);
+  await phone.page.getByText('Returned by').waitFor();
+  await phone.captureScreenshot('review-already-decided');
+});

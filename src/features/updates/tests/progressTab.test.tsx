@@ -1,0 +1,162 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit/math';
+import { createRecordingDevice } from '../../../../dev/testing/app/createRecordingDevice';
+import { renderApp } from '../../../../dev/testing/app/renderApp';
+import { openProject, pressButton } from '../../../../dev/testing/app/screenActions';
+import { startAppDivision, type AppDivision } from '../../../../dev/testing/app/startAppDivision';
+import {
+  approveTestUpdate,
+  createApprovedUpdate,
+  createTestComment,
+  returnTestUpdate,
+  submitTestUpdate,
+} from '../../../../dev/testing/server/updateBuilders';
+
+let division: AppDivision;
+
+beforeEach(async () => {
+  division = await startAppDivision();
+});
+
+async function openProgressTab(user = division.officer) {
+  const { device, requests } = createRecordingDevice();
+  await renderApp(division.server, { user, device });
+  await openProject('RD/2026/014', 'Progress');
+  return { device, requests };
+}
+
+async function createReturnedUpdate() {
+  const { officer, reviewer, project } = division;
+  await returnTestUpdate(reviewer, await submitTestUpdate(officer, project), 'Wrong chainage.');
+}
+
+describe('Progress tab', () => {
+  test('without updates, shows the empty state', async () => {
+    await openProgressTab();
+
+    expect(await screen.findByText('No updates yet')).toBeVisible();
+  });
+
+  test('an approved update shows its gain over the previous approval', async () => {
+    const { officer, reviewer, project } = division;
+    await createApprovedUpdate(officer, reviewer, project, { physicalPct: 26 });
+    await createApprovedUpdate(officer, reviewer, project, { physicalPct: 40 });
+
+    await openProgressTab();
+
+    expect(await screen.findByText('+14')).toBeVisible();
+  });
+
+  test('an approval appears without a refresh', async () => {
+    const update = await submitTestUpdate(division.officer, division.project);
+    await openProgressTab();
+    await screen.findByText('Submitted');
+
+    await approveTestUpdate(division.reviewer, update);
+
+    expect(await screen.findByText('Approved')).toBeVisible();
+  });
+
+  test('a returned update shows its reviewer and reason', async () => {
+    await createReturnedUpdate();
+
+    await openProgressTab();
+
+    expect(await screen.findByText('Meera Kulkarni: Wrong chainage.')).toBeVisible();
+  });
+
+  test('a returned update offers no correction to another user', async () => {
+    await createReturnedUpdate();
+
+    await openProgressTab(division.admin);
+
+    await screen.findByText('Returned');
+    expect(screen.queryByRole('button', { name: 'Correct and resend' })).toBeNull();
+  });
+
+  test('an update saved offline is listed as queued', async () => {
+    await createReturnedUpdate();
+    const { device } = await openProgressTab();
+    await pressButton('Correct and resend');
+    device.connectivity.setOnline(false);
+
+    await pressButton('Save update');
+
+    expect(await screen.findByRole('button', { name: /Queued/ })).toHaveTextContent(/^40%/);
+  });
+
+  test('at the end of the first page, loads older updates', async () => {
+    for (const physicalPct of range(1, 22)) {
+      await submitTestUpdate(division.officer, division.project, { physicalPct });
+    }
+    await openProgressTab(division.reviewer);
+
+    fireEvent(await screen.findByText('21%'), 'endReached');
+
+    expect(await screen.findByText('1%')).toBeVisible();
+  });
+
+  test('downloads thumbnails and no originals', async () => {
+    const { attachments } = await submitTestUpdate(division.officer, division.project);
+
+    const { requests } = await openProgressTab(division.reviewer);
+
+    await waitFor(() =>
+      expect(requests.map(({ path }) => path).filter(path => /^\/attachments/.test(path))).toEqual([
+        `/attachments/${attachments[0]?.remoteKey}?variant=thumbnail`,
+      ]),
+    );
+  });
+
+  test('for a reviewer, a submitted update opens the review screen', async () => {
+    await submitTestUpdate(division.officer, division.project);
+    await openProgressTab(division.reviewer);
+
+    await pressButton(/^Open the 40% update/);
+
+    expect(await screen.findByRole('button', { name: 'Approve' })).toBeVisible();
+  });
+
+  test('an open update is replaced when the officer is unassigned', async () => {
+    const { admin, officer, project } = division;
+    await submitTestUpdate(officer, project);
+    await openProgressTab();
+    await pressButton(/^Open the 40% update/);
+
+    await admin.api.patch(`/projects/${project.id}`, { assignedOfficerIds: [] });
+
+    expect(await screen.findByText('This project is no longer available')).toBeVisible();
+  });
+});
+
+describe('prefetchUpdates', () => {
+  test('an assigned project that was never opened has its updates and comments offline', async () => {
+    const { server, officer, reviewer, project } = division;
+    await createTestComment(reviewer, await submitTestUpdate(officer, project), 'Good camber.');
+    const { device, restartApp } = await renderApp(server, { user: officer });
+    await waitFor(async () =>
+      expect(await device.cacheStorage.getKeys()).toContainEqual(
+        expect.stringContaining('prefetched-version'),
+      ),
+    );
+    device.connectivity.setOnline(false);
+    await restartApp();
+
+    await openProject('RD/2026/014', 'Progress');
+    await pressButton(/^Open the 40% update/);
+
+    expect(await screen.findByText('Good camber.')).toBeVisible();
+  });
+
+  test('stores the thumbnails of an assigned project that was never opened', async () => {
+    await submitTestUpdate(division.officer, division.project);
+
+    const { fileSystem } = (await renderApp(division.server, { user: division.officer })).device;
+
+    await waitFor(async () =>
+      expect(await fileSystem.listFiles(`${fileSystem.cacheDirectory}/media`)).toMatchObject([
+        { path: expect.stringMatching(/\.thumbnail\.jpg$/) },
+      ]),
+    );
+  });
+});
