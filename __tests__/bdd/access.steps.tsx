@@ -44,7 +44,7 @@ defineFeature(loadFeature('__tests__/bdd/access.feature'), test => {
       for (const tabName of ['Overview', 'Progress', 'Finance', 'Documents']) {
         await pressTab(tabName);
         await screen.findByRole('tab', { name: tabName, selected: true });
-        expect(screen.queryByRole('button', { name: /^(Add|Edit|Change) / })).toBeNull();
+        expect(screen.queryByRole('button', { name: /^(Add |Edit |Project actions)/ })).toBeNull();
       }
     });
 

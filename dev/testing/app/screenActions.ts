@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, type within } from '@testing-library/react-native';
 
 type Name = string | RegExp;
 /** The queries of one app, for a test that runs two. */
-type View = typeof screen;
+type View = ReturnType<typeof within>;
 
 /** Waits until the button exists and is enabled. */
 export async function pressButton(name: Name, view: View = screen): Promise<void> {
@@ -13,13 +13,17 @@ export async function pressTab(name: Name, view: View = screen): Promise<void> {
   fireEvent.press(await view.findByRole('tab', { name }));
 }
 
+export async function pressRadio(name: Name): Promise<void> {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
 export async function enterText(label: string, text: string, view: View = screen): Promise<void> {
   fireEvent.changeText(await view.findByLabelText(label), text);
 }
 
 export async function selectOption(fieldLabel: string, optionName: Name): Promise<void> {
   await pressButton(new RegExp(`^${fieldLabel}:`));
-  fireEvent.press(await screen.findByRole('radio', { name: optionName }));
+  await pressRadio(optionName);
 }
 
 export async function selectDate(fieldLabel: string, date: string): Promise<void> {

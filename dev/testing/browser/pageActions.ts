@@ -11,6 +11,10 @@ export function getVisibleText(page: Page, text: Name): Locator {
   return page.getByText(text).filter({ visible: true }).first();
 }
 
+export function scrollToText(page: Page, text: Name): Promise<void> {
+  return getVisibleText(page, text).evaluate(element => element.scrollIntoView());
+}
+
 export function pressButton(page: Page, name: Name): Promise<void> {
   return getButton(page, name).click();
 }

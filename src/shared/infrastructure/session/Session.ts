@@ -22,6 +22,7 @@ export class Session {
   private accessToken: string | null;
   private pendingRefresh: Promise<string> | null = null;
   private readonly abortController = new AbortController();
+  private readonly endListeners: (() => void)[] = [];
 
   constructor(
     private readonly httpClient: HttpClient,
@@ -39,11 +40,12 @@ export class Session {
   }
 
   onEnd(...listeners: (() => void)[]): void {
-    this.signal.addEventListener('abort', () => listeners.forEach(listener => listener()));
+    this.endListeners.push(...listeners);
   }
 
   endSession(): void {
     this.abortController.abort();
+    this.endListeners.forEach(listener => listener());
   }
 
   /** Concurrent callers share one refresh. */

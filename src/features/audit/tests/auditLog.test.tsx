@@ -1,0 +1,88 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderApp } from '../../../../dev/testing/app/renderApp';
+import { openProject, pressButton } from '../../../../dev/testing/app/screenActions';
+import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
+import { createTestProject } from '../../../../dev/testing/server/projectBuilders';
+import { listFieldChanges } from '../application/auditFields';
+
+async function openAuditLog({ server, admin }) {
+  await renderApp(server, { user: admin });
+  await pressButton('Profile');
+  await pressButton(/^Audit log/);
+}
+
+describe('the audit log', () => {
+  test('describes a write in a sentence', async () => {
+    await openAuditLog(await startAppDivision());
+
+    expect(await screen.findByText('Sanjay Deshmukh created project RD/2026/014')).toBeVisible();
+  });
+
+  test('shows the old and new value of an edit', async () => {
+    const division = await startAppDivision();
+    await division.admin.api.patch(`/projects/${division.project.id}`, {
+      sanctionedCost: '12000000',
+    });
+
+    await openAuditLog(division);
+
+    expect(
+      await screen.findByLabelText('Sanctioned cost changed from ₹1,00,00,000 to ₹1,20,00,000'),
+    ).toBeVisible();
+  });
+
+  test('names the device of an entry', async () => {
+    await openAuditLog(await startAppDivision());
+
+    const [newestSignIn] = await screen.findAllByText('Sanjay Deshmukh signed in');
+    fireEvent.press(newestSignIn);
+
+    expect(
+      await screen.findByText(
+        /^(Samsung SM-A146B, Android 15|Apple iPhone 13, iOS 26.1), Kosmark 1.0.0/,
+      ),
+    ).toBeVisible();
+  });
+
+  test('omits other projects when opened from a project', async () => {
+    const { server, admin } = await startAppDivision();
+    await createTestProject(admin, { code: 'BR/7' });
+    await renderApp(server, { user: admin });
+    await openProject('RD/2026/014');
+    await pressButton('Project actions');
+
+    await pressButton(/^Audit log/);
+
+    expect(await screen.findAllByText(/created project/)).toHaveLength(1);
+  });
+});
+
+describe('listFieldChanges', () => {
+  test('replaces officer ids with names', () => {
+    const entry = {
+      previousValues: { assignedOfficerIds: [] },
+      newValues: { assignedOfficerIds: ['officer-id'] },
+    };
+
+    expect(listFieldChanges(entry, [{ id: 'officer-id', name: 'Anil Patil' }])).toEqual([
+      { label: 'Officers', previousText: '', newText: 'Anil Patil' },
+    ]);
+  });
+
+  test('replaces enum values with labels', () => {
+    const entry = {
+      previousValues: { status: 'not_started' },
+      newValues: { status: 'in_progress' },
+    };
+
+    expect(listFieldChanges(entry, [])).toEqual([
+      { label: 'Project status', previousText: 'Not started', newText: 'In progress' },
+    ]);
+  });
+
+  test('omits fields that hold only an id', () => {
+    expect(
+      listFieldChanges({ previousValues: null, newValues: { updateId: 'update-id' } }, []),
+    ).toEqual([]);
+  });
+});
