@@ -1,10 +1,11 @@
 import { DEMO_CODES } from '../seed/demoCodes';
 import { test } from '../testing/browser/fixtures';
+import { pressButton, pressTab } from '../testing/browser/pageActions';
 import type { Phone } from '../testing/browser/Phone';
 
 async function openMap(phone: Phone): Promise<Phone> {
   await phone.page.getByText(DEMO_CODES.featured).waitFor();
-  await phone.page.getByRole('tab', { name: 'Map' }).click();
+  await pressTab(phone.page, 'Map');
   return phone;
 }
 
@@ -13,7 +14,7 @@ test('map', async ({ openPhone }) => {
   const { page } = phone;
   await phone.captureScreenshot('map');
 
-  await page.getByRole('button', { name: 'Near me' }).click();
+  await pressButton(page, 'Near me');
   await phone.captureScreenshot('map-near-me');
 
   await page.getByRole('searchbox').fill(DEMO_CODES.featured);
@@ -30,9 +31,9 @@ test('map with two projects at one coordinate', async ({ openPhone }) => {
   const { page } = phone;
   await page.getByRole('searchbox').fill(DEMO_CODES.lowerPct);
   await page.getByText(DEMO_CODES.lowerPct).click();
-  await page.getByRole('button', { name: 'Site radius' }).click();
+  await pressButton(page, /Site radius/);
   await phone.captureScreenshot('map-shared-site');
-  await page.getByRole('button', { name: 'projects at this location' }).click();
+  await pressButton(page, /projects at this location/);
   await phone.captureScreenshot('map-shared-site-sheet');
 });
 

@@ -1,6 +1,6 @@
 import { DEMO_CODES } from '../seed/demoCodes';
 import { test } from '../testing/browser/fixtures';
-import type { Phone } from '../testing/browser/Phone';
+import { openProject, pressButton } from '../testing/browser/pageActions';
 import { createTestProject } from '../testing/server/projectBuilders';
 
 const CODES_BY_SCREENSHOT_NAME = {
@@ -14,23 +14,18 @@ const CODES_BY_SCREENSHOT_NAME = {
   'overview-location-not-set': DEMO_CODES.withoutLocation,
 };
 
-async function openOverview({ page }: Phone, code: string): Promise<void> {
-  await page.getByRole('searchbox').fill(code);
-  await page.getByText(code).click();
-}
-
 test('overview', async ({ openPhone }) => {
   const phone = await openPhone({ role: 'field' });
   for (const [name, code] of Object.entries(CODES_BY_SCREENSHOT_NAME)) {
-    await openOverview(phone, code);
+    await openProject(phone.page, code);
     await phone.captureScreenshot(name);
-    await phone.page.getByRole('button', { name: 'Back' }).click();
+    await pressButton(phone.page, 'Back');
   }
 });
 
 test('overview with orders', async ({ openPhone }) => {
   const phone = await openPhone({ role: 'viewer' });
-  await openOverview(phone, DEMO_CODES.revised);
+  await openProject(phone.page, DEMO_CODES.revised);
   await phone.captureScreenshot('overview-revised');
   await phone.page.mouse.wheel(0, 700);
   await phone.captureScreenshot('overview-milestones');
@@ -42,7 +37,7 @@ test('overview without its history', async ({ openPhone }) => {
   const phone = await openPhone({ role: 'viewer' });
   await phone.page.getByText(DEMO_CODES.featured).waitFor();
   await phone.stallRequests('/projects/');
-  await openOverview(phone, DEMO_CODES.featured);
+  await openProject(phone.page, DEMO_CODES.featured);
   await phone.captureScreenshot('overview-loading');
   await phone.changeSettings({ isOnline: false });
   await phone.captureScreenshot('overview-offline');
@@ -53,7 +48,7 @@ test('overview after access is lost', async ({ openPhone, server }) => {
   const officer = await server.createUser('field');
   const project = await createTestProject(admin, { assignedOfficerIds: [officer.id] });
   const phone = await openPhone({ user: officer });
-  await openOverview(phone, project.code);
+  await openProject(phone.page, project.code);
   await admin.api.patch(`/projects/${project.id}`, { assignedOfficerIds: [] });
   await phone.page.getByText('This project is no longer available').waitFor();
   await phone.captureScreenshot('overview-access-lost');

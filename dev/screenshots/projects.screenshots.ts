@@ -1,11 +1,12 @@
 import { DEMO_CODES } from '../seed/demoCodes';
 import { test } from '../testing/browser/fixtures';
+import { pressButton, pressTab } from '../testing/browser/pageActions';
 import type { Phone } from '../testing/browser/Phone';
 
 /** Captures `stateName` on each tab that shows the projects. */
 async function captureTabs(phone: Phone, stateName: string): Promise<void> {
   for (const name of ['Projects', 'Map', 'Summary']) {
-    await phone.page.getByRole('tab', { name }).click();
+    await pressTab(phone.page, name);
     await phone.captureScreenshot(`${name.toLowerCase()}-${stateName}`);
   }
 }
@@ -24,21 +25,21 @@ test('project list', async ({ openPhone }) => {
   await phone.captureScreenshot('projects-long-names');
   await page.getByRole('searchbox').fill('metro station');
   await phone.captureScreenshot('projects-no-matches');
-  await page.getByRole('button', { name: 'Clear filters' }).click();
+  await pressButton(page, 'Clear filters');
 
-  await page.getByRole('button', { name: 'Location not set', exact: true }).click();
+  await pressButton(page, 'Location not set');
   await phone.captureScreenshot('projects-location-not-set');
 });
 
 test('project list of an administrator', async ({ openPhone }) => {
   const phone = await openPhone({ role: 'admin' });
   const { page } = phone;
-  await page.getByRole('button', { name: 'Attention' }).click();
+  await pressButton(page, 'Attention');
   await page.getByRole('checkbox', { name: 'Overdue' }).click();
   await phone.captureScreenshot('projects-filter-sheet');
-  await page.getByRole('button', { name: 'Done' }).click();
+  await pressButton(page, 'Done');
 
-  await page.getByRole('button', { name: 'Sort projects' }).click();
+  await pressButton(page, 'Sort projects');
   await phone.captureScreenshot('projects-sort-sheet');
   await page.getByRole('radio', { name: 'Distance' }).click();
   await phone.captureScreenshot('projects-by-distance');
@@ -46,7 +47,7 @@ test('project list of an administrator', async ({ openPhone }) => {
 
 test('project list without the location permission', async ({ openPhone }) => {
   const phone = await openPhone({ role: 'field', locationPermission: 'blocked' });
-  await phone.page.getByRole('button', { name: 'Sort projects' }).click();
+  await pressButton(phone.page, 'Sort projects');
   await phone.page.getByRole('radio', { name: 'Distance' }).click();
   await phone.captureScreenshot('projects-location-denied');
 });

@@ -1,9 +1,10 @@
 import { test } from '../testing/browser/fixtures';
+import { pressButton, pressTab } from '../testing/browser/pageActions';
 
 test('summary', async ({ openPhone }) => {
   const phone = await openPhone({ role: 'reviewer' });
   const { page } = phone;
-  await page.getByRole('tab', { name: 'Summary' }).click();
+  await pressTab(page, 'Summary');
   await page.getByText('Needs attention').hover();
   await phone.captureScreenshot('summary');
 
@@ -14,9 +15,9 @@ test('summary', async ({ openPhone }) => {
   await page.mouse.wheel(0, 600);
   await phone.captureScreenshot('summary-hindrances');
   await page.mouse.wheel(0, 300);
-  await page.getByRole('button', { name: 'Contractor', exact: true }).click();
+  await pressButton(page, 'Contractor');
   await phone.captureScreenshot('summary-by-contractor');
 
-  await page.getByRole('button', { name: /^Overdue/ }).click();
+  await pressButton(page, /^Overdue/);
   await phone.captureScreenshot('summary-overdue-projects');
 });

@@ -12,7 +12,7 @@ import { sortByKey } from './sortByKey';
 
 export type BreakdownDimension = 'scheme' | 'workType' | 'officer' | 'contractor';
 
-export interface ProjectCount<Value> {
+interface ProjectCount<Value> {
   value: Value;
   projectCount: number;
 }

@@ -5,11 +5,12 @@ import type { MapFailure, MapTiles } from '../hooks/useMapTiles';
 
 const FAILURE_MESSAGES: Record<MapFailure, string> = {
   key_missing: 'Maps are not set up in this app. Contact your administrator.',
-  offline: 'It needs an internet connection.',
+  offline: 'You are offline.',
   timeout: 'Check your connection and try again.',
 };
 
 export function MapRetryNote({ tiles }: { tiles: MapTiles }): ReactElement | null {
+  const canRetry = tiles.failure !== 'key_missing';
   return (
     tiles.failure && (
       <Notice
@@ -17,7 +18,7 @@ export function MapRetryNote({ tiles }: { tiles: MapTiles }): ReactElement | nul
         icon={CloudAlert}
         title="The map could not load"
         message={FAILURE_MESSAGES[tiles.failure]}
-        action={{ label: 'Retry', onPress: tiles.retryLoading }}
+        action={canRetry ? { label: 'Retry', onPress: tiles.retryLoading } : undefined}
       />
     )
   );

@@ -51,7 +51,7 @@ export function MapScreen({ route }: BottomTabScreenProps<TabParams, 'Map'>): Re
             onChange={mapFilter.setFilter}
           />
         </View>
-        <SyncBanner />
+        {!tiles.failure && <SyncBanner />}
         <View className="px-4">
           <MapRetryNote tiles={tiles} />
         </View>

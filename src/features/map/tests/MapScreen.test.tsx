@@ -1,7 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestDevice } from '../../../../dev/testing/app/createTestDevice';
 import { renderApp } from '../../../../dev/testing/app/renderApp';
-import { enterText, pressButton, pressTab } from '../../../../dev/testing/app/screenActions';
+import {
+  enterText,
+  openProject,
+  pressButton,
+  pressTab,
+} from '../../../../dev/testing/app/screenActions';
 import { startAppDivision, type AppDivision } from '../../../../dev/testing/app/startAppDivision';
 import { createTestProject } from '../../../../dev/testing/server/projectBuilders';
 
@@ -99,6 +104,31 @@ describe('pins', () => {
     await screen.findByRole('button', { name: 'BL/2026/005, Not started' });
 
     expect(getMapBounds().northEast.lat).toBe(17.9);
+  });
+});
+
+describe('the location row of a project', () => {
+  test('selects a project that arrived while the map was hidden', async () => {
+    await openMap();
+    await pressTab('Projects');
+    await createTestProject(division.admin, { code: 'BL/2026/005', lat: 19 });
+
+    await openProject('BL/2026/005');
+    await pressButton(/Site radius/);
+
+    expect(await screen.findByRole('button', { name: 'Open BL/2026/005' })).toBeVisible();
+  });
+
+  test('selects a project that the search of the map excluded', async () => {
+    await openMap();
+    await enterText('Search by name or code', 'flyover');
+    await screen.findByText('No matching projects');
+    await pressTab('Projects');
+
+    await openProject('RD/2026/014');
+    await pressButton(/Site radius/);
+
+    expect(await screen.findByRole('button', { name: 'Open RD/2026/014' })).toBeVisible();
   });
 });
 

@@ -28,6 +28,7 @@ export function useProjectSort(): ProjectSort {
 
   function selectSortOrder(selectedOrder: ProjectSortOrder): void {
     setSortOrder(selectedOrder);
+    setPosition(null);
     if (selectedOrder === 'distance' && !hasLocationPermission) {
       void requestPermission();
     }
