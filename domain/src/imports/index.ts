@@ -1,0 +1,11 @@
+export { parseAmountCell } from './amountCells';
+export * from './fileRefusals';
+export * from './header';
+export * from './importSettings';
+export * from './importSummary';
+export type { ImportedValues, RegisterRow } from './readProjectRow';
+export * from './readRegister';
+export * from './sheet';
+export * from './suggestColumns';
+export * from './suggestUnits';
+export * from './summarizeImport';

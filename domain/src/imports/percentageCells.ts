@@ -1,0 +1,35 @@
+import { round } from 'es-toolkit/math';
+import { convertDevanagariDigits } from '../money/amount';
+import { percentageSchema } from '../validation/fields';
+import type { PercentageScale } from './importSettings';
+import type { CellResult } from './importSummary';
+import { getCellExcerpt, type Cell } from './sheet';
+
+const PERCENTAGE = /^(\d+(?:\.\d+)?) ?(%|per ?cent)?$/i;
+/** Removes floating-point error, as in 0.57 × 100. */
+const DECIMAL_PLACES = 6;
+
+/** A column holds fractions when its largest number is above 0 and at most 1. */
+export function inferPercentageScale(cells: Cell[]): PercentageScale {
+  const numbers = cells.map(Number).filter(number => number > 0);
+  return numbers.length > 0 && numbers.every(number => number <= 1) ? 'fraction' : 'percent';
+}
+
+/** A percent sign in the cell overrides `scale`. `inferredScale` is that of the whole column. */
+export function parsePercentageCell(
+  cell: Cell,
+  scale: PercentageScale,
+  inferredScale: PercentageScale,
+): CellResult<number> {
+  const [, figures, percentSign] =
+    convertDevanagariDigits(getCellExcerpt(cell)).match(PERCENTAGE) ?? [];
+  const number = Number(figures);
+  // A workbook stores a cell that shows 100% as the number 1, and the parser omits the format.
+  const canBeFraction = typeof cell === 'number' || inferredScale === 'fraction';
+  if (!percentSign && scale === 'percent' && canBeFraction && number > 0 && number <= 1) {
+    return { cause: 'percentage_ambiguous' };
+  }
+  const factor = !percentSign && scale === 'fraction' ? 100 : 1;
+  const value = round(number * factor, DECIMAL_PLACES);
+  return percentageSchema.safeParse(value).success ? { value } : { cause: 'percentage_format' };
+}

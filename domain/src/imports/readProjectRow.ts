@@ -1,0 +1,141 @@
+import type { OptionalCoordinates } from '../geography/coordinates';
+import type { Amount } from '../money/amount';
+import { sumAmounts } from '../money/arithmetic';
+import { findScheduleViolations } from '../projects/plan';
+import type { WorkType } from '../projects/project';
+import { parseAmountCell, parseCostCell, parseExpenditureCell, ZERO_AMOUNT } from './amountCells';
+import type { CodeAllocator } from './CodeAllocator';
+import { parseDateCell } from './dateCells';
+import type { ImportAmountField, ImportField, ImportSettings, PercentageScale } from './importSettings';
+import type { OmittedRow, SampleRow } from './importSummary';
+import { parsePercentageCell } from './percentageCells';
+import { RowReader } from './RowReader';
+import { getCellExcerpt, type SheetRow } from './sheet';
+import { parseLocationCells, parseTextCell, parseWorkTypeCell } from './textCells';
+
+interface OpeningFigures {
+  physicalPct: number;
+  spentUpToLastMarch: Amount;
+  spentThisYear: Amount;
+  spentAmount: Amount;
+}
+
+export type ImportedValues = SampleRow & OpeningFigures;
+
+/** A row below the header, before its code is compared with the stored projects. */
+export type RegisterRow =
+  | OmittedRow
+  | { outcome: 'imported'; values: ImportedValues; defaultedFields: ImportField[] };
+
+/** The settings, and what only the sheet as a whole reveals. */
+export interface SheetContext extends ImportSettings {
+  codeAllocator: CodeAllocator;
+  monthFirstRowNumber: number | undefined;
+  inferredScale: PercentageScale;
+  hasExtraCells: (row: SheetRow) => boolean;
+}
+
+/** The default also replaces a value that names no single type, such as `Civil Works`. */
+function readWorkType(reader: RowReader, { defaults }: SheetContext): WorkType | undefined {
+  return defaults.workType && 'cause' in parseWorkTypeCell(reader.getFieldCell('workType'))
+    ? reader.applyDefault('workType', defaults.workType)
+    : reader.readRequiredField('workType', parseWorkTypeCell);
+}
+
+function readDescription(
+  reader: RowReader,
+  context: SheetContext,
+): Pick<SampleRow, 'name' | 'workType' | 'scheme' | 'contractor'> | null {
+  const name = reader.readRequiredField('name', cell => parseTextCell(cell, 'name'));
+  const workType = readWorkType(reader, context);
+  const scheme = reader.readRequiredField(
+    'scheme',
+    cell => parseTextCell(cell, 'scheme'),
+    context.defaults.scheme,
+  );
+  const contractor =
+    reader.readOptionalField('contractor', cell => parseTextCell(cell, 'contractor')) ?? null;
+  return name && workType && scheme ? { name, workType, scheme, contractor } : null;
+}
+
+function readSchedule(
+  reader: RowReader,
+  { defaults, monthFirstRowNumber }: SheetContext,
+): Pick<SampleRow, 'startDate' | 'targetDate'> | null {
+  const [startDate, targetDate] = (['startDate', 'targetDate'] as const).map(field =>
+    reader.readRequiredField(field, cell => parseDateCell(cell, monthFirstRowNumber), defaults[field]),
+  );
+  if (!startDate || !targetDate) {
+    return null;
+  }
+  if (findScheduleViolations({ startDate, targetDate, milestones: [] }).length > 0) {
+    reader.issues.push({ cause: 'target_before_start', field: 'targetDate', text: targetDate });
+  }
+  return { startDate, targetDate };
+}
+
+function readLocation(reader: RowReader): OptionalCoordinates | null {
+  const latCell = reader.getFieldCell('lat');
+  const lngCell = reader.getFieldCell('lng');
+  const result = parseLocationCells(latCell, lngCell);
+  if ('cause' in result) {
+    reader.issues.push({ ...result, text: [latCell, lngCell].map(getCellExcerpt).join(', ') });
+    return null;
+  }
+  return result.value;
+}
+
+function readOpeningFigures(reader: RowReader, context: SheetContext): OpeningFigures {
+  const { units, percentageScale, inferredScale } = context;
+  const readExpenditure = (field: ImportAmountField): Amount =>
+    reader.readOptionalField(field, cell => parseExpenditureCell(cell, units[field] ?? 'rupees')) ??
+    ZERO_AMOUNT;
+  const physicalPct = reader.readOptionalField('physicalPct', cell =>
+    parsePercentageCell(cell, percentageScale, inferredScale),
+  );
+  const spentUpToLastMarch = readExpenditure('spentUpToLastMarch');
+  const spentThisYear = readExpenditure('spentThisYear');
+  const spentAmount = sumAmounts([spentUpToLastMarch, spentThisYear]);
+  return { physicalPct: physicalPct ?? 0, spentUpToLastMarch, spentThisYear, spentAmount };
+}
+
+function readValues(
+  reader: RowReader,
+  rowNumber: number,
+  context: SheetContext,
+): ImportedValues | null {
+  const { codeAllocator, units, defaults } = context;
+  const code = reader.readRequiredField('code', cell => codeAllocator.allocateCode(cell, rowNumber));
+  const description = readDescription(reader, context);
+  const sanctionedCost = reader.readRequiredField(
+    'sanctionedCost',
+    cell => parseCostCell(cell, units.sanctionedCost ?? 'rupees'),
+    defaults.sanctionedCost,
+  );
+  const schedule = readSchedule(reader, context);
+  const location = readLocation(reader);
+  const figures = readOpeningFigures(reader, context);
+  return code && description && sanctionedCost && schedule && location
+    ? { rowNumber, code, ...description, sanctionedCost, ...schedule, ...location, ...figures }
+    : null;
+}
+
+export function readProjectRow(row: SheetRow, context: SheetContext): RegisterRow {
+  const reader = new RowReader(row, context.columns);
+  const values = readValues(reader, row.rowNumber, context);
+  const isMisaligned = context.hasExtraCells(row);
+  if (values && reader.issues.length === 0 && !isMisaligned) {
+    return { outcome: 'imported', values, defaultedFields: reader.defaultedFields };
+  }
+  const costUnit = context.units.sanctionedCost ?? 'rupees';
+  const cost = parseAmountCell(reader.getFieldCell('sanctionedCost'), costUnit);
+  return {
+    outcome: 'rejected',
+    rowNumber: row.rowNumber,
+    code: getCellExcerpt(reader.getFieldCell('code')),
+    excerpt: getCellExcerpt(reader.getFieldCell('name')),
+    // The cells of a misaligned row are in the wrong columns, so their values mean nothing.
+    amount: 'value' in cost && !isMisaligned ? cost.value : null,
+    issues: isMisaligned ? [{ cause: 'extra_cells' }] : reader.issues,
+  };
+}
