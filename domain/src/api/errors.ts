@@ -42,6 +42,8 @@ const errorDetailsSchema = z
     reviewerName: z.string(),
     /** `lower_than_approved`: the project's current `physicalPct`. */
     approvedPct: z.number(),
+    /** A refused import file: the row at which reading stopped. */
+    rowNumber: z.number(),
   })
   .partial();
 export type ErrorDetails = z.infer<typeof errorDetailsSchema>;
