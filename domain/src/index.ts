@@ -10,6 +10,7 @@ export * from './geography/coordinates';
 export * from './geography/distance';
 export * from './geography/typedCoordinates';
 export * from './hindrances/hindrance';
+export * from './imports';
 export * from './money/amount';
 export * from './money/arithmetic';
 export * from './money/moneyFormats';

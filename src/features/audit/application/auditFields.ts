@@ -73,6 +73,7 @@ const AUDIT_FIELDS: Record<string, AuditField> = {
   scheme: defineField('Scheme', z.string()),
   contractor: defineField('Contractor', z.string()),
   sanctionedCost: defineField('Sanctioned cost', z.string(), formatRupees),
+  spentAmount: defineField('Spent', z.string(), formatRupees),
   cause: defineEnumField('Cause', HINDRANCE_CAUSE_LABELS),
   startDate: defineField('Start date', z.string(), formatDate),
   targetDate: defineField('Target date', z.string(), formatDate),
@@ -121,6 +122,7 @@ const AUDIT_FIELDS: Record<string, AuditField> = {
   date: defineField('Date', z.string(), formatDate),
   refNo: defineField('Reference number', z.string()),
   fileName: defineField('File', z.string()),
+  rowNumber: defineField('Row in the file', z.number()),
   sizeBytes: defineField('Size', z.number(), formatFileSize),
   text: defineField('Comment', z.string()),
 };
