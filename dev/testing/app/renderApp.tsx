@@ -1,5 +1,7 @@
-import { render } from '@testing-library/react-native';
+import { render, screen, within } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
 import { SafeAreaProvider, type Metrics } from 'react-native-safe-area-context';
+import type { DependencyContainer } from 'tsyringe';
 import { App } from '../../../App';
 import { createContainer } from '../../../src/app/bootstrap/createContainer';
 import type { FakeDevice } from '../../adapters/FakeDevice';
@@ -18,6 +20,9 @@ const SCREEN_METRICS: Metrics = {
   insets: { top: 47, right: 0, bottom: 24, left: 0 },
 };
 
+type ServerAddress = Pick<AppServer, 'url'>;
+export type AppQueries = ReturnType<typeof within>;
+
 interface RenderOptions {
   /** Signs in without the form. Omit it to start signed out, or in the session of `device`. */
   user?: TestUser;
@@ -26,20 +31,17 @@ interface RenderOptions {
   mapCondition?: MapCondition;
 }
 
-export interface RunningApp {
+interface Launch {
   device: FakeDevice;
-  container: ReturnType<typeof createContainer>;
-  /** This app's queries. `screen` refers to the app that was rendered last. */
-  view: ReturnType<typeof render>;
+  container: DependencyContainer;
+}
+
+export interface RunningApp extends Launch {
   /** Kills the app and launches it again on the same device. */
   restartApp(): Promise<RunningApp>;
 }
 
-/** Launches the real app, on stand-in adapters, against `server`. It stops when the test ends. */
-export async function renderApp(
-  server: Pick<AppServer, 'url'>,
-  options: RenderOptions = {},
-): Promise<RunningApp> {
+async function launchApp(server: ServerAddress, options: RenderOptions): Promise<Launch> {
   const { user, device = createTestDevice(), mapCondition = 'available' } = options;
   // Real responses and socket events update the app at any moment, so `act` cannot wrap them.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
@@ -55,26 +57,55 @@ export async function renderApp(
   if (user) {
     await switchUser(container, user);
   }
-  // No native view measures the insets, so the app's own provider inherits these.
-  const view = render(
-    <SafeAreaProvider initialMetrics={SCREEN_METRICS}>
+  return { device, container };
+}
+
+// No native view measures the insets, so the app's own provider inherits these.
+function createAppElement({ container }: Launch, testID?: string): ReactElement {
+  return (
+    <SafeAreaProvider initialMetrics={SCREEN_METRICS} testID={testID}>
       <App container={container} />
-    </SafeAreaProvider>,
+    </SafeAreaProvider>
   );
+}
+
+/** Launches the real app, on stand-in adapters, against `server`. It stops when the test ends. */
+export async function renderApp(
+  server: ServerAddress,
+  options: RenderOptions = {},
+): Promise<RunningApp> {
+  const launch = await launchApp(server, options);
+  const { device } = launch;
+  const { unmount } = render(createAppElement(launch));
 
   function stopApp(): void {
     device.killApp();
-    view.unmount();
+    unmount();
   }
   addCleanup(stopApp);
 
   return {
-    device,
-    container,
-    view,
+    ...launch,
     restartApp() {
       stopApp();
-      return renderApp(server, { device, mapCondition });
+      return renderApp(server, { device, mapCondition: options.mapCondition });
     },
   };
+}
+
+/** Runs two phones in one tree, because Testing Library sends events only to the latest tree. */
+export async function renderTwoApps(
+  server: ServerAddress,
+  firstUser: TestUser,
+  secondUser: TestUser,
+): Promise<[AppQueries, AppQueries]> {
+  const firstLaunch = await launchApp(server, { user: firstUser });
+  const secondLaunch = await launchApp(server, { user: secondUser });
+  render(
+    <>
+      {createAppElement(firstLaunch, 'first-app')}
+      {createAppElement(secondLaunch, 'second-app')}
+    </>,
+  );
+  return [within(screen.getByTestId('first-app')), within(screen.getByTestId('second-app'))];
 }

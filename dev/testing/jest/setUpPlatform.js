@@ -1,4 +1,5 @@
 require('reflect-metadata');
+const { timeoutManager } = require('@tanstack/react-query');
 const { configure } = require('@testing-library/react-native');
 const { Platform } = require('react-native');
 const { StyleSheet } = require('react-native-css-interop');
@@ -8,3 +9,11 @@ require('react-native-css-interop/dist/runtime/components');
 StyleSheet.registerCompiled(require(`../../../build/jest/styles.${Platform.OS}.json`));
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// A killed app never clears its query cache, whose timers would keep the Jest worker alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout,
+  clearInterval,
+});

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestProject } from '../../server/projectBuilders';
-import { renderApp } from '../renderApp';
+import { renderApp, renderTwoApps } from '../renderApp';
 import { startAppServer } from '../startAppServer';
 
 describe('renderApp', () => {
@@ -27,5 +27,23 @@ describe('renderApp', () => {
     await app.restartApp();
 
     expect(await screen.findByText('RD/1')).toBeVisible();
+  });
+});
+
+describe('renderTwoApps', () => {
+  test('a press in the first app navigates only that app', async () => {
+    const server = await startAppServer();
+    const admin = await server.createUser('admin');
+    await createTestProject(admin, { code: 'RD/1' });
+    const [firstApp, secondApp] = await renderTwoApps(
+      server,
+      admin,
+      await server.createUser('viewer'),
+    );
+
+    fireEvent.press(await firstApp.findByText('RD/1'));
+
+    expect(await firstApp.findByText('Sanctioned cost')).toBeVisible();
+    expect(secondApp.queryByText('Sanctioned cost')).toBeNull();
   });
 });
