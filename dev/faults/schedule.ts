@@ -51,7 +51,7 @@ const step: fc.Arbitrary<Step> = fc.oneof(
     weight: 12,
     arbitrary: createStepArbitrary('answerRequests', {
       successCount: fc.nat(3),
-      fault: fc.option(fc.constantFrom(...NETWORK_FAULTS)),
+      fault: fc.option<NetworkFault, null>(fc.constantFrom(...NETWORK_FAULTS)),
     }),
   },
   { weight: 12, arbitrary: fc.record({ type: fc.constantFrom(...SIMPLE_STEPS) }) },

@@ -1,8 +1,16 @@
+import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 import { createSamplePdf } from '../adapters/sampleFiles';
 import { createSitePhoto } from '../seed/demoFiles';
 import { test } from '../testing/browser/fixtures';
-import type { Phone } from '../testing/browser/Phone';
+import {
+  enterText,
+  getButton,
+  openProject,
+  pressButton,
+  pressTab,
+  scrollToText,
+} from '../testing/browser/pageActions';
 import { createTestProject } from '../testing/server/projectBuilders';
 import type { TestServer } from '../testing/server/startTestServer';
 import {
@@ -34,44 +42,40 @@ async function createDivision(server: TestServer) {
   return { admin, officer, project };
 }
 
-function getButton({ page }: Phone, name: string) {
-  return page.getByRole('button', { name, exact: true });
+async function openForm(page: Page, code: string) {
+  await openProject(page, code);
+  await pressButton(page, 'Add update');
 }
 
-async function openForm(phone: Phone, code: string) {
-  await phone.page.getByLabel('Search by name or code').fill(code);
-  await phone.page.getByText(code, { exact: true }).click();
-  await getButton(phone, 'Add update').click();
-}
-
-async function fillForm(phone: Phone, physicalPct: string) {
-  await phone.page.getByRole('textbox', { name: 'Physical progress' }).fill(physicalPct);
-  await phone.page.getByLabel('Remarks').fill(REMARKS);
-  await getButton(phone, 'Camera').click();
-  await getButton(phone, 'Camera').click();
-  await getButton(phone, 'View photo 2').waitFor();
+async function fillForm(page: Page) {
+  await enterText(page, 'Physical progress', '46');
+  await enterText(page, 'Remarks', REMARKS);
+  await pressButton(page, 'Camera');
+  await pressButton(page, 'Camera');
+  await getButton(page, 'View photo 2').waitFor();
 }
 
 test('progress update form', async ({ openPhone, server }) => {
   const { officer, project } = await createDivision(server);
   const phone = await openPhone({ user: officer, position: null });
-  await openForm(phone, project.code);
+  const { page } = phone;
+  await openForm(page, project.code);
   await phone.captureScreenshot('update-form-searching');
   await phone.changeSettings({ position: { ...NEAR_SITE, accuracyM: 240 } });
   await phone.captureScreenshot('update-form-weak-signal');
   await phone.changeSettings({ position: NEAR_SITE, eastOffsetM: 2000 });
-  await getButton(phone, 'Save update').click();
+  await pressButton(page, 'Save update');
   await phone.captureScreenshot('update-form-off-site-errors');
 
   await phone.changeSettings({ eastOffsetM: 0 });
-  await fillForm(phone, '46');
+  await fillForm(page);
   const pdf = { fileName: 'Density test report.pdf', bytes: createSamplePdf('Density test') };
-  await phone.chooseFiles(getButton(phone, 'Add PDF'), [pdf]);
-  await getButton(phone, `Remove ${pdf.fileName}`).waitFor();
+  await phone.chooseFiles(getButton(page, 'Add PDF'), [pdf]);
+  await getButton(page, `Remove ${pdf.fileName}`).waitFor();
   await phone.captureScreenshot('update-form');
-  await getButton(phone, 'View photo 1').click({ position: { x: 16, y: 64 } });
+  await getButton(page, 'View photo 1').click({ position: { x: 16, y: 64 } });
   await phone.captureScreenshot('update-form-photo');
-  await getButton(phone, 'Close').click();
+  await pressButton(page, 'Close');
 
   const photos = range(8).map(async seed => ({
     fileName: `${seed}.jpg`,
@@ -79,18 +83,18 @@ test('progress update form', async ({ openPhone, server }) => {
       await createSitePhoto({ workType: 'road', physicalPct: 12 * seed, seed }, ''),
     ),
   }));
-  await phone.chooseFiles(getButton(phone, 'Gallery'), await Promise.all(photos));
-  await phone.page.getByText('10 of 10').waitFor();
-  await phone.page.getByRole('textbox', { name: 'Physical progress' }).fill('35');
+  await phone.chooseFiles(getButton(page, 'Gallery'), await Promise.all(photos));
+  await page.getByText('10 of 10').waitFor();
+  await enterText(page, 'Physical progress', '35');
   await phone.captureScreenshot('update-form-ten-photos-lower');
 
-  await Promise.all([phone.page.waitForEvent('filechooser'), getButton(phone, 'Add PDF').click()]);
+  await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Add PDF')]);
   await phone.restartApp();
-  await phone.page.getByText('Your draft is safe').waitFor();
-  await phone.page.evaluate(async () => {
+  await page.getByText('Your draft is safe').waitFor();
+  await page.evaluate(async () => {
     (await window.phoneControls).device.outboxStorage.failingWriteCount = Infinity;
   });
-  await getButton(phone, 'Save update').click();
+  await pressButton(page, 'Save update');
   await phone.captureScreenshot('update-form-restored-disk-full');
 });
 
@@ -104,10 +108,10 @@ test('correction with permissions denied', async ({ openPhone, server }) => {
     cameraPermission: 'blocked',
     locationPermission: 'blocked',
   });
-  await phone.page.getByText(project.code).click();
-  await phone.page.getByRole('tab', { name: 'Progress' }).click();
-  await getButton(phone, 'Correct and resend').click();
-  await getButton(phone, 'Camera').click();
+  const { page } = phone;
+  await openProject(page, project.code, 'Progress');
+  await pressButton(page, 'Correct and resend');
+  await pressButton(page, 'Camera');
   await phone.captureScreenshot('update-form-correction-denied');
 });
 
@@ -121,21 +125,21 @@ test('outbox', async ({ openPhone, server }) => {
   const phone = await openPhone({ user: officer, position: NEAR_SITE });
   const { page } = phone;
   await page.getByText('4 assigned to you').waitFor();
-  await page.getByRole('tab', { name: 'Outbox' }).click();
+  await pressTab(page, 'Outbox');
   await phone.captureScreenshot('outbox-empty');
 
-  await page.getByRole('tab', { name: 'Projects' }).click();
+  await pressTab(page, 'Projects');
   await phone.changeSettings({ isOnline: false });
   for (const work of [project, drain!, closedRoad!, building!]) {
-    await openForm(phone, work.code);
-    await fillForm(phone, '46');
-    await getButton(phone, work === building ? 'Close form' : 'Save update').click();
+    await openForm(page, work.code);
+    await fillForm(page);
+    await pressButton(page, work === building ? 'Close form' : 'Save update');
     if (work === building) {
       await phone.captureScreenshot('project-with-draft');
     }
-    await getButton(phone, 'Back').click();
+    await pressButton(page, 'Back');
   }
-  await page.getByRole('tab', { name: 'Outbox' }).click();
+  await pressTab(page, 'Outbox');
   await phone.advanceTime(5_000);
   await phone.captureScreenshot('outbox-offline');
 
@@ -149,20 +153,23 @@ test('outbox', async ({ openPhone, server }) => {
   await phone.changeSettings({ isOnline: true });
   await page.getByText('This project has been closed').waitFor();
   await phone.captureScreenshot('outbox');
+  await scrollToText(page, 'Move to drafts');
+  await phone.captureScreenshot('outbox-failed-and-draft');
 });
 
 test('outbox with damaged storage', async ({ openPhone, server }) => {
   const officer = await server.createUser('field', { name: 'Anil Patil' });
   const phone = await openPhone({ user: officer });
-  await phone.page.getByRole('tab', { name: 'Outbox' }).click();
-  await phone.page.evaluate(async userId => {
+  const { page } = phone;
+  await pressTab(page, 'Outbox');
+  await page.evaluate(async userId => {
     const { outboxStorage, appLifecycle } = (await window.phoneControls).device;
     await outboxStorage.setItems({ [`${userId}:1`]: '{', [`${userId}:2`]: '{"version":2}' });
     appLifecycle.enterForeground();
   }, officer.id);
   await phone.captureScreenshot('outbox-unreadable');
 
-  await phone.page.evaluate(async () => {
+  await page.evaluate(async () => {
     const { outboxStorage, appLifecycle } = (await window.phoneControls).device;
     outboxStorage.failingReadCount = Infinity;
     appLifecycle.enterForeground();

@@ -26,7 +26,7 @@ export async function listSubmittedUpdates(user: TestUser): Promise<ProgressUpda
 }
 
 /** Waits until exactly one update awaits review. */
-export function waitForSubmittedUpdate(user: TestUser): Promise<ProgressUpdate> {
+export async function waitForSubmittedUpdate(user: TestUser): Promise<ProgressUpdate> {
   return waitFor(async () => {
     const updates = await listSubmittedUpdates(user);
     if (updates.length !== 1 || !updates[0]) {

@@ -62,11 +62,9 @@ export class DraftEditor {
   }
 
   receiveFix(fix: TimestampedFix): void {
-    const currentTime = this.clock.getTime();
-    // Satellite time and a wrong phone clock cannot be compared, so the fix ages from its arrival.
-    this.latestFix = { ...fix, timestamp: currentTime };
+    this.latestFix = fix;
     const draft = this.getDraft();
-    if (!isDraftBlank(draft) && addFixToDraft(draft, fix, currentTime) !== draft) {
+    if (!isDraftBlank(draft) && addFixToDraft(draft, fix, this.clock.getTime()) !== draft) {
       void this.editDraft({});
     }
   }

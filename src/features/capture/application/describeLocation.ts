@@ -81,7 +81,7 @@ function describeMissingPosition(input: LocationInput): LocationSummary {
   return {
     status: 'searching',
     title: 'Weak GPS signal',
-    details: [`accurate to only ${formatDistance(liveFix.accuracyM)}`],
+    details: [`accurate to ${formatDistance(liveFix.accuracyM)}`],
     advice: 'Move into the open. If you save now, the location is recorded as unavailable.',
   };
 }

@@ -39,8 +39,8 @@ export function LocationCard({ editor }: { editor: DraftEditor }): ReactElement 
       {hasSettingsLink && (
         <Button
           variant="link"
-          label="Open Settings"
-          accessibilityLabel="Open Settings to allow location"
+          label="Open settings"
+          accessibilityLabel="Open settings to allow location"
           onPress={openSettings}
           className="-my-3 self-start"
         />

@@ -55,7 +55,7 @@ export function PhotoField({ projectId, attachments, hasError }: PhotoFieldProps
           tone="warning"
           icon={CameraOff}
           message="Camera access is off. Allow it in Settings, or add photos from the gallery."
-          action={{ label: 'Open Settings', onPress: attachments.openSettings }}
+          action={{ label: 'Open settings', onPress: attachments.openSettings }}
         />
       )}
       {previewedPhoto && (

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@kosmark/domain';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { createSampleJpeg } from '../../../../dev/adapters/sampleFiles';
 import { pressButton } from '../../../../dev/testing/app/screenActions';
@@ -106,7 +106,7 @@ describe('a blocked camera permission', () => {
   test('shows a link to Settings', async () => {
     const { device } = await pressBlockedCamera();
 
-    await pressButton('Open Settings');
+    await pressButton('Open settings');
 
     expect(device.permissions.settingsOpenCount).toBe(1);
   });
@@ -142,7 +142,7 @@ describe('the location', () => {
     const app = await openUpdateForm(({ device }) =>
       device.permissions.setStatus('location', 'blocked'),
     );
-    await pressButton('Open Settings to allow location');
+    await pressButton('Open settings to allow location');
 
     app.device.permissions.setStatus('location', 'granted');
     app.device.appLifecycle.enterForeground();
@@ -156,9 +156,13 @@ describe('the location', () => {
     expect(await screen.findByText(/Allow precise location in Settings/)).toBeVisible();
   });
 
-  test('is unavailable when the only fix is cached from the previous site', async () => {
+  test.each([
+    ['a correct clock', null],
+    ['the clock in 1970', 0],
+  ])('ignores a fix cached at the previous site, with %s', async (_name, phoneTime) => {
     const { reviewer } = await openUpdateForm(({ device: { clock, locationProvider } }) => {
       const timestamp = clock.getTime() - 40 * MINUTE_MS;
+      clock.setTime(phoneTime ?? clock.getTime());
       locationProvider.setPosition(null);
       locationProvider.cachedFix = {
         lat: 17.7,
@@ -175,6 +179,23 @@ describe('the location', () => {
     expect((await waitForSubmittedUpdate(reviewer)).evidenceFlags).toEqual([
       'location_unavailable',
     ]);
+  });
+
+  test('comes from fixes in satellite time when the clock is in 1970', async () => {
+    const fix = { lat: 17.9012, lng: 73.9485, accuracyM: 8, isMockLocation: false };
+    const watchPosition = jest.fn(() => () => {});
+    const app = await openUpdateForm(({ device }) => {
+      device.clock.setTime(0);
+      device.locationProvider.watchPosition = watchPosition;
+    });
+    await waitFor(() => expect(watchPosition).toHaveBeenCalled());
+    const [deliverFix] = watchPosition.mock.lastCall;
+
+    deliverFix({ ...fix, timestamp: Date.parse('2027-01-08T04:00:00Z') });
+    app.device.clock.advanceTime(3_000);
+    deliverFix({ ...fix, timestamp: Date.parse('2027-01-08T04:00:03Z') });
+
+    expect(await screen.findByText('On site · 42 m from the pin')).toBeVisible();
   });
 
   test('is flagged when it comes from a mock provider', async () => {
