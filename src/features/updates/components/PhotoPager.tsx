@@ -9,6 +9,8 @@ import { FullSizePhoto, type ViewportSize } from './FullSizePhoto';
 
 /** The current photo and its two neighbours; each one downloads its original. */
 const RENDERED_PHOTO_COUNT = 3;
+/** Enlarging a 1600 px photo further shows no more detail. */
+const MAX_ZOOM_SCALE = 4;
 
 interface PhotoPagerProps {
   photos: Attachment[];
@@ -38,6 +40,7 @@ export function PhotoPager({ photos, photoIndex, onIndexChange }: PhotoPagerProp
         data={photos}
         initialIndex={photoIndex}
         windowSize={RENDERED_PHOTO_COUNT}
+        maxScale={MAX_ZOOM_SCALE}
         tapOnEdgeToItem={false}
         keyExtractor={photo => photo.id}
         renderItem={photo => <FullSizePhoto photo={photo} viewportSize={viewportSize} />}

@@ -24,11 +24,8 @@ function listCaptureDetails(photo: Attachment): string[] {
   if (photo.source !== 'camera') {
     return [`Added by ${photo.uploaderName}`, 'When and where it was taken is not known.'];
   }
-  const lines = [
-    [photo.uploaderName, photo.capturedAt && formatDateTime(photo.capturedAt)],
-    [formatSiteDistance(photo), formatFix(photo)],
-  ];
-  return lines.map(parts => compact(parts).join(' · '));
+  const time = photo.capturedAt ? formatDateTime(photo.capturedAt) : 'time not recorded';
+  return compact([`${photo.uploaderName} · ${time}`, formatSiteDistance(photo), formatFix(photo)]);
 }
 
 export function PhotoProvenance({ photo, site }: { photo: Attachment; site: Site }): ReactElement {
