@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { invariant } from 'es-toolkit/util';
+import type { AppQueries } from './renderApp';
 import { pressTab } from './screenActions';
 
 /** Starts on any tab, and resolves when the review screen shows the first update of the queue. */
-export async function openOldestUpdate(view: typeof screen = screen): Promise<void> {
+export async function openOldestUpdate(view: AppQueries = screen): Promise<void> {
   await pressTab(/^Review/, view);
   const [progressChange] = await view.findAllByLabelText(/^From \d+% to \d+%$/);
   invariant(progressChange, 'Expected an update in the review queue');
