@@ -32,9 +32,18 @@ const NAMED_SCHEMAS = {
   User: domain.userSchema,
 };
 
+const IMPORT_BODY = z.object({
+  settings: z.string().describe('JSON, as described in docs/import.md'),
+  fileName: z.string().optional(),
+  file: z.file(),
+});
+
 // These routes parse their body as a stream, so they declare no body schema.
 const MULTIPART_BODIES: Record<string, z.ZodType> = {
   '/attachments': z.object({ ...domain.attachmentFieldsSchema.shape, file: z.file() }),
+  '/imports': IMPORT_BODY,
+  '/imports/outline': z.object({ file: z.file() }),
+  '/imports/preview': IMPORT_BODY,
 };
 
 const schemaRegistry = z.registry<{ id?: string }>();

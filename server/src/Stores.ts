@@ -4,6 +4,7 @@ import type { SessionStore, SignInFailureStore } from './features/auth';
 import type { CommentStore } from './features/comments';
 import type { FinancialEntryStore } from './features/finance';
 import type { HindranceStore } from './features/hindrances';
+import type { ImportStore } from './features/imports';
 import type { NotificationStore } from './features/notifications';
 import type { ProjectStore } from './features/projects';
 import type { ReportStore } from './features/reports';
@@ -20,6 +21,7 @@ export interface Stores {
   financialEntries: FinancialEntryStore;
   hindrances: HindranceStore;
   idempotency: IdempotencyStore;
+  imports: ImportStore;
   notifications: NotificationStore;
   projects: ProjectStore;
   reports: ReportStore;

@@ -4,6 +4,7 @@ import { createPostgresSessionStore, createPostgresSignInFailureStore } from './
 import { createPostgresCommentStore } from './features/comments';
 import { createPostgresFinancialEntryStore } from './features/finance';
 import { createPostgresHindranceStore } from './features/hindrances';
+import { createPostgresImportStore } from './features/imports';
 import { createPostgresNotificationStore } from './features/notifications';
 import { createPostgresProjectStore } from './features/projects';
 import { createPostgresReportStore } from './features/reports';
@@ -21,6 +22,7 @@ export function createPostgresStores(database: Database): Stores {
     financialEntries: createPostgresFinancialEntryStore(database),
     hindrances: createPostgresHindranceStore(database),
     idempotency: createPostgresIdempotencyStore(database),
+    imports: createPostgresImportStore(database),
     notifications: createPostgresNotificationStore(database),
     projects: createPostgresProjectStore(database),
     reports: createPostgresReportStore(database),

@@ -4,6 +4,7 @@ import { registerAuditRoutes } from './features/audit';
 import { registerCommentRoutes } from './features/comments';
 import { registerFinanceRoutes } from './features/finance';
 import { registerHindranceRoutes } from './features/hindrances';
+import { registerImportRoutes } from './features/imports';
 import { registerNotificationRoutes } from './features/notifications';
 import { registerProjectRoutes } from './features/projects';
 import { registerReportRoutes } from './features/reports';
@@ -19,6 +20,7 @@ export async function registerProtectedRoutes(router: Router): Promise<void> {
   registerCommentRoutes(router);
   registerFinanceRoutes(router);
   registerHindranceRoutes(router);
+  registerImportRoutes(router);
   registerNotificationRoutes(router);
   registerProjectRoutes(router);
   registerReportRoutes(router);

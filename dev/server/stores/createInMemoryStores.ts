@@ -5,6 +5,7 @@ import { InMemoryCommentStore } from './InMemoryCommentStore';
 import { InMemoryFinancialEntryStore } from './InMemoryFinancialEntryStore';
 import { InMemoryHindranceStore } from './InMemoryHindranceStore';
 import { InMemoryIdempotencyStore } from './InMemoryIdempotencyStore';
+import { InMemoryImportStore } from './InMemoryImportStore';
 import { InMemoryNotificationStore } from './InMemoryNotificationStore';
 import { InMemoryProjectStore } from './InMemoryProjectStore';
 import { InMemoryReportStore } from './InMemoryReportStore';
@@ -22,6 +23,7 @@ export function createInMemoryStores(tables: Tables): Stores {
     financialEntries: new InMemoryFinancialEntryStore(tables),
     hindrances: new InMemoryHindranceStore(tables),
     idempotency: new InMemoryIdempotencyStore(tables),
+    imports: new InMemoryImportStore(tables),
     notifications: new InMemoryNotificationStore(tables),
     projects: new InMemoryProjectStore(tables),
     reports: new InMemoryReportStore(tables),

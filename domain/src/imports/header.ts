@@ -54,7 +54,7 @@ function isSubtitleRow(row: SheetRow, upperRow: SheetRow): boolean {
   const firstColumnIndex = row.cells.findIndex(cell => cell !== '');
   return (
     row.rowNumber === upperRow.rowNumber + 1 &&
-    firstColumnIndex !== upperRow.cells.findIndex(cell => cell !== '') &&
+    firstColumnIndex > upperRow.cells.findIndex(cell => cell !== '') &&
     !texts.some(text => NUMBER_OR_DATE.test(text)) &&
     (texts.length > 1 || texts.every(text => PARENTHESIZED_TEXT.test(text)))
   );

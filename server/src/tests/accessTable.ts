@@ -8,6 +8,7 @@ import {
 } from '../../../dev/testing/server/attachmentBuilders';
 import { buildEntryInput } from '../../../dev/testing/server/financeBuilders';
 import { buildHindranceInput } from '../../../dev/testing/server/hindranceBuilders';
+import { buildImportForm } from '../../../dev/testing/server/importBuilders';
 import { buildProjectInput } from '../../../dev/testing/server/projectBuilders';
 import {
   ADMINS,
@@ -166,6 +167,10 @@ export const ACCESS_TABLE = [
 
   ['GET /reports/monthly', LIST_READERS, { sendRequest: downloadMonthlyWorkbook }],
   ['GET /projects/:id/report', READERS],
+
+  ['POST /imports/outline', ADMINS, { createBody: () => buildImportForm() }],
+  ['POST /imports/preview', ADMINS, { createBody: () => buildImportForm() }],
+  ['POST /imports', ADMINS, { createBody: () => buildImportForm() }],
 
   ['GET /notifications', RECIPIENTS],
   ['POST /notifications/read', SIGNED_IN],

@@ -6,6 +6,7 @@ import {
   createTestPdf,
   sendUpload,
 } from '../../../dev/testing/server/attachmentBuilders';
+import { buildRawWorkbook, buildRegisterCsv, sendImport } from '../../../dev/testing/server/importBuilders';
 import { buildProjectInput, createTestProject } from '../../../dev/testing/server/projectBuilders';
 import { TestDeployment } from '../../../dev/testing/server/TestDeployment';
 import { prepareUpdateInput } from '../../../dev/testing/server/updateBuilders';
@@ -111,6 +112,32 @@ describe('input limits with a 512 MB heap', () => {
     const outcomes = await Promise.all(range(16).map(() => uploadFile('document', content)));
 
     expect(new Set(outcomes)).toEqual(new Set(['accepted']));
+  });
+
+  test.each([
+    [20_000, 'accepted'],
+    [20_001, 'file_too_large'],
+    [80_000, 'file_too_large'],
+  ])('an imported file of %i rows is %s', async (rowCount, expected) => {
+    expect(getOutcome(await sendImport(admin, buildRegisterCsv(rowCount)))).toBe(expected);
+  });
+
+  test('an imported file of 10,485,761 bytes is file_too_large', async () => {
+    const content = buildRegisterCsv().padEnd(10_485_761);
+
+    expect(getOutcome(await sendImport(admin, content))).toBe('file_too_large');
+  });
+
+  test('a workbook that expands beyond 64 MB is file_expansion_too_large', async () => {
+    const { body } = await sendImport(admin, buildRawWorkbook(' '.repeat(67_108_864)));
+
+    expect(body.rule).toBe('file_expansion_too_large');
+  });
+
+  test('a workbook with a value in the last cell of its grid is file_too_many_rows', async () => {
+    const workbook = buildRawWorkbook('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>');
+
+    expect((await sendImport(admin, workbook)).body.rule).toBe('file_too_many_rows');
   });
 
   test('a JSON body above 1 MB is body_too_large', async () => {

@@ -1,0 +1,3 @@
+export type { ImportStore, OpeningRecords } from './application/ImportStore';
+export { createPostgresImportStore } from './infrastructure/createPostgresImportStore';
+export { registerImportRoutes } from './routes';
