@@ -45,7 +45,9 @@ export function buildRawWorkbook(rowsXml: string): Uint8Array {
       'xl/_rels/workbook.xml.rels': strToU8(
         `<Relationships><Relationship Id="rId1" Type="${relationshipsUri}/worksheet" Target="worksheets/sheet1.xml"/></Relationships>`,
       ),
-      'xl/worksheets/sheet1.xml': strToU8(`<worksheet><sheetData>${rowsXml}</sheetData></worksheet>`),
+      'xl/worksheets/sheet1.xml': strToU8(
+        `<worksheet><sheetData>${rowsXml}</sheetData></worksheet>`,
+      ),
     },
     { level: 1 },
   );

@@ -74,7 +74,9 @@ export function isMonthFirstDate(cell: Cell): boolean {
 }
 
 function validateDate(date: string): CellResult<CalendarDate> {
-  return calendarDateSchema.safeParse(date).success ? { value: date } : { cause: 'date_impossible' };
+  return calendarDateSchema.safeParse(date).success
+    ? { value: date }
+    : { cause: 'date_impossible' };
 }
 
 /** With `monthFirstRowNumber`, the sheet has a month-first date, so `7/6/22` is ambiguous. */

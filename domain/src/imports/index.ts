@@ -1,4 +1,5 @@
 export { parseAmountCell } from './amountCells';
+export * from './classifyRow';
 export * from './fileRefusals';
 export * from './header';
 export * from './importSettings';

@@ -6,7 +6,12 @@ import type { WorkType } from '../projects/project';
 import { parseAmountCell, parseCostCell, parseExpenditureCell, ZERO_AMOUNT } from './amountCells';
 import type { CodeAllocator } from './CodeAllocator';
 import { parseDateCell } from './dateCells';
-import type { ImportAmountField, ImportField, ImportSettings, PercentageScale } from './importSettings';
+import type {
+  ImportAmountField,
+  ImportField,
+  ImportSettings,
+  PercentageScale,
+} from './importSettings';
 import type { OmittedRow, SampleRow } from './importSummary';
 import { parsePercentageCell } from './percentageCells';
 import { RowReader } from './RowReader';
@@ -24,8 +29,7 @@ export type ImportedValues = SampleRow & OpeningFigures;
 
 /** A row below the header, before its code is compared with the stored projects. */
 export type RegisterRow =
-  | OmittedRow
-  | { outcome: 'imported'; values: ImportedValues; defaultedFields: ImportField[] };
+  OmittedRow | { outcome: 'imported'; values: ImportedValues; defaultedFields: ImportField[] };
 
 /** The settings, and what only the sheet as a whole reveals. */
 export interface SheetContext extends ImportSettings {
@@ -63,7 +67,11 @@ function readSchedule(
   { defaults, monthFirstRowNumber }: SheetContext,
 ): Pick<SampleRow, 'startDate' | 'targetDate'> | null {
   const [startDate, targetDate] = (['startDate', 'targetDate'] as const).map(field =>
-    reader.readRequiredField(field, cell => parseDateCell(cell, monthFirstRowNumber), defaults[field]),
+    reader.readRequiredField(
+      field,
+      cell => parseDateCell(cell, monthFirstRowNumber),
+      defaults[field],
+    ),
   );
   if (!startDate || !targetDate) {
     return null;
@@ -105,7 +113,9 @@ function readValues(
   context: SheetContext,
 ): ImportedValues | null {
   const { codeAllocator, units, defaults } = context;
-  const code = reader.readRequiredField('code', cell => codeAllocator.allocateCode(cell, rowNumber));
+  const code = reader.readRequiredField('code', cell =>
+    codeAllocator.allocateCode(cell, rowNumber),
+  );
   const description = readDescription(reader, context);
   const sanctionedCost = reader.readRequiredField(
     'sanctionedCost',

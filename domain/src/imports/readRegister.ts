@@ -7,7 +7,13 @@ import { splitTable, type Table } from './header';
 import type { ImportSettings } from './importSettings';
 import type { OmittedRow, RowCause } from './importSummary';
 import { readProjectRow, type RegisterRow, type SheetContext } from './readProjectRow';
-import { getCell, getCellExcerpt, listFilledTexts, MAX_IMPORT_ROW_COUNT, type SheetRow } from './sheet';
+import {
+  getCell,
+  getCellExcerpt,
+  listFilledTexts,
+  MAX_IMPORT_ROW_COUNT,
+  type SheetRow,
+} from './sheet';
 import { suggestPercentageScale } from './suggestUnits';
 
 /** An unquoted delimiter makes a CSV row longer than the others, even if its last cells are blank. */

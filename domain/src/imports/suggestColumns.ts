@@ -44,7 +44,11 @@ const TITLE_RULES: TitleRule[] = [
   },
   {
     field: 'sanctionedCost',
-    patterns: [/(sanction|approv).*(cost|amount|amt)/, /\bcost\b|किंमत|लागत/, /amount|value|रक्कम|राशि/],
+    patterns: [
+      /(sanction|approv).*(cost|amount|amt)/,
+      /\bcost\b|किंमत|लागत/,
+      /amount|value|रक्कम|राशि/,
+    ],
     exclusion: EXPENDITURE,
   },
   {

@@ -6,7 +6,11 @@ import {
   createTestPdf,
   sendUpload,
 } from '../../../dev/testing/server/attachmentBuilders';
-import { buildRawWorkbook, buildRegisterCsv, sendImport } from '../../../dev/testing/server/importBuilders';
+import {
+  buildRawWorkbook,
+  buildRegisterCsv,
+  sendImport,
+} from '../../../dev/testing/server/importBuilders';
 import { buildProjectInput, createTestProject } from '../../../dev/testing/server/projectBuilders';
 import { TestDeployment } from '../../../dev/testing/server/TestDeployment';
 import { prepareUpdateInput } from '../../../dev/testing/server/updateBuilders';

@@ -26,7 +26,10 @@ export interface ImportedProject extends ImportedValues {
   id: string;
 }
 
-export function buildProject(project: ImportedProject, { asOfDate, now }: ImportOrigin): NewProject {
+export function buildProject(
+  project: ImportedProject,
+  { asOfDate, now }: ImportOrigin,
+): NewProject {
   const { physicalPct, spentAmount, sanctionedCost } = project;
   const fields = {
     ...omit(project, ['rowNumber', 'spentUpToLastMarch', 'spentThisYear']),
@@ -81,7 +84,10 @@ function buildStatusChange({ projectId, physicalPct, effectiveAt }: NewUpdate): 
   return { id: createTimeOrderedId(), projectId, status, remarks: null, effectiveAt };
 }
 
-function buildEntries(project: ImportedProject, { actor, asOfDate, now }: ImportOrigin): NewEntry[] {
+function buildEntries(
+  project: ImportedProject,
+  { actor, asOfDate, now }: ImportOrigin,
+): NewEntry[] {
   const year = getFinancialYear(asOfDate);
   const balances = [
     { amount: project.spentUpToLastMarch, date: `${year}-03-31`, refNo: `Up to March ${year}` },

@@ -33,7 +33,8 @@ export async function parseSheets(content: Uint8Array): Promise<Sheet[]> {
   if (LEGACY_SIGNATURE.test(signature)) {
     throw createFileRefusal('file_legacy_workbook');
   }
-  const allSheets = signature === ZIP_SIGNATURE ? await parseWorkbook(content) : [parseCsv(content)];
+  const allSheets =
+    signature === ZIP_SIGNATURE ? await parseWorkbook(content) : [parseCsv(content)];
   const sheets = allSheets.filter(sheet => sheet.rows.length > 0);
   if (sheets.length === 0) {
     throw createFileRefusal('file_empty');

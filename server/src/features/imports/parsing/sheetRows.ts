@@ -34,7 +34,10 @@ export function appendRow(rows: SheetRow[], rowNumber: number, parsedCells: Pars
   const lastFilledIndex = parsedCells.findLastIndex(cell => normalizeCell(cell) !== '');
   assertPositionInRange(rowNumber, lastFilledIndex + 1);
   if (lastFilledIndex >= 0) {
-    rows.push({ rowNumber, cells: parsedCells.slice(0, MAX_IMPORT_COLUMN_COUNT).map(normalizeCell) });
+    rows.push({
+      rowNumber,
+      cells: parsedCells.slice(0, MAX_IMPORT_COLUMN_COUNT).map(normalizeCell),
+    });
   }
   if (rows.length > LEADING_ROW_COUNT + MAX_IMPORT_ROW_COUNT) {
     throw createFileRefusal('file_too_many_rows');

@@ -1,0 +1,74 @@
+import type { ImportSettings, ImportSummary } from '@kosmark/domain';
+import type { ReactElement } from 'react';
+import type { AsyncAction } from '../../../shared/hooks';
+import { useAppNavigation } from '../../../shared/navigation';
+import { Button, formatCount } from '../../../shared/ui';
+import { StepHeading, StepScreen } from './StepScreen';
+import { SummaryList } from './SummaryList';
+import { UploadFooter } from './UploadFooter';
+
+interface PreviewStepProps {
+  summary: ImportSummary;
+  settings: ImportSettings;
+  request: AsyncAction<ImportSettings>;
+}
+
+function ViewProjectsButton(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      label="View projects"
+      onPress={() => navigation.popTo('Tabs', { screen: 'Projects' })}
+    />
+  );
+}
+
+export function PreviewStep({ summary, settings, request }: PreviewStepProps): ReactElement {
+  const { rowCount } = summary.totals.imported;
+  const importFooter = (
+    <UploadFooter
+      label={`Import ${formatCount(rowCount, 'project')}`}
+      busyLabel="Importing…"
+      request={request}
+      onPress={() => request.runAction(settings)}
+    />
+  );
+  const heading =
+    rowCount > 0 ? (
+      <StepHeading
+        title="Check and import"
+        message="Nothing is saved yet. Compare the total with your register."
+      />
+    ) : (
+      <StepHeading
+        title="Nothing new to import"
+        message="Each row gives its reason below. Go back to change your choices."
+      />
+    );
+  return (
+    <StepScreen stepNumber={4} footer={rowCount > 0 ? importFooter : <ViewProjectsButton />}>
+      <SummaryList summary={summary} heading={heading} />
+    </StepScreen>
+  );
+}
+
+export function ResultStep({ summary }: { summary: ImportSummary }): ReactElement {
+  const { rowCount } = summary.totals.imported;
+  const heading =
+    rowCount > 0 ? (
+      <StepHeading
+        title={`${formatCount(rowCount, 'project')} imported`}
+        message="Field officers see a project once you assign it to them."
+      />
+    ) : (
+      <StepHeading
+        title="Already imported"
+        message="These projects were saved by an earlier attempt. None was added twice."
+      />
+    );
+  return (
+    <StepScreen footer={<ViewProjectsButton />}>
+      <SummaryList summary={summary} heading={heading} />
+    </StepScreen>
+  );
+}

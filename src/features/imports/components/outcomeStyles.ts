@@ -1,0 +1,13 @@
+import type { RowOutcome } from '@kosmark/domain';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import CopyCheck from 'lucide-react-native/icons/copy-check';
+import Sigma from 'lucide-react-native/icons/sigma';
+import type { ChipProps } from '../../../shared/ui';
+
+export const OUTCOME_STYLES: Record<RowOutcome, Required<ChipProps>> = {
+  imported: { label: 'New', tone: 'success', icon: CircleCheck },
+  rejected: { label: 'Rejected', tone: 'danger', icon: CircleX },
+  skipped: { label: 'Skipped', tone: 'warning', icon: CopyCheck },
+  ignored: { label: 'Not works', tone: 'neutral', icon: Sigma },
+};

@@ -1,0 +1,1 @@
+export { ImportProjectsScreen } from './screens/ImportProjectsScreen';
