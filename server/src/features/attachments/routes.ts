@@ -7,11 +7,12 @@ import {
   pageQuerySchema,
 } from '@kosmark/domain';
 import { z } from 'zod';
+import { discardUnreadBody } from '../../shared/http/multipart';
 import { sendCreation, type Router } from '../../shared/http/routing';
 import { getAttachmentFile, listDocuments } from './application/readAttachments';
 import { removeProjectDocument } from './application/removeProjectDocument';
 import { uploadAttachment } from './application/uploadAttachment';
-import { discardUnreadBody, readUpload } from './readUpload';
+import { readUpload } from './readUpload';
 import { sendAttachmentFile } from './sendAttachmentFile';
 
 const keyParamsSchema = z.object({ key: idSchema });
