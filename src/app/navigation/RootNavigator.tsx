@@ -7,6 +7,7 @@ import { UpdateFormScreen } from '../../features/capture';
 import { PdfViewerScreen } from '../../features/documents';
 import { FinancialEntryFormScreen } from '../../features/finance';
 import { HindranceFormScreen, HindrancesScreen } from '../../features/hindrances';
+import { ImportProjectsScreen } from '../../features/imports';
 import { NotificationsScreen } from '../../features/notifications';
 import { ChangePasswordScreen, ProfileScreen } from '../../features/profile';
 import { ProjectEditorScreen } from '../../features/projectEditor';
@@ -68,6 +69,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="UserDetail" component={UserDetailScreen} />
             <Stack.Screen name="UserForm" component={UserFormScreen} />
             <Stack.Screen name="TransferProjects" component={TransferProjectsScreen} />
+            <Stack.Screen name="ImportProjects" component={ImportProjectsScreen} />
             <Stack.Screen name="AuditLog" component={AuditLogScreen} />
           </Stack.Group>
         )}
