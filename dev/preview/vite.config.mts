@@ -48,6 +48,16 @@ export default defineConfig({
       moduleTypes: { '.js': 'jsx' },
     },
   },
+  build: {
+    outDir: path.join(ROOT_DIRECTORY, 'build/preview'),
+    emptyOutDir: true,
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: {
+      checks: { moduleLevelDirective: false },
+      input: ['index.html', 'phone.html'].map(page => path.join(import.meta.dirname, page)),
+      moduleTypes: { '.js': 'jsx' },
+    },
+  },
   css: { postcss: { plugins: [tailwindcss(path.join(ROOT_DIRECTORY, 'tailwind.config.js'))] } },
   server: { host: '127.0.0.1', strictPort: true },
 });

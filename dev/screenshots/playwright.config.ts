@@ -9,6 +9,8 @@ const VIEWPORTS = [
 
 export default defineConfig({
   ...BASE_CONFIG,
+  webServer: { ...BASE_CONFIG.webServer, command: 'npm run dev:memory -- --bundled' },
+  workers: '50%',
   testMatch: '*.screenshots.ts',
   projects: VIEWPORTS.flatMap(viewport =>
     COLOR_SCHEMES.map(colorScheme => ({

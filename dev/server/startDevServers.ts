@@ -1,10 +1,10 @@
 import { ROLE_LABELS } from '@kosmark/domain';
 import { parseArgs } from 'node:util';
-import { createServer as createViteServer } from 'vite';
 import { createServer, type ServerOptions } from '../../server/src/createServer';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../seed/demoUsers';
 import { seedDivision } from '../seed/seedDivision';
 import { registerFaultInjector } from './registerFaultInjector';
+import { startPreview } from './startPreview';
 
 const {
   HOST = '127.0.0.1',
@@ -27,7 +27,9 @@ function printAddresses(apiUrl: string): void {
 
 /** Seeds a division that has no users, then starts the API and the preview. */
 export async function startDevServers({ hasUsers, ...storage }: DevServerOptions): Promise<void> {
-  const { values: flags } = parseArgs({ options: { empty: { type: 'boolean' } } });
+  const { values: flags } = parseArgs({
+    options: { empty: { type: 'boolean' }, bundled: { type: 'boolean' } },
+  });
   const serverOptions = { ...storage, tokenSecret: TOKEN_SECRET, logger: { level: 'warn' } };
   if (!hasUsers) {
     console.log('Seeding the demo division…');
@@ -38,14 +40,7 @@ export async function startDevServers({ hasUsers, ...storage }: DevServerOptions
   registerFaultInjector(server);
   const apiUrl = await server.listen({ host: HOST, port: Number(PORT) });
 
-  const preview = await createViteServer({
-    configFile: 'dev/preview/vite.config.mts',
-    server: {
-      port: Number(PREVIEW_PORT),
-      proxy: { '/api': { target: apiUrl, ws: true, rewrite: path => path.replace(/^\/api/, '') } },
-    },
-  });
-  await preview.listen();
+  await startPreview({ apiUrl, port: Number(PREVIEW_PORT), isBundled: flags.bundled === true });
   printAddresses(apiUrl);
 }
 

@@ -18,7 +18,7 @@ function findChromium(): string {
   return executablePath;
 }
 
-export const BASE_CONFIG: PlaywrightTestConfig = {
+export const BASE_CONFIG = {
   outputDir: path.join(ROOT_DIRECTORY, 'build/playwright'),
   reporter: 'list',
   workers: 1,
@@ -46,4 +46,4 @@ export const BASE_CONFIG: PlaywrightTestConfig = {
     gracefulShutdown: { signal: 'SIGTERM', timeout: 5_000 },
     timeout: 180_000,
   },
-};
+} satisfies PlaywrightTestConfig;
