@@ -2,7 +2,7 @@ import type { ColumnMapping, ImportField } from './importSettings';
 import type { CellResult, RowIssue } from './importSummary';
 import { getCell, getCellExcerpt, type Cell, type SheetRow } from './sheet';
 
-type CellParser<Value> = (cell: Cell) => CellResult<Value>;
+export type CellParser<Value> = (cell: Cell) => CellResult<Value>;
 
 /** `#REF!`, `#DIV/0!`, `#NAME?` or `#N/A` */
 const FORMULA_ERROR = /^#([A-Z/0]+[!?]|N\/A)$/;

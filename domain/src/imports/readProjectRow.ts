@@ -14,7 +14,7 @@ import type {
 } from './importSettings';
 import type { OmittedRow, SampleRow } from './importSummary';
 import { parsePercentageCell } from './percentageCells';
-import { RowReader } from './RowReader';
+import { RowReader, type CellParser } from './RowReader';
 import { getCellExcerpt, type SheetRow } from './sheet';
 import { parseLocationCells, parseTextCell, parseWorkTypeCell } from './textCells';
 
@@ -34,6 +34,8 @@ export type RegisterRow =
 /** The settings, and what only the sheet as a whole reveals. */
 export interface SheetContext extends ImportSettings {
   codeAllocator: CodeAllocator;
+  parseScheme: CellParser<string>;
+  parseContractor: CellParser<string>;
   monthFirstRowNumber: number | undefined;
   inferredScale: PercentageScale;
   hasExtraCells: (row: SheetRow) => boolean;
@@ -52,13 +54,8 @@ function readDescription(
 ): Pick<SampleRow, 'name' | 'workType' | 'scheme' | 'contractor'> | null {
   const name = reader.readRequiredField('name', cell => parseTextCell(cell, 'name'));
   const workType = readWorkType(reader, context);
-  const scheme = reader.readRequiredField(
-    'scheme',
-    cell => parseTextCell(cell, 'scheme'),
-    context.defaults.scheme,
-  );
-  const contractor =
-    reader.readOptionalField('contractor', cell => parseTextCell(cell, 'contractor')) ?? null;
+  const scheme = reader.readRequiredField('scheme', context.parseScheme, context.defaults.scheme);
+  const contractor = reader.readOptionalField('contractor', context.parseContractor) ?? null;
   return name && workType && scheme ? { name, workType, scheme, contractor } : null;
 }
 

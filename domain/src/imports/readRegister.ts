@@ -15,6 +15,7 @@ import {
   type SheetRow,
 } from './sheet';
 import { suggestPercentageScale } from './suggestUnits';
+import { createGroupNameParser } from './textCells';
 
 /** An unquoted delimiter makes a CSV row longer than the others, even if its last cells are blank. */
 function createExtraCellCheck({ titles, bodyRows }: Table): SheetContext['hasExtraCells'] {
@@ -34,6 +35,8 @@ function createSheetContext(table: Table, settings: ImportSettings): SheetContex
   return {
     ...settings,
     codeAllocator: new CodeAllocator(codeCells, repeatedCodePolicy),
+    parseScheme: createGroupNameParser('scheme'),
+    parseContractor: createGroupNameParser('contractor'),
     monthFirstRowNumber: monthFirstRow?.rowNumber,
     inferredScale: suggestPercentageScale(table, columns.physicalPct),
     hasExtraCells: createExtraCellCheck(table),

@@ -1,8 +1,10 @@
+import { memoize } from 'es-toolkit/function';
 import type { OptionalCoordinates } from '../geography/coordinates';
 import { parseTypedCoordinates } from '../geography/typedCoordinates';
 import { workTypeSchema, type WorkType } from '../projects/project';
 import { projectFieldsSchema } from '../projects/projectInputs';
 import type { CellResult } from './importSummary';
+import type { CellParser } from './RowReader';
 import { getCellExcerpt, getCellText, type Cell } from './sheet';
 
 type TextField = 'code' | 'name' | 'scheme' | 'contractor';
@@ -28,6 +30,13 @@ export function parseTextCell(cell: Cell, field: TextField): CellResult<string> 
     return { cause: 'text_too_long' };
   }
   return issue || LOST_CHARACTERS.test(text) ? { cause: 'text_corrupted' } : { value: text };
+}
+
+/** Reports group by exact text, so a value takes the letter case of its first occurrence. */
+export function createGroupNameParser(field: TextField): CellParser<string> {
+  return memoize((cell: Cell) => parseTextCell(cell, field), {
+    getCacheKey: cell => getCellText(cell).toLowerCase(),
+  });
 }
 
 /** Rejects a code that a spreadsheet has converted to a date or a rounded number. */

@@ -90,6 +90,20 @@ describe('readRegister', () => {
     expect(summarizeLines(['A|Road|500|N.A.']).sampleRows[0].startDate).toBe('2022-04-01');
   });
 
+  test('gives a scheme the letter case of its first occurrence', () => {
+    const columns = { code: 0, name: 1, sanctionedCost: 2, scheme: 3 };
+
+    const { sampleRows } = summarizeLines(['A|Road|5|PMGSY', 'B|Road|5|Pmgsy'], { columns });
+
+    expect(sampleRows.map(row => row.scheme)).toEqual(['PMGSY', 'PMGSY']);
+  });
+
+  test('rejects a formula error instead of applying the default', () => {
+    expect(summarizeLines(['A|Road|5|#REF!']).omittedRows[0].issues).toEqual([
+      { cause: 'formula_error', field: 'startDate', text: '#REF!' },
+    ]);
+  });
+
   test('rejects a code that repeats in another case', () => {
     expect(summarizeLines(['RD/1|Road|5', 'rd/1|Road|5']).omittedRows).toMatchObject([
       { rowNumber: 3, issues: [{ cause: 'code_repeated', relatedRowNumber: 2 }] },
