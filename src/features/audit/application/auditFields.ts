@@ -17,6 +17,7 @@ import {
   ROLE_LABELS,
   WORK_TYPE_LABELS,
   type AuditEntry,
+  type Revision,
   type UserReference,
 } from '@kosmark/domain';
 import { capitalize } from 'es-toolkit/string';
@@ -62,6 +63,10 @@ function defineEnumField(label: string, valueLabels: Record<string, string>): Au
   return defineField(label, z.string(), value => valueLabels[value] ?? '');
 }
 
+function formatRevision({ kind, orderNo, orderDate }: Revision): string {
+  return `${REVISION_KIND_LABELS[kind]} ${orderNo}, ${formatDate(orderDate)}`;
+}
+
 /** In display order. Fields that hold only internal ids are not shown. */
 const AUDIT_FIELDS: Record<string, AuditField> = {
   code: defineField('Code', z.string()),
@@ -78,11 +83,8 @@ const AUDIT_FIELDS: Record<string, AuditField> = {
   startDate: defineField('Start date', z.string(), formatDate),
   targetDate: defineField('Target date', z.string(), formatDate),
   clearedDate: defineField('Cleared on', z.string(), formatDate),
-  revisions: defineListField(
-    'Orders',
-    revisionSchema,
-    ({ kind, orderNo, orderDate }) =>
-      `${REVISION_KIND_LABELS[kind]} ${orderNo}, ${formatDate(orderDate)}`,
+  revisions: defineField('Orders', z.array(revisionSchema), revisions =>
+    revisions.map(formatRevision).reverse().join('\n'),
   ),
   milestones: defineListField(
     'Milestones',

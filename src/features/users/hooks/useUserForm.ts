@@ -1,10 +1,4 @@
-import {
-  createUserSchema,
-  hasErrorCode,
-  userSchema,
-  type Credentials,
-  type User,
-} from '@kosmark/domain';
+import { createUserSchema, hasErrorCode, userSchema, type User } from '@kosmark/domain';
 import { useState } from 'react';
 import { useRecordMutation, type RecordMutation } from '../../../shared/hooks';
 import { getErrorMessage, useFormExit, useZodForm, type ZodForm } from '../../../shared/ui';
@@ -12,27 +6,32 @@ import { generatePassword } from '../application/generatePassword';
 
 const userFormSchema = createUserSchema.omit({ id: true });
 
+interface CreatedAccount {
+  user: User;
+  password: string;
+}
+
 interface UserFormViewModel {
   form: ZodForm<typeof userFormSchema>;
   mutation: RecordMutation<User>;
   /** A password is issued only with a new account. */
   isNewAccount: boolean;
   /** Set once the account exists, for the administrator to hand over. */
-  issuedCredentials: Credentials | null;
+  createdAccount: CreatedAccount | null;
   submitForm: () => void;
   closeForm: (toastMessage: string) => void;
 }
 
 export function useUserForm(users: User[], editedUser: User | undefined): UserFormViewModel {
   const [suggestedPassword] = useState(generatePassword);
-  const [issuedCredentials, setIssuedCredentials] = useState<Credentials | null>(null);
+  const [createdAccount, setCreatedAccount] = useState<CreatedAccount | null>(null);
   const form = useZodForm(userFormSchema, {
     name: editedUser?.name ?? '',
     email: editedUser?.email ?? '',
     role: editedUser?.role ?? 'field',
     password: suggestedPassword,
   });
-  const closeForm = useFormExit(form.formState.isDirty && !issuedCredentials);
+  const closeForm = useFormExit(form.formState.isDirty && !createdAccount);
 
   const mutation = useRecordMutation({
     entity: 'user',
@@ -40,9 +39,9 @@ export function useUserForm(users: User[], editedUser: User | undefined): UserFo
     recordSchema: userSchema,
     editedRecord: editedUser,
     records: users,
-    onSuccess: ({ email }, { password }) =>
+    onSuccess: (user, { password }) =>
       typeof password === 'string'
-        ? setIssuedCredentials({ email, password })
+        ? setCreatedAccount({ user, password })
         : closeForm('User saved'),
     onError: error => {
       if (hasErrorCode(error, 'duplicate_email')) {
@@ -59,7 +58,7 @@ export function useUserForm(users: User[], editedUser: User | undefined): UserFo
     form,
     mutation,
     isNewAccount,
-    issuedCredentials,
+    createdAccount,
     closeForm,
     submitForm: () => void saveUser(),
   };

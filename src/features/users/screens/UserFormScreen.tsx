@@ -11,6 +11,7 @@ import {
   StackScreen,
   SubmitFooter,
   TextField,
+  UserHeading,
 } from '../../../shared/ui';
 import { CredentialsCard } from '../components/CredentialsCard';
 import { TemporaryPasswordField } from '../components/TemporaryPasswordField';
@@ -36,13 +37,13 @@ function UserForm({
   users: User[];
   editedUser: User | undefined;
 }): ReactElement {
-  const { form, mutation, isNewAccount, issuedCredentials, submitForm, closeForm } = useUserForm(
+  const { form, mutation, isNewAccount, createdAccount, submitForm, closeForm } = useUserForm(
     users,
     editedUser,
   );
   const conflict = mutation.conflictingRecord;
 
-  if (issuedCredentials) {
+  if (createdAccount) {
     return (
       <StackScreen
         isForm
@@ -50,7 +51,8 @@ function UserForm({
         footer={<Button label="Done" onPress={() => closeForm('User added')} />}
       >
         <ScrollBody>
-          <CredentialsCard {...issuedCredentials} />
+          <UserHeading user={createdAccount.user} />
+          <CredentialsCard email={createdAccount.user.email} password={createdAccount.password} />
         </ScrollBody>
       </StackScreen>
     );
