@@ -38,12 +38,7 @@ export function startSessionServices(
     queryStore: new QueryStore(api, storage),
     mediaCache: new MediaCache(api, adapters.fileSystem, session),
   };
-  const cacheUpdater = new CacheUpdater({
-    ...caches,
-    api,
-    userId: session.userId,
-    saveUser: user => sessionManager.updateUser(session, user),
-  });
+  const cacheUpdater = new CacheUpdater({ ...caches, api, session, sessionManager });
   const liveConnection = new LiveConnection(httpClient.apiUrl, adapters, session);
   const synchronizer = new Synchronizer({
     ...adapters,

@@ -10,7 +10,7 @@ async function pickDocument(role, fileName, bytes) {
   await openProject('RD/2026/014', 'Documents');
   app.device.documentPicker.enqueueResult({ fileName, bytes });
   await pressButton('Add document');
-  return app;
+  return { ...app, server: division.server };
 }
 
 async function addDocument(role = 'officer') {
@@ -89,6 +89,18 @@ describe('the PDF viewer', () => {
     await pressButton(/order\.pdf/);
 
     expect(await screen.findByText('Connect to the internet to load this document.')).toBeVisible();
+  });
+
+  test('downloads again after a proxy answered 200 with an HTML page', async () => {
+    const { server } = await addDocument();
+    await server.setFaults({ status: 200, pathPrefix: '/attachments' });
+    await pressButton(/order\.pdf/);
+    await screen.findByText('Could not load this document');
+    await server.setFaults({});
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Page 1 of 1')).toBeVisible();
   });
 
   test('offers another app when rendering fails', async () => {

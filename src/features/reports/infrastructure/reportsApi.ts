@@ -20,7 +20,7 @@ export function createMonthlyReportRequest(query: MonthlyReportQuery): ReportReq
     url: `/reports/monthly?month=${month}&format=${format}`,
     format,
     fileName: getMonthlyReportFileName(query),
-    cacheFileName: `${month}.report.${format}`,
+    cacheFileName: `${month}.${format}`,
   };
 }
 
@@ -29,7 +29,6 @@ export function createProjectReportRequest(projectId: string, today: CalendarDat
     url: `/projects/${projectId}/report`,
     format: 'pdf',
     fileName: getProjectReportFileName(today),
-    // The media cache removes a file with this id when the user loses the project.
-    cacheFileName: `${projectId}.report.pdf`,
+    cacheFileName: `${projectId}.pdf`,
   };
 }

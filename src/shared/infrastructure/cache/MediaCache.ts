@@ -1,10 +1,14 @@
-import type { Attachment } from '@kosmark/domain';
+import { PDF_SIGNATURE, type Attachment } from '@kosmark/domain';
 import { orderBy } from 'es-toolkit/array';
 import type { FileEntry, FileSystem } from '../../application/ports';
 import type { ApiClient } from '../api/ApiClient';
+import { ConnectionError } from '../api/responses';
 import type { Session } from '../session/Session';
 
-export const MAX_MEDIA_CACHE_BYTES = 200 * 1024 * 1024;
+const MAX_MEDIA_CACHE_BYTES = 200 * 1024 * 1024;
+
+/** How a JPEG, a PDF and an XLSX file begin. */
+const FILE_SIGNATURES = ['\xFF\xD8\xFF', PDF_SIGNATURE, 'PK'];
 
 export type MediaVariant = 'thumbnail' | 'original';
 export type RemoteFile = Pick<Attachment, 'projectId' | 'remoteKey' | 'kind'>;
@@ -57,11 +61,15 @@ export class MediaCache {
     return pendingFile;
   }
 
-  /** Downloads `url` even if it is cached. A `fileName` with a project's id is removed with it. */
-  async downloadFile(url: string, fileName: string, stallTimeoutMs?: number): Promise<string> {
-    const path = this.getCachePath(fileName);
-    await this.api.downloadFile(url, path, stallTimeoutMs);
+  /** Resolves the local path of a report, which is downloaded on every call. */
+  async downloadReport(url: string, fileName: string, stallTimeoutMs: number): Promise<string> {
+    const path = this.getCachePath(`report.${fileName}`);
+    await this.downloadFile(url, path, stallTimeoutMs);
     return path;
+  }
+
+  removeReports(): Promise<void> {
+    return removeMediaFiles(this.fileSystem, path => path.includes('.report.'));
   }
 
   removeProjectFiles(projectIds: string[]): Promise<void> {
@@ -86,8 +94,19 @@ export class MediaCache {
 
   private async downloadIfAbsent(url: string, fileName: string): Promise<string> {
     const path = this.getCachePath(fileName);
-    return (await this.fileSystem.getFileSize(path)) === null
-      ? this.downloadFile(url, fileName)
-      : path;
+    if ((await this.fileSystem.getFileSize(path)) === null) {
+      await this.downloadFile(url, path);
+    }
+    return path;
+  }
+
+  private async downloadFile(url: string, path: string, stallTimeoutMs?: number): Promise<void> {
+    await this.api.downloadFile(url, path, stallTimeoutMs);
+    // A captive portal or a proxy can answer 200 with a page of its own.
+    const header = await this.fileSystem.readFileHeader(path, PDF_SIGNATURE.length);
+    if (!FILE_SIGNATURES.some(signature => header.startsWith(signature))) {
+      await this.fileSystem.removePath(path);
+      throw new ConnectionError(`The response from ${url} is not a JPEG, PDF or XLSX file`);
+    }
   }
 }

@@ -21,11 +21,8 @@ interface VersionList {
   items: ProjectVersion[];
 }
 
-export interface ProjectCacheListener {
-  onChange?: (projectIds: string[]) => void;
-  /** The user can no longer read these projects. The listener removes their stored data. */
-  onRemove: (projectIds: string[]) => Promise<void>;
-}
+/** Removes the stored data of projects that the user can no longer read. */
+type RemovalListener = (projectIds: string[]) => Promise<void>;
 
 /** Holds every project that the user may read, in memory and in storage. `Synchronizer` drives it. */
 export class ProjectCache {
@@ -56,7 +53,7 @@ export class ProjectCache {
   }
 
   /** Fetches the projects whose version differs from the server's, and drops those it omits. */
-  async reconcileVersions(listener: ProjectCacheListener): Promise<void> {
+  async reconcileVersions(onRemove: RemovalListener): Promise<void> {
     const versions = await this.fetchVersions();
     const { projectsById } = this.store.getState();
     const staleVersions = versions.filter(
@@ -67,15 +64,15 @@ export class ProjectCache {
         [...projectsById.keys()],
         versions.map(({ id }) => id),
       ),
-      listener,
+      onRemove,
     );
     await this.refetchProjects(
       staleVersions.map(({ id }) => id),
-      listener,
+      onRemove,
     );
   }
 
-  async refetchProjects(projectIds: string[], listener: ProjectCacheListener): Promise<void> {
+  async refetchProjects(projectIds: string[], onRemove: RemovalListener): Promise<void> {
     for (const ids of chunk(projectIds, IDS_PER_REQUEST)) {
       const { items } = await this.api.getPage('/projects', projectSchema, {
         ids: ids.join(','),
@@ -83,13 +80,12 @@ export class ProjectCache {
       });
       const fetchedIds = items.map(({ id }) => id);
       this.applyChanges(items, []);
-      listener.onChange?.(fetchedIds);
       await this.storage.setItems(
         Object.fromEntries(
           items.map(project => [PROJECT_KEY_PREFIX + project.id, JSON.stringify(project)]),
         ),
       );
-      await this.removeProjects(difference(ids, fetchedIds), listener);
+      await this.removeProjects(difference(ids, fetchedIds), onRemove);
     }
   }
 
@@ -107,13 +103,10 @@ export class ProjectCache {
     return this.versionList.items;
   }
 
-  private async removeProjects(
-    projectIds: string[],
-    listener: ProjectCacheListener,
-  ): Promise<void> {
+  private async removeProjects(projectIds: string[], onRemove: RemovalListener): Promise<void> {
     if (projectIds.length > 0) {
       this.applyChanges([], projectIds);
-      await listener.onRemove(projectIds);
+      await onRemove(projectIds);
     }
   }
 

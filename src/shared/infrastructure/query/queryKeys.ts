@@ -3,7 +3,7 @@ import type { QueryKey } from '@tanstack/react-query';
 
 type ProjectTopic = 'updates' | 'comments' | 'finance' | 'documents' | 'hindrances' | 'history';
 
-const DIVISION_TOPICS = ['review-queue', 'notifications', 'users', 'audit-log'] as const;
+export const DIVISION_TOPICS = ['review-queue', 'notifications', 'users', 'audit-log'] as const;
 type DivisionTopic = (typeof DIVISION_TOPICS)[number];
 
 /** `parameters` tell apart several queries of one topic. */
@@ -36,10 +36,6 @@ export function getInvalidatedKeys({ entity, projectId = '' }: RecordChange): Qu
     ...project.map(topic => createProjectKey(projectId, topic)),
     ...division.map(topic => createDivisionKey(topic)),
   ];
-}
-
-export function isDivisionKey([scope]: QueryKey): boolean {
-  return DIVISION_TOPICS.some(topic => topic === scope);
 }
 
 export function isKeyOfProjects([scope]: QueryKey, projectIds: string[]): boolean {

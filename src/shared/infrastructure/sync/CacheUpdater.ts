@@ -1,12 +1,17 @@
-import { userSchema, type RecordChange, type User } from '@kosmark/domain';
+import { userSchema, type RecordChange } from '@kosmark/domain';
 import { hashKey } from '@tanstack/react-query';
 import { uniq, uniqBy } from 'es-toolkit/array';
 import type { ApiClient } from '../api/ApiClient';
 import type { MediaCache } from '../cache/MediaCache';
 import type { ProjectCache } from '../cache/ProjectCache';
 import type { SessionCacheStorage } from '../cache/SessionCacheStorage';
-import { getInvalidatedKeys, isDivisionKey, isKeyOfProjects } from '../query/queryKeys';
+import { getInvalidatedKeys, isKeyOfProjects } from '../query/queryKeys';
 import type { QueryStore } from '../query/QueryStore';
+import type { Session } from '../session/Session';
+import type { SessionManager } from '../session/SessionManager';
+
+/** The role under which the cached data was fetched. */
+const CACHED_ROLE_KEY = 'cached-role';
 
 interface Dependencies {
   api: ApiClient;
@@ -14,8 +19,8 @@ interface Dependencies {
   projectCache: ProjectCache;
   queryStore: QueryStore;
   mediaCache: MediaCache;
-  userId: string;
-  saveUser: (user: User) => Promise<void>;
+  session: Session;
+  sessionManager: SessionManager;
 }
 
 /** Decides what a change on the server means for the phone's caches. */
@@ -24,17 +29,15 @@ export class CacheUpdater {
 
   /** Refetches only what `changes` name. */
   async applyChanges(changes: RecordChange[]): Promise<void> {
-    const { projectCache, queryStore, userId } = this.dependencies;
+    const { projectCache, queryStore, session } = this.dependencies;
     for (const queryKey of uniqBy(changes.flatMap(getInvalidatedKeys), key => hashKey(key))) {
-      void queryStore.client.invalidateQueries({ queryKey });
+      void queryStore.refetchVisibleQueries({ queryKey });
     }
     const projectIds = uniq(
       changes.filter(({ entity }) => entity === 'project').map(({ id }) => id),
     );
-    await projectCache.refetchProjects(projectIds, {
-      onRemove: ids => this.removeProjectData(ids),
-    });
-    if (changes.some(({ entity, id }) => entity === 'user' && id === userId)) {
+    await projectCache.refetchProjects(projectIds, ids => this.removeProjectData(ids));
+    if (changes.some(({ entity, id }) => entity === 'user' && id === session.userId)) {
       await this.refetchUser();
     }
   }
@@ -43,22 +46,20 @@ export class CacheUpdater {
   async reconcileCaches(): Promise<void> {
     const { projectCache, queryStore, mediaCache } = this.dependencies;
     await this.refetchUser();
-    void queryStore.client.invalidateQueries({
-      predicate: query => isDivisionKey(query.queryKey) || query.state.status === 'error',
-    });
-    await projectCache.reconcileVersions({
-      onChange: ids =>
-        void queryStore.client.invalidateQueries({
-          predicate: query => isKeyOfProjects(query.queryKey, ids),
-        }),
-      onRemove: ids => this.removeProjectData(ids),
-    });
+    void queryStore.refetchVisibleQueries({});
+    await projectCache.reconcileVersions(ids => this.removeProjectData(ids));
     await mediaCache.enforceSizeLimit();
   }
 
   private async refetchUser(): Promise<void> {
-    const { api, saveUser } = this.dependencies;
-    await saveUser(await api.get('/auth/me', userSchema));
+    const { api, session, sessionManager, storage } = this.dependencies;
+    const user = await api.get('/auth/me', userSchema);
+    await sessionManager.updateUser(session, user);
+    const cachedRole = await storage.getItem(CACHED_ROLE_KEY);
+    if (cachedRole !== null && cachedRole !== user.role) {
+      await this.removeDivisionData();
+    }
+    await storage.setItems({ [CACHED_ROLE_KEY]: user.role });
   }
 
   private async removeProjectData(projectIds: string[]): Promise<void> {
@@ -66,11 +67,14 @@ export class CacheUpdater {
     queryStore.client.removeQueries({
       predicate: query => isKeyOfProjects(query.queryKey, projectIds),
     });
-    void queryStore.client.invalidateQueries({
-      predicate: query => isDivisionKey(query.queryKey),
-      refetchType: 'all',
-    });
+    await this.removeDivisionData();
     await mediaCache.removeProjectFiles(projectIds);
     await storage.removeProjectItems(projectIds);
+  }
+
+  /** Lists and reports that span projects can hold records that the user may no longer read. */
+  private async removeDivisionData(): Promise<void> {
+    await this.dependencies.queryStore.resetDivisionQueries();
+    await this.dependencies.mediaCache.removeReports();
   }
 }

@@ -29,7 +29,11 @@ describe('MediaCache', () => {
 
   test('downloads once for concurrent requests of one file', async () => {
     const api = { downloadFile: jest.fn() };
-    const fileSystem = { cacheDirectory: '/cache', getFileSize: async () => null };
+    const fileSystem = {
+      cacheDirectory: '/cache',
+      getFileSize: async () => null,
+      readFileHeader: async () => '\xFF\xD8\xFF',
+    };
     const mediaCache = new MediaCache(api, fileSystem, { id: 'session' });
     const photo = { projectId: 'project', remoteKey: 'key', kind: 'photo' };
 
