@@ -31,10 +31,9 @@ const typedNumberSchema = z
 const typedCoordinatesSchema = z
   .string()
   .trim()
-  .min(1, 'Drop a pin, use your location or type the coordinates.')
   .transform((text, context) => {
     const coordinates = parseTypedCoordinates(text);
-    if (!coordinates) {
+    if (text && !coordinates) {
       context.addIssue('Type the latitude and then the longitude, such as 17.9012, 73.9481.');
       return z.NEVER;
     }
@@ -96,7 +95,13 @@ export function createProjectFormSchema(
   editedProject: Project | undefined,
   today: CalendarDate,
 ): typeof projectFormSchema {
-  return projectFormSchema.superRefine((values, context) => {
+  // An imported project can be assigned before anyone knows where its site is.
+  const isLocationOptional = editedProject?.lat === null;
+  const coordinates = typedCoordinatesSchema.refine(
+    value => value !== null || isLocationOptional,
+    'Drop a pin, use your location or type the coordinates.',
+  );
+  return projectFormSchema.extend({ coordinates }).superRefine((values, context) => {
     const orderViolations = editedProject ? findOrderViolations(editedProject, values, today) : [];
     for (const { rule, path } of [...findScheduleViolations(values), ...orderViolations]) {
       context.addIssue({ code: 'custom', ...createRuleOptions(rule, path) });

@@ -39,7 +39,12 @@ function MapSheet({
       onClose={onClose}
       footer={
         <>
-          <Text aria-live="polite" size="detail" weight="medium" className="pb-1 text-center">
+          <Text
+            accessibilityLiveRegion="polite"
+            size="detail"
+            weight="medium"
+            className="pb-1 text-center"
+          >
             {caption}
           </Text>
           <View className="flex-row flex-wrap gap-2">

@@ -81,7 +81,7 @@ export function MonthPicker({
             />
           )}
         </View>
-        <Text weight="semibold" aria-live="polite" className="flex-1 text-center">
+        <Text weight="semibold" accessibilityLiveRegion="polite" className="flex-1 text-center">
           {`Financial year ${formatFinancialYear(year)}`}
         </Text>
         <View className="h-12 w-12">

@@ -10,13 +10,14 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useService } from '../../hooks';
 import { DEVICE_ADAPTERS } from '../../infrastructure';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { getErrorMessage } from './errorMessages';
+import { useAnnouncement } from './useAnnouncement';
 
 const TOAST_KINDS = {
   success: { icon: CircleCheck, durationMs: 3_000 },
@@ -45,9 +46,11 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
   const showToast = useCallback<ShowToast>((message, kind = 'success') => {
     setToast({ message, kind });
-    AccessibilityInfo.announceForAccessibility(message);
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
   }, []);
 
+  useAnnouncement(toast?.message);
   useEffect(
     () =>
       toast

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../primitives/Text';
+import { FieldError } from './FieldError';
 
 interface FieldLayoutProps {
   label: string;
@@ -33,11 +34,7 @@ export function Field({
         ) : null}
       </View>
       {children}
-      {errorMessage ? (
-        <Text role="alert" aria-live="polite" size="label" weight="medium" color="danger">
-          {errorMessage}
-        </Text>
-      ) : null}
+      <FieldError message={errorMessage} />
       {hint && !errorMessage ? (
         <Text size="label" color="secondary">
           {hint}

@@ -3,20 +3,21 @@ import type { ReactElement } from 'react';
 import { useIsOnline, type AsyncAction } from '../../hooks';
 import { ErrorNotice } from '../feedback/ErrorNotice';
 import { Notice } from '../feedback/Notice';
+import { useIsKeyboardVisible } from '../layout/useIsKeyboardVisible';
 import { Button, type Action } from '../primitives/Button';
 import { Text } from '../primitives/Text';
 
 /** Says that a write needs a connection or, when online, why the last one failed. */
 export function WriteNotice({ error }: { error: unknown }): ReactElement {
   const isOnline = useIsOnline();
+  // With large text, the full sentence and the keyboard would leave no room for the field.
+  const offlineMessage = useIsKeyboardVisible()
+    ? 'You are offline.'
+    : 'You are offline. Connect to save; what you entered stays here.';
   return isOnline ? (
     <ErrorNotice error={error} />
   ) : (
-    <Notice
-      tone="warning"
-      icon={CloudOff}
-      message="You are offline. Connect to save; what you entered stays here."
-    />
+    <Notice tone="warning" icon={CloudOff} message={offlineMessage} />
   );
 }
 

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
+import { FocusedInputContext } from '../layout/ScrollBody';
 import { Field } from './Field';
 import { Input, type InputProps } from './Input';
 import type { FieldProps } from './useZodForm';
@@ -22,6 +23,7 @@ export function TextField<Values extends FieldValues, Output>({
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name });
+  const setFocusedInput = use(FocusedInputContext);
   const text = String(field.value ?? '');
   const nextKeyProps: InputProps = nextField
     ? {
@@ -42,7 +44,11 @@ export function TextField<Values extends FieldValues, Output>({
         aria-label={label}
         value={text}
         onChangeText={field.onChange}
-        onBlur={field.onBlur}
+        onFocus={event => setFocusedInput(event.target)}
+        onBlur={() => {
+          setFocusedInput(null);
+          field.onBlur();
+        }}
         hasError={fieldState.invalid}
         {...nextKeyProps}
         {...inputProps}

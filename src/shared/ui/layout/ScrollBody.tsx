@@ -1,5 +1,12 @@
-import { useRef, type PropsWithChildren, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { noop } from 'es-toolkit/function';
+import { createContext, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { ScrollView, View, type HostInstance, type LayoutChangeEvent } from 'react-native';
+
+/** Leaves room for the hint or error under a field. */
+const INPUT_BOTTOM_MARGIN = 32;
+
+/** Tells the surrounding `ScrollBody` which input has the focus. */
+export const FocusedInputContext = createContext<(input: HostInstance | null) => void>(noop);
 
 interface ScrollBodyProps {
   /** Keeps the end in view when the content grows or the keyboard opens. */
@@ -12,6 +19,22 @@ export function ScrollBody({
   children,
 }: PropsWithChildren<ScrollBodyProps>): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const focusedInputRef = useRef<HostInstance | null>(null);
+  const viewportRef = useRef({ top: 0, height: 0 });
+
+  // iOS does not scroll to the focused input when the keyboard shrinks the viewport.
+  function revealInput(input: HostInstance | null): void {
+    focusedInputRef.current = input;
+    if (input && contentRef.current) {
+      input.measureLayout(contentRef.current, (_left, top, _width, height) => {
+        const requiredTop = top + height + INPUT_BOTTOM_MARGIN - viewportRef.current.height;
+        if (requiredTop > viewportRef.current.top) {
+          scrollViewRef.current?.scrollTo({ y: Math.min(requiredTop, top), animated: false });
+        }
+      });
+    }
+  }
 
   function handleResize(): void {
     if (shouldScrollToEnd) {
@@ -19,15 +42,26 @@ export function ScrollBody({
     }
   }
 
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    viewportRef.current.height = nativeEvent.layout.height;
+    revealInput(focusedInputRef.current);
+    handleResize();
+  }
+
   return (
     <ScrollView
       ref={scrollViewRef}
-      onLayout={handleResize}
-      onContentSizeChange={handleResize}
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="gap-3 px-4 pb-6 pt-1"
+      scrollEventThrottle={100}
+      onLayout={handleLayout}
+      onContentSizeChange={handleResize}
+      onScroll={({ nativeEvent }) => {
+        viewportRef.current.top = nativeEvent.contentOffset.y;
+      }}
     >
-      {children}
+      <View ref={contentRef} collapsable={false} className="gap-3 px-4 pb-6 pt-1">
+        <FocusedInputContext value={revealInput}>{children}</FocusedInputContext>
+      </View>
     </ScrollView>
   );
 }
