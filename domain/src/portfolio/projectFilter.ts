@@ -2,6 +2,7 @@ import { getCoordinates } from '../geography/coordinates';
 import type { HindranceCause } from '../hindrances/hindrance';
 import type { AttentionFlag, FlaggedProject } from '../projects/attentionFlags';
 import type { ProjectStatus, WorkType } from '../projects/project';
+import { isProjectFinished } from '../projects/status';
 import { searchProjects } from './projectSearch';
 
 /** The properties by which projects are filtered and grouped. Null stands for "none". */
@@ -33,7 +34,7 @@ export const FACET_SELECTORS: {
     assignedOfficerIds.length > 0 ? assignedOfficerIds : [null],
   contractors: project => [project.contractor],
   attentionFlags: project => project.attentionFlags,
-  hindranceCauses: project => project.openHindranceCauses,
+  hindranceCauses: project => (isProjectFinished(project) ? [] : project.openHindranceCauses),
 };
 
 const FACETS = Object.keys(FACET_SELECTORS) as Facet[];

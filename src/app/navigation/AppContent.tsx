@@ -11,7 +11,7 @@ import { RootNavigator } from './RootNavigator';
 /** Chooses between the splash screen, Sign-in and the signed-in screens. */
 export function AppContent(): ReactElement | null {
   const runtime = useService(AppRuntime);
-  const { appLifecycle } = useService(DEVICE_ADAPTERS);
+  const { appLifecycle, secureStorage } = useService(DEVICE_ADAPTERS);
   const { status, sessionContainer } = useStore(runtime.store);
 
   useEffect(
@@ -23,7 +23,13 @@ export function AppContent(): ReactElement | null {
     return null;
   }
   if (status === 'failed') {
-    return <RecoveryScreen onRetry={() => runtime.startApp()} />;
+    const restartApp = (): Promise<void> => runtime.startApp();
+    return (
+      <RecoveryScreen
+        onRetry={restartApp}
+        onDiscardSession={() => secureStorage.removeSecret().then(restartApp, restartApp)}
+      />
+    );
   }
   if (!sessionContainer) {
     return <SignInScreen />;

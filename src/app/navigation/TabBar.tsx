@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import type { TabParams } from '../../shared/navigation';
 import { CountBadge, Icon, Text, type IconComponent } from '../../shared/ui';
+import { TAB_LIST_ROLE } from './tabListRole';
 
 const TAB_ICONS: Record<keyof TabParams, IconComponent> = {
   Projects: Layers,
@@ -26,7 +27,7 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   return (
     <View
-      role="tablist"
+      {...TAB_LIST_ROLE}
       className="flex-row border-t border-border bg-card"
       style={{ paddingBottom: insets.bottom }}
     >

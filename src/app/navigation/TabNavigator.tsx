@@ -23,6 +23,8 @@ export function TabNavigator(): ReactElement {
   const user = useCurrentUser();
   const pendingUpdateCount = usePendingUpdateCount();
   const unsentCount = useUnsentCount();
+  // A user who has become a viewer must still see what they could not send.
+  const hasOutboxTab = canWrite(user) || unsentCount > 0;
   useInterruptedDraft();
 
   return (
@@ -38,7 +40,7 @@ export function TabNavigator(): ReactElement {
             options={{ tabBarBadge: pendingUpdateCount }}
           />
         )}
-        {canWrite(user) && (
+        {hasOutboxTab && (
           <Tab.Screen
             name="Outbox"
             component={OutboxScreen}

@@ -4,9 +4,15 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useService } from '../../shared/hooks';
 import { DEVICE_ADAPTERS } from '../../shared/infrastructure';
-import { EmptyState } from '../../shared/ui';
+import { Button, EmptyState } from '../../shared/ui';
 
-export function RecoveryScreen({ onRetry }: { onRetry: () => unknown }): ReactElement {
+interface RecoveryScreenProps {
+  onRetry: () => unknown;
+  /** Offered when the stored session may be unreadable for good. */
+  onDiscardSession?: () => unknown;
+}
+
+export function RecoveryScreen({ onRetry, onDiscardSession }: RecoveryScreenProps): ReactElement {
   const { appLifecycle } = useService(DEVICE_ADAPTERS);
 
   // The failure can precede the first screen.
@@ -21,6 +27,14 @@ export function RecoveryScreen({ onRetry }: { onRetry: () => unknown }): ReactEl
         message="Your drafts and unsent updates are safe on this phone. If this keeps happening, contact your administrator."
         action={{ label: 'Reload Kosmark', icon: RotateCw, onPress: onRetry }}
       />
+      {onDiscardSession && (
+        <Button
+          variant="link"
+          label="Sign in again"
+          className="-mt-8 self-center"
+          onPress={onDiscardSession}
+        />
+      )}
     </View>
   );
 }

@@ -75,6 +75,17 @@ describe('the recovery screen', () => {
     expect(await screen.findByLabelText('Official email')).toBeVisible();
   });
 
+  test('discards an unreadable session on request', async () => {
+    const { server, officer } = await startAppDivision();
+    const { device, restartApp } = await renderApp(server, { user: officer });
+    device.secureStorage.failingReadCount = 1;
+    await restartApp();
+
+    await pressButton('Sign in again');
+
+    expect(await screen.findByLabelText('Official email')).toBeVisible();
+  });
+
   test('replaces a screen that throws while rendering', async () => {
     const { server, officer, project } = await startAppDivision();
     const { container } = await renderApp(server, { user: officer });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import type { ProjectTab } from '../../../shared/navigation';
 import { createOptions, Text } from '../../../shared/ui';
+import { TAB_LIST_ROLE } from '../../navigation/tabListRole';
 
 const TABS = createOptions<ProjectTab>({
   overview: 'Overview',
@@ -19,7 +20,7 @@ export function ProjectTabBar({
   onSelect: (tab: ProjectTab) => void;
 }): ReactElement {
   return (
-    <View role="tablist" className="mb-3 border-b border-border bg-background">
+    <View {...TAB_LIST_ROLE} className="mb-3 border-b border-border bg-background">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
