@@ -1,4 +1,4 @@
-import { formatFileSize, listFilledTexts, type SheetRow } from '@kosmark/domain';
+import { formatFileSize, listFilledTexts, type HeaderRange, type SheetRow } from '@kosmark/domain';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -18,7 +18,7 @@ import { suggestHeader } from '../application/importForm';
 import type { ImportWizardViewModel } from '../hooks/useImportWizard';
 import { StepHeading, StepScreen } from './StepScreen';
 
-const ROW_COUNT_BELOW_SELECTION = 3;
+const ROW_COUNT_BELOW_SELECTION = 2;
 
 function SheetPicker({ wizard }: { wizard: ImportWizardViewModel }): ReactElement {
   const { sheets } = wizard.register;
@@ -40,13 +40,14 @@ function SheetPicker({ wizard }: { wizard: ImportWizardViewModel }): ReactElemen
 
 interface RowPickerProps {
   rows: SheetRow[];
-  selectedRowNumber: number;
+  header: HeaderRange;
   onSelect: (rowNumber: number) => void;
 }
 
-function RowPicker({ rows, selectedRowNumber, onSelect }: RowPickerProps): ReactElement {
+function RowPicker({ rows, header, onSelect }: RowPickerProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const selectedIndex = rows.findIndex(row => row.rowNumber === selectedRowNumber);
+  const captions = ['Headings', 'Sub-headings'].slice(0, header.headerRowCount);
+  const selectedIndex = rows.findIndex(row => row.rowNumber === header.headerRowNumber);
   const visibleRows = isExpanded
     ? rows
     : rows.slice(0, selectedIndex + 1 + ROW_COUNT_BELOW_SELECTION);
@@ -63,7 +64,8 @@ function RowPicker({ rows, selectedRowNumber, onSelect }: RowPickerProps): React
               </Text>
             }
             label={listFilledTexts(row).join(' · ')}
-            isSelected={row.rowNumber === selectedRowNumber}
+            description={captions[row.rowNumber - header.headerRowNumber]}
+            isSelected={row.rowNumber === header.headerRowNumber}
             onPress={() => onSelect(row.rowNumber)}
           />
         ))}
@@ -109,7 +111,7 @@ export function HeaderStep({ wizard, onChangeFile }: HeaderStepProps): ReactElem
         {register.sheets.length > 1 && <SheetPicker wizard={wizard} />}
         <RowPicker
           rows={leadingRows}
-          selectedRowNumber={header.headerRowNumber}
+          header={header}
           onSelect={headerRowNumber =>
             selectHeader({ ...header, headerRowNumber, headerRowCount: 1 })
           }
@@ -118,7 +120,7 @@ export function HeaderStep({ wizard, onChangeFile }: HeaderStepProps): ReactElem
           <OptionRow
             role="checkbox"
             label={`The headings continue in row ${header.headerRowNumber + 1}`}
-            description="For a merged heading with sub-headings under it"
+            description="For sub-headings under merged cells"
             isSelected={hasSecondRow}
             onPress={() => selectHeader({ ...header, headerRowCount: hasSecondRow ? 1 : 2 })}
           />

@@ -1,16 +1,17 @@
-import type { ImportSettings, ImportSummary } from '@kosmark/domain';
+import type { ImportSummary } from '@kosmark/domain';
+import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import type { ReactElement } from 'react';
-import type { AsyncAction } from '../../../shared/hooks';
+import { View } from 'react-native';
+import { useAsyncAction } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
-import { Button, formatCount } from '../../../shared/ui';
+import { Button, EmptyState, formatCount } from '../../../shared/ui';
 import { StepHeading, StepScreen } from './StepScreen';
 import { SummaryList } from './SummaryList';
 import { UploadFooter } from './UploadFooter';
 
 interface PreviewStepProps {
   summary: ImportSummary;
-  settings: ImportSettings;
-  request: AsyncAction<ImportSettings>;
+  onImport: () => Promise<void>;
 }
 
 function ViewProjectsButton(): ReactElement {
@@ -23,14 +24,15 @@ function ViewProjectsButton(): ReactElement {
   );
 }
 
-export function PreviewStep({ summary, settings, request }: PreviewStepProps): ReactElement {
+export function PreviewStep({ summary, onImport }: PreviewStepProps): ReactElement {
+  const request = useAsyncAction(onImport);
   const { rowCount } = summary.totals.imported;
   const importFooter = (
     <UploadFooter
       label={`Import ${formatCount(rowCount, 'project')}`}
       busyLabel="Importing…"
       request={request}
-      onPress={() => request.runAction(settings)}
+      onPress={request.runAction}
     />
   );
   const heading =
@@ -54,18 +56,21 @@ export function PreviewStep({ summary, settings, request }: PreviewStepProps): R
 
 export function ResultStep({ summary }: { summary: ImportSummary }): ReactElement {
   const { rowCount } = summary.totals.imported;
-  const heading =
-    rowCount > 0 ? (
-      <StepHeading
-        title={`${formatCount(rowCount, 'project')} imported`}
-        message="Field officers see a project once you assign it to them."
-      />
-    ) : (
-      <StepHeading
-        title="Already imported"
-        message="These projects were saved by an earlier attempt. None was added twice."
-      />
-    );
+  const wording =
+    rowCount > 0
+      ? {
+          title: `${formatCount(rowCount, 'project')} imported`,
+          message: 'Field officers see a project once you assign it to them.',
+        }
+      : {
+          title: 'Already imported',
+          message: 'These projects were saved by an earlier attempt. None was added twice.',
+        };
+  const heading = (
+    <View className="-my-7">
+      <EmptyState icon={CircleCheckBig} tone="success" {...wording} />
+    </View>
+  );
   return (
     <StepScreen footer={<ViewProjectsButton />}>
       <SummaryList summary={summary} heading={heading} />

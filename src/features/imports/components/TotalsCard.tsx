@@ -40,7 +40,11 @@ export function TotalsCard({ summary }: { summary: ImportSummary }): ReactElemen
           }
         />
         {compareAmounts(spentAmount, '0') > 0 && (
-          <DetailRow label="Spent on new works" value={formatRupees(spentAmount)} />
+          <DetailRow
+            label="Spent so far"
+            value={formatRupees(spentAmount)}
+            note="On the new projects"
+          />
         )}
       </View>
     </RowGroup>

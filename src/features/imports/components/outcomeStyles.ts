@@ -9,5 +9,5 @@ export const OUTCOME_STYLES: Record<RowOutcome, Required<ChipProps>> = {
   imported: { label: 'New', tone: 'success', icon: CircleCheck },
   rejected: { label: 'Rejected', tone: 'danger', icon: CircleX },
   skipped: { label: 'Skipped', tone: 'warning', icon: CopyCheck },
-  ignored: { label: 'Not works', tone: 'neutral', icon: Sigma },
+  ignored: { label: 'Ignored', tone: 'neutral', icon: Sigma },
 };

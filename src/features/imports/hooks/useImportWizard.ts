@@ -44,7 +44,7 @@ export interface ImportWizardViewModel {
   confirmColumns: () => Promise<void>;
   confirmDefaults: () => Promise<void>;
   previewRequest: AsyncAction<ImportSettings>;
-  importRequest: AsyncAction<ImportSettings>;
+  importRegister: (settings: ImportSettings) => Promise<void>;
 }
 
 export function useImportWizard(register: Register): ImportWizardViewModel {
@@ -78,11 +78,11 @@ export function useImportWizard(register: Register): ImportWizardViewModel {
     setStep({ name: 'preview', settings, summary });
   });
 
-  const importRequest = useAsyncAction(async (settings: ImportSettings) => {
+  async function importRegister(settings: ImportSettings): Promise<void> {
     const summary = await sendRegister(api, '/imports', register, settings);
     setStep({ name: 'result', settings, summary });
     void runFullSync();
-  });
+  }
 
   /** One schema validates both steps, so the errors of a step wait until that step is submitted. */
   function handleFormErrors({ columns, units }: ImportForm['formState']['errors']): void {
@@ -109,6 +109,6 @@ export function useImportWizard(register: Register): ImportWizardViewModel {
     confirmColumns: form.handleSubmit(() => openStep({ name: 'defaults' }), handleFormErrors),
     confirmDefaults: form.handleSubmit(previewRequest.runAction, handleFormErrors),
     previewRequest,
-    importRequest,
+    importRegister,
   };
 }

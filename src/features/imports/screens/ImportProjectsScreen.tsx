@@ -15,7 +15,7 @@ interface ImportWizardProps {
 
 function ImportWizard({ register, onChangeFile }: ImportWizardProps): ReactElement {
   const wizard = useImportWizard(register);
-  const { step, importRequest } = wizard;
+  const { step } = wizard;
   switch (step.name) {
     case 'header':
       return <HeaderStep wizard={wizard} onChangeFile={onChangeFile} />;
@@ -25,7 +25,7 @@ function ImportWizard({ register, onChangeFile }: ImportWizardProps): ReactEleme
       return <DefaultsStep wizard={wizard} />;
     case 'preview':
       return (
-        <PreviewStep summary={step.summary} settings={step.settings} request={importRequest} />
+        <PreviewStep summary={step.summary} onImport={() => wizard.importRegister(step.settings)} />
       );
     case 'result':
       return <ResultStep summary={step.summary} />;
