@@ -3,7 +3,7 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { IconButton, Input, Text, WriteNotice } from '../../../shared/ui';
+import { FieldError, IconButton, Input, WriteNotice } from '../../../shared/ui';
 import { useCommentComposer } from '../hooks/useCommentComposer';
 
 interface CommentComposerProps {
@@ -47,11 +47,7 @@ export function CommentComposer({ update, onFocus, onClose }: CommentComposerPro
           />
         )}
       </View>
-      {composer.validationMessage ? (
-        <Text role="alert" aria-live="polite" size="label" weight="medium" color="danger">
-          {composer.validationMessage}
-        </Text>
-      ) : null}
+      <FieldError message={composer.validationMessage} />
     </>
   );
 }

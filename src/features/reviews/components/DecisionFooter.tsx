@@ -7,7 +7,7 @@ import { useCurrentUser, useIsOnline } from '../../../shared/hooks';
 import { Button, ErrorNotice, Text } from '../../../shared/ui';
 import type { UpdateProps } from '../../updates';
 import type { QueueNavigation } from '../hooks/useQueueNavigation';
-import { useReviewDecision } from '../hooks/useReviewDecision';
+import type { ReviewDecisionViewModel } from '../hooks/useReviewDecision';
 import { ReturnSheet } from './ReturnSheet';
 
 /** Return and Approve or, when the user has nothing to decide, the way on. */
@@ -15,10 +15,10 @@ export function DecisionFooter({
   project,
   update,
   queue,
-}: UpdateProps & { queue: QueueNavigation }): ReactElement {
+  decision,
+}: UpdateProps & { queue: QueueNavigation; decision: ReviewDecisionViewModel }): ReactElement {
   const user = useCurrentUser();
   const isOnline = useIsOnline();
-  const decision = useReviewDecision({ project, update }, queue.openNextUpdate);
   const { approveMutation, returnMutation } = decision;
 
   if (update.state !== 'submitted' || !canReviewUpdate(user, update)) {

@@ -8,6 +8,7 @@ import { ApprovalNotice } from '../components/ApprovalNotice';
 import { DecisionFooter } from '../components/DecisionFooter';
 import { PhotoComparison } from '../components/PhotoComparison';
 import { useQueueNavigation } from '../hooks/useQueueNavigation';
+import { useReviewDecision } from '../hooks/useReviewDecision';
 import type { QueueFilter } from '../infrastructure/reviewApi';
 
 const TITLE = 'Review update';
@@ -18,6 +19,7 @@ function ReviewUpdate({
   queueFilter,
 }: UpdateProps & { queueFilter: QueueFilter }): ReactElement {
   const queue = useQueueNavigation(update, queueFilter);
+  const decision = useReviewDecision({ project, update }, queue.openNextUpdate);
   const canComment = useCanComment(project);
   const [composerState, setComposerState] = useState<'unused' | 'open' | 'closed'>('unused');
   const addCommentAction = {
@@ -37,7 +39,7 @@ function ReviewUpdate({
         composerState === 'open' ? (
           <CommentComposer update={update} onClose={() => setComposerState('closed')} />
         ) : (
-          <DecisionFooter project={project} update={update} queue={queue} />
+          <DecisionFooter project={project} update={update} queue={queue} decision={decision} />
         )
       }
     >

@@ -124,6 +124,20 @@ describe('ReviewUpdateScreen decisions', () => {
     expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('Wrong chainage');
   });
 
+  test('the return reason survives opening the comment composer', async () => {
+    await submitUpdate();
+    await openReview();
+    await pressButton('Return');
+    await enterText('Reason', 'Wrong chainage');
+    await pressButton('Close');
+
+    await pressButton('Add comment');
+    await pressButton('Cancel comment');
+    await pressButton('Return');
+
+    expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('Wrong chainage');
+  });
+
   test("the reviewer's own update offers no decision", async () => {
     const { admin, reviewer } = division;
     const project = await createTestProject(admin, { assignedOfficerIds: [reviewer.id] });

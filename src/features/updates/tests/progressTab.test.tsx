@@ -4,6 +4,7 @@ import { createRecordingDevice } from '../../../../dev/testing/app/createRecordi
 import { renderApp } from '../../../../dev/testing/app/renderApp';
 import { openProject, pressButton } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision, type AppDivision } from '../../../../dev/testing/app/startAppDivision';
+import { buildRegisterCsv, sendImport } from '../../../../dev/testing/server/importBuilders';
 import {
   approveTestUpdate,
   createApprovedUpdate,
@@ -45,6 +46,15 @@ describe('Progress tab', () => {
     await openProgressTab();
 
     expect(await screen.findByText('+14')).toBeVisible();
+  });
+
+  test('an imported percentage is labelled as opening progress', async () => {
+    await sendImport(division.admin, buildRegisterCsv(1, 'OLD'));
+    await renderApp(division.server, { user: division.reviewer });
+
+    await openProject('OLD/1', 'Progress');
+
+    expect(await screen.findByText('Opening progress · imported by Sanjay Deshmukh')).toBeVisible();
   });
 
   test('an approval appears without a refresh', async () => {
