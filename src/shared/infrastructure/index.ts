@@ -6,6 +6,7 @@ export {
   removeStaleMedia,
   type MediaVariant,
   type RemoteFile,
+  type RemoteReport,
 } from './cache/MediaCache';
 export { ProjectCache } from './cache/ProjectCache';
 export { removeStaleCacheEntries, SessionCacheStorage } from './cache/SessionCacheStorage';

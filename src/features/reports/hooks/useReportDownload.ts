@@ -21,8 +21,8 @@ export function useReportDownload(onError?: (error: unknown) => void): AsyncActi
   const sharing = useShareFile();
 
   return useAsyncAction(async (download: ReportDownload) => {
-    const { url, cacheFileName, destination, fileName, format } = download;
-    const path = await mediaCache.downloadReport(url, cacheFileName, STALL_TIMEOUT_MS);
+    const { destination, fileName, format } = download;
+    const path = await mediaCache.downloadReport(download, STALL_TIMEOUT_MS);
     if (!navigation.isFocused()) {
       return;
     }

@@ -3,15 +3,12 @@ import {
   getProjectReportFileName,
   type CalendarDate,
   type MonthlyReportQuery,
-  type ReportFormat,
 } from '@kosmark/domain';
+import type { RemoteReport } from '../../../shared/infrastructure';
 
-export interface ReportRequest {
-  url: string;
-  format: ReportFormat;
+export interface ReportRequest extends RemoteReport {
   /** The name that users see. */
   fileName: string;
-  cacheFileName: string;
 }
 
 export function createMonthlyReportRequest(query: MonthlyReportQuery): ReportRequest {
@@ -20,7 +17,7 @@ export function createMonthlyReportRequest(query: MonthlyReportQuery): ReportReq
     url: `/reports/monthly?month=${month}&format=${format}`,
     format,
     fileName: getMonthlyReportFileName(query),
-    cacheFileName: `${month}.${format}`,
+    cacheName: month,
   };
 }
 
@@ -29,6 +26,6 @@ export function createProjectReportRequest(projectId: string, today: CalendarDat
     url: `/projects/${projectId}/report`,
     format: 'pdf',
     fileName: getProjectReportFileName(today),
-    cacheFileName: `${projectId}.pdf`,
+    cacheName: projectId,
   };
 }

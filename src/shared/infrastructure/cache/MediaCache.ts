@@ -1,4 +1,4 @@
-import { PDF_SIGNATURE, type Attachment } from '@kosmark/domain';
+import { PDF_SIGNATURE, type Attachment, type ReportFormat } from '@kosmark/domain';
 import { orderBy } from 'es-toolkit/array';
 import type { FileEntry, FileSystem } from '../../application/ports';
 import type { ApiClient } from '../api/ApiClient';
@@ -12,6 +12,13 @@ const FILE_SIGNATURES = ['\xFF\xD8\xFF', PDF_SIGNATURE, 'PK'];
 
 export type MediaVariant = 'thumbnail' | 'original';
 export type RemoteFile = Pick<Attachment, 'projectId' | 'remoteKey' | 'kind'>;
+
+export interface RemoteReport {
+  url: string;
+  format: ReportFormat;
+  /** Tells this report's file from those of other reports. */
+  cacheName: string;
+}
 
 function getMediaDirectory(fileSystem: FileSystem): string {
   return `${fileSystem.cacheDirectory}/media`;
@@ -62,8 +69,11 @@ export class MediaCache {
   }
 
   /** Resolves the local path of a report, which is downloaded on every call. */
-  async downloadReport(url: string, fileName: string, stallTimeoutMs: number): Promise<string> {
-    const path = this.getCachePath(`report.${fileName}`);
+  async downloadReport(
+    { url, cacheName, format }: RemoteReport,
+    stallTimeoutMs: number,
+  ): Promise<string> {
+    const path = this.getCachePath(`${cacheName}.report.${format}`);
     await this.downloadFile(url, path, stallTimeoutMs);
     return path;
   }
