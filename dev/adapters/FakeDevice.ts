@@ -60,7 +60,7 @@ export class FakeDevice {
     this.clock = options.clock ?? new FakeClock();
     this.fileSystem = options.fileSystem ?? new InMemoryFileSystem(() => this.clock.getTime());
     this.deviceDetails = DETAILS_BY_PLATFORM[platform];
-    this.permissions = new FakePermissions(platform);
+    this.permissions = new FakePermissions(platform, this.appLifecycle, this.clock);
     this.network = new FakeNetwork(this.connectivity, options.transport);
     this.camera = new FakeCamera(media, this.fileSystem, this.permissions);
     this.documentPicker = new FakeDocumentPicker(media, this.fileSystem);

@@ -1,8 +1,12 @@
 import type {
+  Clock,
   PermissionName,
   Permissions,
   PermissionStatus,
 } from '../../src/shared/application/ports';
+import type { FakeAppLifecycle } from './FakeAppLifecycle';
+
+const ACTIVITY_RESUME_DELAY_MS = 100;
 
 type StatusByName = Record<PermissionName, PermissionStatus>;
 
@@ -12,7 +16,11 @@ export class FakePermissions implements Permissions {
   private readonly statuses: StatusByName = { camera: 'granted', location: 'granted' };
   private readonly promptResults: StatusByName = { ...this.statuses };
 
-  constructor(private readonly platform: string) {}
+  constructor(
+    private readonly platform: string,
+    private readonly appLifecycle: FakeAppLifecycle,
+    private readonly clock: Clock,
+  ) {}
 
   /** `promptResult` is the user's answer to the system prompt, which appears only if `denied`. */
   setStatus(name: PermissionName, status: PermissionStatus, promptResult = status): void {
@@ -30,8 +38,13 @@ export class FakePermissions implements Permissions {
   }
 
   async requestPermission(name: PermissionName): Promise<PermissionStatus> {
-    if (this.statuses[name] === 'denied') {
+    const initialStatus = this.statuses[name];
+    if (initialStatus === 'denied') {
       this.statuses[name] = this.promptResults[name];
+    }
+    // Android pauses the activity even if it shows no prompt, and resumes it after the result.
+    if (this.platform === 'android' && initialStatus !== 'granted') {
+      this.clock.startTimer(() => this.appLifecycle.enterForeground(), ACTIVITY_RESUME_DELAY_MS);
     }
     return this.statuses[name];
   }

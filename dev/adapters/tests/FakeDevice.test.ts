@@ -104,7 +104,7 @@ describe('FakePermissions', () => {
     ['android', 'denied'],
     ['ios', 'blocked'],
   ])('checkPermission on %s reports a blocked permission as %s', async (platform, expected) => {
-    const permissions = new FakePermissions(platform);
+    const permissions = new FakePermissions(platform, device.appLifecycle, device.clock);
     permissions.setStatus('camera', 'blocked');
 
     expect(await permissions.checkPermission('camera')).toBe(expected);
@@ -115,6 +115,27 @@ describe('FakePermissions', () => {
 
     expect(await adapters.permissions.requestPermission('location')).toBe('approximate');
   });
+
+  test.each([
+    ['android', 'denied', 1],
+    ['android', 'blocked', 1],
+    ['android', 'approximate', 1],
+    ['android', 'granted', 0],
+    ['ios', 'blocked', 0],
+  ] as const)(
+    'requestPermission on %s for status %s emits %d foreground events',
+    async (platform, status, expectedCount) => {
+      const permissions = new FakePermissions(platform, device.appLifecycle, device.clock);
+      permissions.setStatus('location', status);
+      const listener = jest.fn();
+      device.appLifecycle.onForeground(listener);
+
+      await permissions.requestPermission('location');
+      device.clock.advanceTime(100);
+
+      expect(listener).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
 });
 
 describe('FakeLocationProvider', () => {

@@ -1,11 +1,7 @@
 import type { Coordinates } from '@kosmark/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
-import {
-  isPermissionGranted,
-  useLocationFix,
-  usePermission,
-  useService,
-} from '../../../shared/hooks';
+import { isPermissionGranted, useLocationFix, useService } from '../../../shared/hooks';
+import { useRequestedPermission } from '../../../shared/hooks/useRequestedPermission';
 import { DEVICE_ADAPTERS } from '../../../shared/infrastructure';
 import { useToast } from '../../../shared/ui';
 
@@ -24,17 +20,11 @@ export interface MapLocation {
 export function useMapLocation(onLocated: (position: Coordinates) => void): MapLocation {
   const { clock } = useService(DEVICE_ADAPTERS);
   const showToast = useToast();
-  const { status, requestPermission, openSettings } = usePermission('location');
+  const { status, openSettings } = useRequestedPermission('location');
   const isGranted = isPermissionGranted(status);
   const position = useLocationFix(isGranted);
   const [isLocating, setIsLocating] = useState(false);
   const reportPosition = useEffectEvent(onLocated);
-
-  useEffect(() => {
-    if (status === 'denied') {
-      void requestPermission();
-    }
-  }, [requestPermission, status]);
 
   useEffect(() => {
     if (!isLocating) {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestDevice } from '../../../../dev/testing/app/createTestDevice';
 import { renderApp } from '../../../../dev/testing/app/renderApp';
 import {
@@ -175,6 +175,20 @@ describe('Near me', () => {
     await screen.findByText(/^Location access is off/);
 
     expect(screen.queryByRole('button', { name: 'Near me' })).toBeNull();
+  });
+
+  test('does not request a blocked permission again on return to the foreground', async () => {
+    const device = createTestDevice();
+    device.permissions.setStatus('location', 'blocked');
+    device.clock.stopTicking();
+    const requestPermission = jest.spyOn(device.permissions, 'requestPermission');
+    await openMap({ device });
+    await waitFor(() => expect(requestPermission).toHaveBeenCalled());
+    await act(() => requestPermission.mock.results[0]?.value);
+
+    await act(async () => device.appLifecycle.enterForeground());
+
+    expect(requestPermission).toHaveBeenCalledTimes(1);
   });
 });
 
