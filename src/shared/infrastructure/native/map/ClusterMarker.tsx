@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { Marker, type LatLng } from 'react-native-maps';
+import type { LatLng } from 'react-native-maps';
 import { THEME_COLORS } from '../../../ui/theme/colors';
+import { AccessibleMarker } from './AccessibleMarker';
 import { useMapProps } from './MapPropsContext';
 import { CENTER_ANCHOR, MARKER_Z_INDEXES } from './markerLayout';
 
@@ -24,7 +25,7 @@ export function ClusterMarker({ coordinate, pinCount, onPress }: ClusterMarkerPr
   const { foreground, background } = THEME_COLORS[useMapProps().colorScheme];
   const [hasLayout, setHasLayout] = useState(false);
   return (
-    <Marker
+    <AccessibleMarker
       accessibilityLabel={`${pinCount} projects`}
       coordinate={coordinate}
       anchor={CENTER_ANCHOR}
@@ -43,6 +44,6 @@ export function ClusterMarker({ coordinate, pinCount, onPress }: ClusterMarkerPr
           </Text>
         </View>
       </View>
-    </Marker>
+    </AccessibleMarker>
   );
 }

@@ -10,6 +10,7 @@ import { MapOverlays } from './MapOverlays';
 import { MapPropsContext } from './MapPropsContext';
 import { MAP_STYLES } from './mapStyles';
 import { PinMarker } from './PinMarker';
+import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 import { useMapCamera } from './useMapCamera';
 
 // Equals 56 to 112 dp, depending on the fractional zoom. With a larger radius, a cluster could
@@ -28,8 +29,10 @@ interface ClusterIndex {
 }
 
 export function GoogleMapView(props: MapViewProps): ReactElement {
-  const { bounds, colorScheme, insets, pins, isStatic = false, shouldCluster = false } = props;
-  const { mapRef, fitBounds, onMapReady, onLayout } = useMapCamera(bounds);
+  const { bounds, colorScheme, pins, isStatic = false, shouldCluster = false } = props;
+  const { mapRef, mapPadding, fitBounds, onMapReady, onRegionChangeStart, onLayout } =
+    useMapCamera(props);
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const clusterIndexRef = useRef<ClusterIndex>(null);
   const [initialRegion] = useState(() => convertBoundsToRegion(bounds));
 
@@ -84,7 +87,7 @@ export function GoogleMapView(props: MapViewProps): ReactElement {
       pointerEvents={isStatic ? 'none' : 'auto'}
       onLayout={onLayout}
     >
-      <MapPropsContext.Provider value={props}>
+      <MapPropsContext.Provider value={{ ...props, isScreenReaderEnabled }}>
         <ClusteredMapView
           accessibilityLabel={props.accessibilityLabel}
           style={StyleSheet.absoluteFill}
@@ -93,7 +96,7 @@ export function GoogleMapView(props: MapViewProps): ReactElement {
           userInterfaceStyle="light"
           customMapStyle={MAP_STYLES[colorScheme]}
           initialRegion={initialRegion}
-          mapPadding={{ top: 0, right: 0, bottom: 0, left: 0, ...insets }}
+          mapPadding={mapPadding}
           scrollEnabled={!isStatic}
           zoomEnabled={!isStatic}
           rotateEnabled={false}
@@ -110,6 +113,7 @@ export function GoogleMapView(props: MapViewProps): ReactElement {
           superClusterRef={clusterIndexRef}
           renderCluster={renderCluster}
           onMapReady={onMapReady}
+          onRegionChangeStart={onRegionChangeStart}
           onMapLoaded={props.onTilesLoaded}
           onPress={handleMapPress}
         >

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, type ImageRequireSource } from 'react-native';
-import { Marker, type MapMarkerProps } from 'react-native-maps';
+import type { MapMarkerProps } from 'react-native-maps';
+import { AccessibleMarker } from './AccessibleMarker';
 
 interface ImageMarkerProps extends MapMarkerProps {
   source: ImageRequireSource;
@@ -9,5 +10,5 @@ interface ImageMarkerProps extends MapMarkerProps {
 export function ImageMarker({ source, ...markerProps }: ImageMarkerProps): ReactElement {
   // Android implements only `image`. On iOS only `icon` loads, and it needs the fix in patches/.
   const sourceProps = Platform.OS === 'ios' ? { icon: source } : { image: source };
-  return <Marker {...markerProps} {...sourceProps} tracksViewChanges={false} />;
+  return <AccessibleMarker {...markerProps} {...sourceProps} tracksViewChanges={false} />;
 }

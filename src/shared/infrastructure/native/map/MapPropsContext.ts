@@ -1,13 +1,19 @@
 import { createContext, useContext } from 'react';
 import type { MapViewProps } from '../../../application/ports';
 
-type MapChildProps = Omit<MapViewProps, 'accessibilityLabel' | 'bounds'>;
+interface MapChildProps extends Omit<MapViewProps, 'accessibilityLabel' | 'bounds'> {
+  isScreenReaderEnabled: boolean;
+}
 
 /**
  * The clustering library rebuilds its index whenever its `children` change identity. The children
  * read changing props from this context instead, so that only a new `pins` array rebuilds it.
  */
-export const MapPropsContext = createContext<MapChildProps>({ colorScheme: 'light', pins: [] });
+export const MapPropsContext = createContext<MapChildProps>({
+  colorScheme: 'light',
+  pins: [],
+  isScreenReaderEnabled: false,
+});
 
 export function useMapProps(): MapChildProps {
   return useContext(MapPropsContext);

@@ -1,5 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import type { MapPin, MapViewProps } from '../../../application/ports';
 import { GoogleMapView } from '../map/GoogleMapView';
 import { fitToCoordinates } from './mapsMock';
@@ -32,6 +32,7 @@ function renderMap(initialProps: Partial<MapViewProps> = {}) {
 const getMap = () => screen.getByLabelText('Map');
 const findAllByType = (type: string) => screen.root.findAll(node => node.type === type);
 const getMarkerLabels = () => findAllByType('Marker').map(node => node.props.accessibilityLabel);
+const getMarkerTitles = () => findAllByType('Marker').map(node => node.props.title);
 
 function getImageNames() {
   const propName = Platform.OS === 'ios' ? 'icon' : 'image';
@@ -42,7 +43,18 @@ function emitLayout(height = 600) {
   fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 360, height } } });
 }
 
-beforeEach(() => fitToCoordinates.mockClear());
+function renderReadyMap(props?: Partial<MapViewProps>) {
+  const map = renderMap(props);
+  emitLayout();
+  fireEvent(getMap(), 'mapReady');
+  return map;
+}
+
+beforeEach(() => {
+  fitToCoordinates.mockClear();
+  // A result would arrive after a synchronous test has ended.
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockReturnValue(new Promise(() => {}));
+});
 
 describe('GoogleMapView markers', () => {
   test('selects a pin image by status and work type', () => {
@@ -96,6 +108,27 @@ describe('GoogleMapView markers', () => {
       center: { latitude: 17.5, longitude: 73.5 },
       radius: 300,
     });
+  });
+});
+
+describe('GoogleMapView marker titles', () => {
+  test('are absent without a screen reader', () => {
+    renderMap();
+    expect(getMarkerTitles()).toEqual([undefined, undefined]);
+  });
+
+  test('hold the labels while a screen reader runs', async () => {
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+    renderMap();
+    await waitFor(() => expect(getMarkerTitles()).toEqual(['Pin a', '2 projects']));
+  });
+
+  test('appear when a screen reader starts', () => {
+    const addEventListener: jest.Mock = jest.mocked(AccessibilityInfo.addEventListener);
+    renderMap();
+    const [, onScreenReaderChanged] = addEventListener.mock.lastCall;
+    act(() => onScreenReaderChanged(true));
+    expect(getMarkerTitles()).toEqual(['Pin a', '2 projects']);
   });
 });
 
@@ -160,6 +193,37 @@ describe('GoogleMapView camera', () => {
     updateProps({ selectedPinId: 'a' });
     updateProps({ bounds: { ...BOUNDS } });
     expect(fitToCoordinates.mock.calls.map(([, { animated }]) => animated)).toEqual([false, true]);
+  });
+
+  test('repeats the last fit without animation when the map is recreated', () => {
+    const { updateProps } = renderReadyMap();
+    updateProps({ bounds: { southWest: { lat: 19, lng: 75 }, northEast: { lat: 20, lng: 76 } } });
+    fitToCoordinates.mockClear();
+    fireEvent(getMap(), 'mapReady');
+    const expectedCorners = [
+      { latitude: 19, longitude: 75 },
+      { latitude: 20, longitude: 76 },
+    ];
+    expect(fitToCoordinates.mock.calls).toMatchObject([[expectedCorners, { animated: false }]]);
+  });
+
+  test('keeps a camera that the user moved when the map is recreated', () => {
+    renderReadyMap();
+    fireEvent(getMap(), 'regionChangeStart', {}, { isGesture: true });
+    fitToCoordinates.mockClear();
+    fireEvent(getMap(), 'mapReady');
+    expect(fitToCoordinates).not.toHaveBeenCalled();
+  });
+
+  test('does not move when only the insets change', () => {
+    renderReadyMap().updateProps({ insets: { top: 100, bottom: 200 } });
+    expect(fitToCoordinates).toHaveBeenCalledTimes(1);
+  });
+
+  test('clamps the paddings when the insets exceed the height', () => {
+    renderReadyMap({ insets: { top: 552, bottom: 552 } });
+    expect(getMap().props.mapPadding).toMatchObject({ top: 276, bottom: 276 });
+    expect(fitToCoordinates.mock.lastCall[1].edgePadding).toMatchObject({ top: 0, bottom: 0 });
   });
 
   test('shows the surroundings of bounds that are a single point', () => {
