@@ -15,7 +15,7 @@ interface UpdateCopy {
   fileDigests: string[];
 }
 
-export interface ExpectedUpdate extends UpdateCopy {
+interface ExpectedUpdate extends UpdateCopy {
   /** False when the save failed or was interrupted, so the officer was never told it is safe. */
   isAcknowledged: boolean;
   isMovedToDrafts: boolean;

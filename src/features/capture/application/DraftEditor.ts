@@ -1,4 +1,5 @@
 import type { LocationFix } from '@kosmark/domain';
+import { partition } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Clock, TimestampedFix } from '../../../shared/application/ports';
@@ -6,7 +7,7 @@ import { SerialTask } from '../../../shared/application/SerialTask';
 import { isFreshFix } from '../../../shared/hooks';
 import type { Outbox, OutboxAttachment, OutboxRecord } from '../../outbox';
 import { isDraftBlank } from './drafts';
-import { addFixToDraft } from './visitPosition';
+import { addFixToDraft, findVisitPhoto } from './visitPosition';
 
 export type SaveStatus = 'unsaved' | 'saved' | 'failed';
 
@@ -48,17 +49,15 @@ export class DraftEditor {
   }
 
   addAttachment(attachment: OutboxAttachment): Promise<void> {
-    const { attachments, capturedAt, position } = this.getDraft();
-    return this.editDraft({
-      attachments: [...attachments, attachment],
-      // A recorded position keeps its own time until a new fix replaces both.
-      capturedAt: position ? capturedAt : (attachment.capturedAt ?? capturedAt),
-    });
+    return this.replaceAttachments([...this.getDraft().attachments, attachment], attachment);
   }
 
   removeAttachment(attachmentId: string): Promise<void> {
-    const attachments = this.getDraft().attachments.filter(({ id }) => id !== attachmentId);
-    return this.editDraft({ attachments });
+    const [[removed], remaining] = partition(
+      this.getDraft().attachments,
+      ({ id }) => id === attachmentId,
+    );
+    return this.replaceAttachments(remaining, removed);
   }
 
   receiveFix(fix: TimestampedFix): void {
@@ -83,6 +82,17 @@ export class DraftEditor {
       this.store.setState({ saveStatus: 'failed' });
       throw error;
     }
+  }
+
+  private replaceAttachments(
+    attachments: OutboxAttachment[],
+    changedAttachment: OutboxAttachment | undefined,
+  ): Promise<void> {
+    const photo = changedAttachment?.source === 'camera' ? findVisitPhoto(attachments) : undefined;
+    const visit = photo?.capturedAt
+      ? { capturedAt: photo.capturedAt, position: photo.position }
+      : {};
+    return this.editDraft({ attachments, ...visit });
   }
 
   private getFreshFix(): LocationFix | null {

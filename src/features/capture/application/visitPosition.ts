@@ -1,7 +1,7 @@
 import { isAccuracyUsable, MINUTE_MS, type LocationFix } from '@kosmark/domain';
 import type { OutboxAttachment, OutboxRecord } from '../../outbox';
 
-/** A later fix may come from the road back, so it is not the position of the capture. */
+/** A later fix may be measured after the officer has left the site. */
 const FIX_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** True for a visit or a camera photo that has no position and can still receive one. */
@@ -14,6 +14,12 @@ export function isAwaitingFix(
     capturedAt !== null &&
     Math.abs(currentTime - Date.parse(capturedAt)) <= FIX_TIMEOUT_MS
   );
+}
+
+/** The camera photo that dates and locates the visit: the last with a position, else the last. */
+export function findVisitPhoto(attachments: OutboxAttachment[]): OutboxAttachment | undefined {
+  const cameraPhotos = attachments.filter(({ source }) => source === 'camera');
+  return cameraPhotos.filter(({ position }) => position !== null).at(-1) ?? cameraPhotos.at(-1);
 }
 
 /**

@@ -7,7 +7,15 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
-import { Card, getInputFrameClasses, Icon, Notice, Text, useTheme } from '../../../shared/ui';
+import {
+  Card,
+  FieldError,
+  getInputFrameClasses,
+  Icon,
+  Notice,
+  Text,
+  useTheme,
+} from '../../../shared/ui';
 import type { DraftForm } from '../hooks/useDraftFields';
 
 /** Fits three digits at the default text size. */
@@ -61,11 +69,7 @@ export function ProgressCard({ form, project, physicalPct }: ProgressCardProps):
           </Text>
         </View>
       </View>
-      {fieldState.error && (
-        <Text role="alert" size="label" weight="medium" color="danger" className="pt-1 text-right">
-          {fieldState.error.message}
-        </Text>
-      )}
+      <FieldError message={fieldState.error?.message} />
       <Slider
         accessibilityRole="adjustable"
         accessibilityLabel="Physical progress slider"

@@ -100,6 +100,42 @@ describe('the position and time of a draft', () => {
     });
   });
 
+  test('return to those of the remaining camera photo when a later one is removed', async () => {
+    receiveFix(SITE_FIX);
+    await addPhoto('camera');
+    receiveFix(OFFICE_FIX, 120);
+    const officePhoto = await addPhoto('camera');
+
+    await editor.removeAttachment(officePhoto.id);
+
+    expect(editor.getDraft()).toMatchObject(siteVisit);
+  });
+
+  test('recorded by typing are replaced by a first camera photo without a fix', async () => {
+    receiveFix(OFFICE_FIX);
+    await editor.editDraft({ remarks: 'Started in the office' });
+    device.clock.advanceTime(120 * MINUTE_MS);
+
+    await addPhoto('camera');
+
+    expect(editor.getDraft()).toMatchObject({
+      position: null,
+      capturedAt: '2027-01-08T06:00:00.000Z',
+    });
+  });
+
+  test('are recorded when a blank form returns from 3 minutes in the gallery', async () => {
+    await editor.editDraft({ isPickerOpen: true });
+    receiveFix(SITE_FIX, 3);
+
+    await addPhoto('gallery');
+
+    expect(editor.getDraft()).toMatchObject({
+      position: SITE_FIX,
+      capturedAt: '2027-01-08T04:03:00.000Z',
+    });
+  });
+
   test('take a first fix that arrives 1 minute after the photo', async () => {
     await addPhoto('camera');
 

@@ -14,7 +14,7 @@ import type { Outbox } from './Outbox';
 import type { OutboxRecord } from './outboxRecord';
 import { RetrySchedule } from './RetrySchedule';
 
-/** The second slot lets records pass a stalled one. More would only divide a weak signal. */
+/** The second slot lets records pass a stalled one. More would only divide the bandwidth. */
 const MAX_CONCURRENT_ATTEMPTS = 2;
 
 interface Dependencies extends Pick<DeviceAdapters, 'appLifecycle' | 'clock' | 'connectivity'> {
