@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { countDaysBetween, type CalendarDate } from '../dates/calendar';
 import type { ProgressPoint } from '../projects/plan';
 import type { ProgressHistory } from '../projects/progressHistory';
@@ -22,9 +23,9 @@ export interface ChartLayout extends Record<keyof ChartSeries, PlotPoint[]> {
   endPoint: PlotPoint;
 }
 
-/** A percentage outside 0 to 100 lands on the edge of `plot`. */
+/** A percentage outside 0 to 100 is clamped to the edge of `plot`. */
 export function calculatePlotY(pct: number, plot: PlotArea): number {
-  const fraction = Math.min(Math.max(pct, 0), 100) / 100;
+  const fraction = clamp(pct, 0, 100) / 100;
   return plot.bottom - fraction * (plot.bottom - plot.top);
 }
 

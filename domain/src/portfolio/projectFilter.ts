@@ -23,7 +23,7 @@ export type ProjectFilter = { [Name in Facet]?: FacetValues[Name][] } & {
   isLocationMissing?: boolean;
 };
 
-/** The summary groups by these too, so each of its figures agrees with the list behind it. */
+/** The summary groups by these too, so each of its counts equals the length of the filtered list. */
 export const FACET_SELECTORS: {
   [Name in Facet]: (project: FlaggedProject) => FacetValues[Name][];
 } = {

@@ -26,7 +26,7 @@ function getSearchKey(project: SearchableProject): string {
   return searchKey;
 }
 
-/** Optional: it spares the first `searchProjects` call the normalisation of every name. */
+/** Precomputes the search keys, which the first `searchProjects` call would otherwise compute. */
 export function indexProjectsForSearch(projects: SearchableProject[]): void {
   projects.forEach(getSearchKey);
 }

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import type { Coordinates } from '../geography/coordinates';
 import { calculateDistanceToSite } from '../geography/distance';
 import type { Project } from '../projects/project';
@@ -10,10 +11,8 @@ export type ProjectSortOrder = 'last_update' | 'target_date' | 'cost' | 'distanc
 /** Finished works come last, because their target dates no longer call for action. */
 function sortByTargetDate<Item extends Project>(projects: Item[]): Item[] {
   const earliestFirst = sortByKey(projects, 'ascending', project => project.targetDate);
-  return [
-    ...earliestFirst.filter(project => !isProjectFinished(project)),
-    ...earliestFirst.filter(isProjectFinished),
-  ];
+  const [finishedProjects, unfinishedProjects] = partition(earliestFirst, isProjectFinished);
+  return [...unfinishedProjects, ...finishedProjects];
 }
 
 /** Sites without a location come last. */

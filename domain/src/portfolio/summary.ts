@@ -28,7 +28,7 @@ export interface PortfolioSummary {
   totals: ProjectTotals;
   statusCounts: ProjectCount<ProjectStatus>[];
   attentionCounts: ProjectCount<AttentionFlag>[];
-  /** Only the causes that hold up a project, the most frequent first. */
+  /** Only the causes of open hindrances, the most frequent first. */
   hindranceCounts: ProjectCount<HindranceCause>[];
 }
 

@@ -1,4 +1,3 @@
 export { CommentComposer } from './components/CommentComposer';
 export { CommentThread } from './components/CommentThread';
-export { useCanComment } from './hooks/useCanComment';
-export { createCommentsQuery } from './infrastructure/commentApi';
+export { createCommentsQuery } from './infrastructure/commentsApi';

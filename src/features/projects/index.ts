@@ -7,6 +7,7 @@ export { ProjectGuard } from './components/ProjectGuard';
 export { StatusChip } from './components/StatusChip';
 export { StatusDot } from './components/StatusDot';
 export { WORK_TYPE_ICONS } from './components/workTypeIcons';
+export { useCanContribute } from './hooks/useCanContribute';
 export { useProject, useProjects } from './hooks/useProjects';
 export { useProjectsWhileFocused } from './hooks/useProjectsWhileFocused';
 export { FilteredProjectsScreen } from './screens/FilteredProjectsScreen';

@@ -2,7 +2,7 @@ export { listPhotos } from './application/photos';
 export { prefetchUpdates } from './application/prefetchUpdates';
 export { PhotoGrid } from './components/PhotoGrid';
 export { PhotoTile } from './components/PhotoTile';
-export { ProgressChange } from './components/ProgressCard';
+export { ProgressChange } from './components/ProgressChange';
 export { EvidenceChips } from './components/UpdateChips';
 export { UpdateGuard, type UpdateProps } from './components/UpdateGuard';
 export { UpdateHeader } from './components/UpdateHeader';

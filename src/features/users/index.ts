@@ -1,4 +1,4 @@
-export { createOfficerOption } from './components/createOfficerOption';
+export { createUserOption } from './components/createUserOption';
 export { useUsers } from './hooks/useUsers';
 export { TransferProjectsScreen } from './screens/TransferProjectsScreen';
 export { UserDetailScreen } from './screens/UserDetailScreen';

@@ -4,10 +4,9 @@ export {
   useApiQuery,
   usePagedApiQuery,
   type ListState,
-  type LoadState,
   type QueryState,
 } from './useApiQuery';
-export { useAsyncAction, type AsyncAction } from './useAsyncAction';
+export { useAsyncAction, type ActionState, type AsyncAction } from './useAsyncAction';
 export { useCurrentTime } from './useCurrentTime';
 export { useCurrentUser } from './useCurrentUser';
 export { useIsOnline } from './useIsOnline';

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { ApiClient, QueryStore, type ApiQuery, type PagedApiQuery } from '../infrastructure';
 import { useService } from './useService';
 
-export interface LoadState {
+interface LoadState {
   /** `ready` whenever there is data to show, even if the latest refetch failed. */
   status: 'loading' | 'error' | 'ready';
   /** Never rejects. */

@@ -1,18 +1,15 @@
-import { hasErrorCode, type Entity } from '@kosmark/domain';
+import { hasErrorCode } from '@kosmark/domain';
 import { useState } from 'react';
 import { v4 as createId } from 'uuid';
-import type { z } from 'zod';
 import { pickChangedFields } from '../application/pickChangedFields';
+import type { ApiCollection } from '../infrastructure';
 import { useApiMutation } from './useApiMutation';
 import type { AsyncAction } from './useAsyncAction';
 
 type Fields = Record<string, unknown>;
 
 interface RecordMutationOptions<StoredRecord> {
-  entity: Entity;
-  /** For example `/hindrances`. */
-  collectionUrl: string;
-  recordSchema: z.ZodType<StoredRecord>;
+  collection: ApiCollection<StoredRecord>;
   /** The project that the record belongs to. */
   projectId?: string;
   /** The record as it was when the form opened. Undefined creates one. */
@@ -33,7 +30,8 @@ export interface RecordMutation<StoredRecord> extends AsyncAction<Fields> {
 export function useRecordMutation<StoredRecord extends Fields & { id: string }>(
   options: RecordMutationOptions<StoredRecord>,
 ): RecordMutation<StoredRecord> {
-  const { entity, collectionUrl, recordSchema, projectId, editedRecord, records } = options;
+  const { collection, projectId, editedRecord, records } = options;
+  const { entity, url, recordSchema } = collection;
   const [id] = useState(() => editedRecord?.id ?? createId());
   const [hasConflict, setHasConflict] = useState(false);
   const conflictingRecord = hasConflict ? records.find(record => record.id === id) : undefined;
@@ -42,8 +40,8 @@ export function useRecordMutation<StoredRecord extends Fields & { id: string }>(
   const mutation = useApiMutation({
     sendRequest: (api, fields: Fields) =>
       storedRecord
-        ? api.patch(`${collectionUrl}/${id}`, recordSchema, pickChangedFields(storedRecord, fields))
-        : api.post(collectionUrl, recordSchema, { ...fields, id, projectId }),
+        ? api.patch(`${url}/${id}`, recordSchema, pickChangedFields(storedRecord, fields))
+        : api.post(url, recordSchema, { ...fields, id, projectId }),
     change: { entity, id, projectId },
     onSuccess: options.onSuccess,
     onError: error =>

@@ -1,4 +1,5 @@
 export { ApiClient } from './api/ApiClient';
+export type { ApiCollection } from './api/ApiCollection';
 export { HttpClient } from './api/HttpClient';
 export { ConnectionError, parseJson } from './api/responses';
 export {

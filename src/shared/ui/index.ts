@@ -21,6 +21,7 @@ export * from './forms/SearchField';
 export * from './forms/SelectField';
 export * from './forms/SubmitFooter';
 export * from './forms/TextField';
+export * from './forms/setServerFieldError';
 export * from './forms/useDiscardConfirmation';
 export * from './forms/useFormExit';
 export * from './forms/useZodForm';

@@ -49,7 +49,7 @@ interface AuditCardProps {
 
 export function AuditCard({ entry, users, onPress }: AuditCardProps): ReactElement {
   const today = useToday();
-  const project = useProject(entry.projectId ?? '');
+  const project = useProject(entry.projectId);
   const changes = entry.previousValues && entry.newValues ? listFieldChanges(entry, users) : [];
   const hiddenChangeCount = changes.length - MAX_VISIBLE_CHANGE_COUNT;
   const captionParts = [

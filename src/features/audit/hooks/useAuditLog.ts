@@ -1,9 +1,7 @@
-import { auditEntrySchema, type AuditEntry, type AuditLogQuery } from '@kosmark/domain';
+import type { AuditEntry } from '@kosmark/domain';
 import { useState } from 'react';
 import { usePagedApiQuery, type ListState } from '../../../shared/hooks';
-import { createDivisionKey } from '../../../shared/infrastructure';
-
-type AuditFilter = Pick<AuditLogQuery, 'entity' | 'userId'>;
+import { createAuditLogQuery, type AuditFilter } from '../infrastructure/auditApi';
 
 interface AuditLogViewModel {
   entries: ListState<AuditEntry>;
@@ -13,10 +11,6 @@ interface AuditLogViewModel {
 
 export function useAuditLog(projectId: string | undefined): AuditLogViewModel {
   const [filter, setFilter] = useState<AuditFilter>({});
-  const params = { ...filter, projectId };
-  const entries = usePagedApiQuery({
-    queryKey: createDivisionKey('audit-log', params),
-    fetchPage: (api, cursor) => api.getPage('/audit-log', auditEntrySchema, { ...params, cursor }),
-  });
+  const entries = usePagedApiQuery(createAuditLogQuery({ ...filter, projectId }));
   return { entries, filter, setFilter };
 }

@@ -12,7 +12,7 @@ import {
   SyncBanner,
 } from '../../../shared/ui';
 import { useProject } from '../../projects';
-import { createOfficerOption, useUsers } from '../../users';
+import { createUserOption, useUsers } from '../../users';
 import { AuditCard } from '../components/AuditCard';
 import { AuditEntrySheet } from '../components/AuditEntrySheet';
 import { useAuditLog } from '../hooks/useAuditLog';
@@ -30,7 +30,7 @@ const ENTITY_OPTIONS = createOptions<AuditedEntity>({
 export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>): ReactElement {
   const { projectId } = route.params;
   const { entries, filter, setFilter } = useAuditLog(projectId);
-  const project = useProject(projectId ?? '');
+  const project = useProject(projectId);
   const users = useUsers().items;
   const [selectedEntry, setSelectedEntry] = useState<AuditEntry | null>(null);
   return (
@@ -47,7 +47,7 @@ export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>): ReactElement
         <SingleOptionFilter
           label="User"
           unfilteredLabel="All users"
-          options={users.map(createOfficerOption)}
+          options={users.map(createUserOption)}
           selectedValue={filter.userId}
           onChange={userId => setFilter({ ...filter, userId })}
         />

@@ -14,7 +14,7 @@ import {
   Text,
   type Action,
 } from '../../../shared/ui';
-import { createCommentsQuery } from '../infrastructure/commentApi';
+import { createCommentsQuery } from '../infrastructure/commentsApi';
 
 function CommentRow({ comment }: { comment: UpdateComment }): ReactElement {
   const today = useToday();

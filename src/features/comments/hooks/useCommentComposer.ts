@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { v4 as createId } from 'uuid';
 import { useApiMutation, useIsOnline } from '../../../shared/hooks';
 import { useDiscardConfirmation, useZodForm } from '../../../shared/ui';
-import { createComment } from '../infrastructure/commentApi';
+import { createComment } from '../infrastructure/commentsApi';
 
 const commentFormSchema = createCommentSchema.pick({ text: true });
 

@@ -40,14 +40,14 @@ function UploadSheet({ projectId, document, onClose }: UploadSheetProps): ReactE
 export function AddDocumentButton({ projectId }: { projectId: string }): ReactElement {
   const pickPdf = usePdfPicker();
   const [document, setDocument] = useState<PickedDocument | null>(null);
-  const picking = useAsyncAction(async () => setDocument(await pickPdf()));
+  const documentSelection = useAsyncAction(async () => setDocument(await pickPdf()));
   return (
     <>
       <Button
         icon={Plus}
         label="Add document"
-        isBusy={picking.isPending}
-        onPress={picking.runAction}
+        isBusy={documentSelection.isPending}
+        onPress={documentSelection.runAction}
       />
       {document && (
         <UploadSheet projectId={projectId} document={document} onClose={() => setDocument(null)} />

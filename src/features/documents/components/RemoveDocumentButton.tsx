@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useApiMutation } from '../../../shared/hooks';
 import { IconButton, useConfirmation, useErrorToast, useToast } from '../../../shared/ui';
+import { removeDocument } from '../infrastructure/documentsApi';
 
 export function RemoveDocumentButton({
   projectId,
@@ -13,12 +14,12 @@ export function RemoveDocumentButton({
 }): ReactElement {
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const removal = useApiMutation({
-    sendRequest: api => api.sendCommand('DELETE', `/attachments/${document.remoteKey}`),
+    sendRequest: api => removeDocument(api, document.remoteKey),
     change: { entity: 'attachment', id: document.id, projectId },
     onSuccess: () => showToast('Document removed'),
-    onError: showError,
+    onError: showErrorToast,
   });
 
   async function confirmRemoval(): Promise<void> {

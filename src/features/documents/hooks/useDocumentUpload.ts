@@ -1,10 +1,10 @@
-import { attachmentSchema, MIME_BY_ATTACHMENT_KIND } from '@kosmark/domain';
 import { useState } from 'react';
 import { v4 as createId } from 'uuid';
 import type { PickedDocument } from '../../../shared/application/ports';
 import { useApiMutation, useService, type AsyncAction } from '../../../shared/hooks';
 import { DEVICE_ADAPTERS } from '../../../shared/infrastructure';
 import { useToast } from '../../../shared/ui';
+import { uploadDocument } from '../infrastructure/documentsApi';
 
 interface DocumentUpload extends AsyncAction<void> {
   sentPct: number;
@@ -21,19 +21,10 @@ export function useDocumentUpload(
   const [sentBytes, setSentBytes] = useState(0);
 
   const mutation = useApiMutation({
-    sendRequest: async api =>
-      api.uploadFile('/attachments', attachmentSchema, {
-        path,
-        mime: MIME_BY_ATTACHMENT_KIND.document,
-        fields: {
-          id,
-          projectId,
-          kind: 'document',
-          fileName,
-          sha256: await fileSystem.computeSha256(path),
-        },
-        onProgress: setSentBytes,
-      }),
+    sendRequest: async api => {
+      const sha256 = await fileSystem.computeSha256(path);
+      return uploadDocument(api, { id, projectId, fileName, sha256, path }, setSentBytes);
+    },
     change: { entity: 'attachment', id, projectId },
     onSuccess: () => {
       showToast('Document added');

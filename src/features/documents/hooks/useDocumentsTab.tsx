@@ -1,16 +1,11 @@
-import {
-  canContributeToProject,
-  isOfficeUser,
-  isProjectClosed,
-  type Attachment,
-  type Project,
-} from '@kosmark/domain';
+import { isOfficeUser, type Attachment, type Project } from '@kosmark/domain';
 import { partition } from 'es-toolkit/array';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useApiList, useCurrentUser } from '../../../shared/hooks';
 import { EmptyState, ListPlaceholder, Overline, type TabContent } from '../../../shared/ui';
+import { useCanContribute } from '../../projects';
 import { AddDocumentButton } from '../components/AddDocumentButton';
 import { DocumentRow } from '../components/DocumentRow';
 import { RemoveDocumentButton } from '../components/RemoveDocumentButton';
@@ -23,7 +18,7 @@ export function useDocumentsTab(project: Project): TabContent {
     documents.items,
     document => document.updateId === null,
   );
-  const isOpen = !isProjectClosed(project);
+  const canContribute = useCanContribute(project);
 
   function renderSection(title: string, items: Attachment[], canRemove: boolean): ReactElement[] {
     const header = (
@@ -47,7 +42,7 @@ export function useDocumentsTab(project: Project): TabContent {
   }
 
   const rows = [
-    ...renderSection('Project documents', projectDocuments, isOpen && isOfficeUser(user)),
+    ...renderSection('Project documents', projectDocuments, canContribute && isOfficeUser(user)),
     ...renderSection('From progress updates', updateDocuments, false),
   ];
   const placeholder = (
@@ -67,9 +62,6 @@ export function useDocumentsTab(project: Project): TabContent {
 
   return {
     rows: rows.length > 0 ? rows : [placeholder],
-    footer:
-      isOpen && canContributeToProject(user, project) ? (
-        <AddDocumentButton projectId={project.id} />
-      ) : null,
+    footer: canContribute ? <AddDocumentButton projectId={project.id} /> : null,
   };
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useApiMutation } from '../../../shared/hooks';
 import { Button, useConfirmation, useErrorToast } from '../../../shared/ui';
 import { describeEntry, listNegativeTotalWarnings } from '../application/entryEffects';
-import { ENTRIES_URL } from '../infrastructure/financeApi';
+import { deleteEntry } from '../infrastructure/financeApi';
 
 interface DeleteEntryButtonProps {
   entry: FinancialEntry;
@@ -18,12 +18,12 @@ export function DeleteEntryButton({
   onDeleted,
 }: DeleteEntryButtonProps): ReactElement {
   const requestConfirmation = useConfirmation();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const deletion = useApiMutation({
-    sendRequest: api => api.sendCommand('DELETE', `${ENTRIES_URL}/${entry.id}`),
+    sendRequest: api => deleteEntry(api, entry.id),
     change: { entity: 'financial_entry', id: entry.id, projectId: entry.projectId },
     onSuccess: onDeleted,
-    onError: showError,
+    onError: showErrorToast,
   });
 
   async function confirmDeletion(): Promise<void> {

@@ -3,7 +3,6 @@ import {
   createPastDateSchema,
   ENTRY_TYPE_LABELS,
   financialEntryFieldsSchema,
-  financialEntrySchema,
   typedAmountSchema,
   type Amount,
   type FinancialEntry,
@@ -18,7 +17,7 @@ import {
   type ZodForm,
 } from '../../../shared/ui';
 import { listEntryWarnings, type EntryFields } from '../application/entryEffects';
-import { ENTRIES_URL } from '../infrastructure/financeApi';
+import { ENTRY_COLLECTION } from '../infrastructure/financeApi';
 
 const entryFormSchema = financialEntryFieldsSchema.extend({ amount: typedAmountSchema });
 
@@ -47,9 +46,7 @@ export function useEntryForm(
   });
   const closeForm = useFormExit(form.formState.isDirty);
   const mutation = useRecordMutation({
-    entity: 'financial_entry',
-    collectionUrl: ENTRIES_URL,
-    recordSchema: financialEntrySchema,
+    collection: ENTRY_COLLECTION,
     projectId,
     editedRecord: editedEntry,
     records: entries,
@@ -59,14 +56,14 @@ export function useEntryForm(
 
   async function saveEntry(fields: EntryFields): Promise<void> {
     const message = listEntryWarnings(fields, otherEntries).join('\n\n');
-    if (
+    const isConfirmed =
       !message ||
       (await requestConfirmation({
         title: 'Save this entry?',
         message,
         confirmLabel: 'Save anyway',
-      }))
-    ) {
+      }));
+    if (isConfirmed) {
       await mutation.runAction(fields);
     }
   }

@@ -1,11 +1,19 @@
 import { financialEntrySchema, type FinancialEntry } from '@kosmark/domain';
 import {
   createProjectKey,
+  type ApiClient,
+  type ApiCollection,
   type ApiQuery,
   type OfflineCaches,
 } from '../../../shared/infrastructure';
 
-export const ENTRIES_URL = '/financial-entries';
+const ENTRIES_URL = '/financial-entries';
+
+export const ENTRY_COLLECTION: ApiCollection<FinancialEntry> = {
+  entity: 'financial_entry',
+  url: ENTRIES_URL,
+  recordSchema: financialEntrySchema,
+};
 
 /** Every entry of the project, newest date first. */
 export function createEntriesQuery(projectId: string): ApiQuery<FinancialEntry[]> {
@@ -20,4 +28,8 @@ export async function prefetchFinance(
   projectId: string,
 ): Promise<void> {
   await queryStore.prefetchData(createEntriesQuery(projectId));
+}
+
+export function deleteEntry(api: ApiClient, entryId: string): Promise<void> {
+  return api.sendCommand('DELETE', `${ENTRIES_URL}/${entryId}`);
 }

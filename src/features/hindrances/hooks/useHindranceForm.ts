@@ -2,12 +2,11 @@ import {
   createRuleOptions,
   findHindranceViolations,
   hindranceFieldsSchema,
-  hindranceSchema,
   type Hindrance,
 } from '@kosmark/domain';
 import { useRecordMutation, useToday, type RecordMutation } from '../../../shared/hooks';
 import { useFormExit, useZodForm, type ZodForm } from '../../../shared/ui';
-import { HINDRANCES_URL } from '../infrastructure/hindrancesApi';
+import { HINDRANCE_COLLECTION } from '../infrastructure/hindrancesApi';
 
 export interface HindranceFormOptions {
   hindrances: Hindrance[];
@@ -40,9 +39,7 @@ export function useHindranceForm(
   });
   const closeForm = useFormExit(form.formState.isDirty);
   const mutation = useRecordMutation({
-    entity: 'hindrance',
-    collectionUrl: HINDRANCES_URL,
-    recordSchema: hindranceSchema,
+    collection: HINDRANCE_COLLECTION,
     projectId,
     editedRecord: editedHindrance,
     records: hindrances,

@@ -1,12 +1,7 @@
-import {
-  canContributeToProject,
-  countDaysLost,
-  isProjectClosed,
-  type Hindrance,
-  type Project,
-} from '@kosmark/domain';
+import { countDaysLost, type Hindrance, type Project } from '@kosmark/domain';
 import { partition } from 'es-toolkit/array';
-import { useApiList, useCurrentUser, useToday, type ListState } from '../../../shared/hooks';
+import { useApiList, useToday, type ListState } from '../../../shared/hooks';
+import { useCanContribute } from '../../projects';
 import { createHindrancesQuery } from '../infrastructure/hindrancesApi';
 
 interface HindranceRegister {
@@ -18,7 +13,7 @@ interface HindranceRegister {
 }
 
 export function useHindranceRegister(project: Project): HindranceRegister {
-  const user = useCurrentUser();
+  const canEdit = useCanContribute(project);
   const today = useToday();
   const list = useApiList(createHindrancesQuery(project.id));
   const [openHindrances, clearedHindrances] = partition(
@@ -29,6 +24,6 @@ export function useHindranceRegister(project: Project): HindranceRegister {
     list: { ...list, items: [...openHindrances, ...clearedHindrances] },
     openHindrances,
     daysLost: countDaysLost(list.items, today),
-    canEdit: canContributeToProject(user, project) && !isProjectClosed(project),
+    canEdit,
   };
 }

@@ -1,11 +1,18 @@
 import { hindranceSchema, type Hindrance } from '@kosmark/domain';
 import {
   createProjectKey,
+  type ApiCollection,
   type ApiQuery,
   type OfflineCaches,
 } from '../../../shared/infrastructure';
 
-export const HINDRANCES_URL = '/hindrances';
+const HINDRANCES_URL = '/hindrances';
+
+export const HINDRANCE_COLLECTION: ApiCollection<Hindrance> = {
+  entity: 'hindrance',
+  url: HINDRANCES_URL,
+  recordSchema: hindranceSchema,
+};
 
 export function createHindrancesQuery(projectId: string): ApiQuery<Hindrance[]> {
   return {

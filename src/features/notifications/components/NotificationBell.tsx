@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useApiQuery } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import { CountBadge, IconButton } from '../../../shared/ui';
-import { UNREAD_COUNT_QUERY } from '../infrastructure/notificationApi';
+import { UNREAD_COUNT_QUERY } from '../infrastructure/notificationsApi';
 
 export function NotificationBell(): ReactElement {
   const navigation = useAppNavigation();

@@ -12,7 +12,7 @@ import {
   markNotificationsRead,
   NOTIFICATIONS_QUERY,
   UNREAD_COUNT_QUERY,
-} from '../infrastructure/notificationApi';
+} from '../infrastructure/notificationsApi';
 
 interface NotificationsViewModel {
   notifications: ListState<UserNotification>;
@@ -31,8 +31,8 @@ export function useNotifications(): NotificationsViewModel {
   // Notifications are refetched as one list per user, so the change names the user.
   const change = { entity: 'notification', id: useCurrentUser().id } as const;
   // A failure is not reported: the record still opens, and its notification stays unread.
-  const markOne = useApiMutation({ sendRequest: markNotificationsRead, change });
-  const markAll = useApiMutation({
+  const markOneMutation = useApiMutation({ sendRequest: markNotificationsRead, change });
+  const markAllMutation = useApiMutation({
     sendRequest: markNotificationsRead,
     change,
     onError: showErrorToast,
@@ -54,11 +54,11 @@ export function useNotifications(): NotificationsViewModel {
   return {
     notifications,
     hasUnread: unreadCount > 0,
-    isMarkingAllRead: markAll.isPending,
-    markAllRead: () => markAll.runAction({}),
+    isMarkingAllRead: markAllMutation.isPending,
+    markAllRead: () => markAllMutation.runAction({}),
     openNotification: notification => {
       if (!notification.readAt) {
-        void markOne.runAction({ ids: [notification.id] });
+        void markOneMutation.runAction({ ids: [notification.id] });
       }
       openRecord(notification);
     },

@@ -27,7 +27,7 @@ export function getChartEndDate(
 }
 
 /** `Jul ’26` */
-function formatMonth(date: CalendarDate): string {
+function formatAxisMonth(date: CalendarDate): string {
   const { month, year } = formatDateParts(date);
   return `${month} ’${year.slice(2)}`;
 }
@@ -39,8 +39,8 @@ export function listDateLabels(
   todayX: number | null,
 ): DateLabel[] {
   const endLabels: DateLabel[] = [
-    { text: formatMonth(firstDate), x: plot.left, anchor: 'start' },
-    { text: formatMonth(lastDate), x: plot.right, anchor: 'end' },
+    { text: formatAxisMonth(firstDate), x: plot.left, anchor: 'start' },
+    { text: formatAxisMonth(lastDate), x: plot.right, anchor: 'end' },
   ];
   if (todayX === null) {
     return endLabels;

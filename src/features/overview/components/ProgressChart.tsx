@@ -14,7 +14,7 @@ import { useToday } from '../../../shared/hooks';
 import { useTheme } from '../../../shared/ui';
 import { getChartEndDate, listDateLabels } from '../application/chartAxis';
 
-const HEIGHT = 140;
+const CHART_HEIGHT = 140;
 const MARGINS = { left: 28, right: 6, top: 8, bottom: 22 };
 /** Fits the narrowest phone. The first layout replaces it. */
 const INITIAL_WIDTH = 254;
@@ -35,7 +35,7 @@ export function ProgressChart({
   const { colors } = useTheme();
   const today = useToday();
   const [width, setWidth] = useState(INITIAL_WIDTH);
-  const plot = { ...MARGINS, right: width - MARGINS.right, bottom: HEIGHT - MARGINS.bottom };
+  const plot = { ...MARGINS, right: width - MARGINS.right, bottom: CHART_HEIGHT - MARGINS.bottom };
   const endDate = getChartEndDate(project, history, today);
   const layout = calculateChartLayout(
     { ...history, planned: getPlanPoints(project) },
@@ -52,7 +52,7 @@ export function ProgressChart({
       aria-label={`Progress from ${formatDate(layout.firstDate)} to ${formatDate(layout.lastDate)}`}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
-      <Svg width={width} height={HEIGHT}>
+      <Svg width={width} height={CHART_HEIGHT}>
         <G fill={colors.secondary} {...LABEL_FONT}>
           {PCT_TICKS.map(pct => (
             <G key={pct} transform={`translate(0 ${calculatePlotY(pct, plot)})`}>
@@ -63,7 +63,7 @@ export function ProgressChart({
             </G>
           ))}
           {dateLabels.map(({ text, x, anchor }) => (
-            <SvgText key={anchor} x={x} y={HEIGHT - 4} textAnchor={anchor}>
+            <SvgText key={anchor} x={x} y={CHART_HEIGHT - 4} textAnchor={anchor}>
               {text}
             </SvgText>
           ))}

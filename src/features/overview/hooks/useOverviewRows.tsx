@@ -9,7 +9,7 @@ import { LocationRow } from '../components/LocationRow';
 import { MilestoneSection } from '../components/MilestoneSection';
 import { OfficerSection } from '../components/OfficerSection';
 import { OrderSection } from '../components/OrderSection';
-import { ProgressCard } from '../components/ProgressCard';
+import { ProjectProgressCard } from '../components/ProjectProgressCard';
 import { StallNotice } from '../components/StallNotice';
 import { createProgressHistoryQuery } from '../infrastructure/overviewApi';
 
@@ -18,7 +18,7 @@ export function useOverviewRows(project: Project): ReactElement[] {
   const { status, milestones, revisions, assignedOfficers } = project;
   const sections = compact([
     status === 'stalled' && <StallNotice key="stall" project={project} />,
-    <ProgressCard key="progress" project={project} history={history} />,
+    <ProjectProgressCard key="progress" project={project} history={history} />,
     <FactsCard key="facts" project={project} />,
     <LocationRow key="location" project={project} />,
     <HindranceSection key="hindrances" project={project} />,

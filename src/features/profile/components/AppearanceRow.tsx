@@ -19,7 +19,7 @@ const APPEARANCE_LABELS: Record<Appearance, string> = {
 
 export function AppearanceRow(): ReactElement {
   const settings = useService(AppearanceSettings);
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const { appearance } = useStore(settings.store);
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -35,7 +35,7 @@ export function AppearanceRow(): ReactElement {
           title="Appearance"
           options={createOptions(APPEARANCE_LABELS)}
           selectedValue={appearance}
-          onSelect={value => void settings.saveAppearance(value).catch(showError)}
+          onSelect={value => void settings.saveAppearance(value).catch(showErrorToast)}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -13,7 +13,7 @@ import {
 import { useAppNavigation } from '../../../shared/navigation';
 import {
   Button,
-  describeSyncProblem,
+  describeSyncFailure,
   formatCount,
   formatLastSync,
   IconTile,
@@ -31,20 +31,20 @@ export function SyncSection(): ReactElement {
   const { hasFailed, lastSyncTime, runFullSync } = useSync();
   const manualSync = useAsyncAction(runFullSync);
   const outboxItemCount = useOutboxItems().length;
-  const problem = describeSyncProblem(isOnline, hasFailed);
+  const failureText = describeSyncFailure(isOnline, hasFailed);
   return (
     <>
       <SectionHeader title="Sync" />
       <RowGroup>
         <ListRow
           leading={
-            problem ? (
+            failureText ? (
               <IconTile icon={CloudOff} tone="warning" />
             ) : (
               <IconTile icon={CloudCheck} tone="success" />
             )
           }
-          title={problem ?? 'Connected'}
+          title={failureText ?? 'Connected'}
           subtitle={formatLastSync(lastSyncTime, today)}
           trailing={
             isOnline && (

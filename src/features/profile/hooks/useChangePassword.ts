@@ -1,12 +1,8 @@
-import {
-  changePasswordSchema,
-  hasErrorCode,
-  userSchema,
-  type ChangePasswordInput,
-} from '@kosmark/domain';
+import { changePasswordSchema, hasErrorCode, type ChangePasswordInput } from '@kosmark/domain';
 import { z } from 'zod';
 import { useApiMutation, useCurrentUser, type AsyncAction } from '../../../shared/hooks';
-import { getErrorMessage, useFormExit, useZodForm, type ZodForm } from '../../../shared/ui';
+import { setServerFieldError, useFormExit, useZodForm, type ZodForm } from '../../../shared/ui';
+import { changePassword } from '../infrastructure/profileApi';
 
 const passwordFormSchema = changePasswordSchema
   .extend({ repeatedPassword: z.string() })
@@ -34,17 +30,12 @@ export function useChangePassword(): ChangePasswordViewModel {
   });
   const closeForm = useFormExit(form.formState.isDirty);
   const mutation = useApiMutation({
-    sendRequest: (api, { currentPassword, newPassword }: ChangePasswordInput) =>
-      api.post('/auth/password', userSchema, { currentPassword, newPassword }),
+    sendRequest: changePassword,
     change: { entity: 'user', id: user.id },
     onSuccess: () => closeForm('Password changed'),
     onError: error => {
       if (hasErrorCode(error, 'incorrect_password')) {
-        form.setError(
-          'currentPassword',
-          { message: getErrorMessage(error) },
-          { shouldFocus: true },
-        );
+        setServerFieldError(form, 'currentPassword', error);
       }
     },
   });

@@ -6,7 +6,7 @@ import { useOutboxItems } from '../../outbox';
 export function useSignOut(): () => Promise<void> {
   const sessionManager = useService(SessionManager);
   const requestConfirmation = useConfirmation();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const outboxItemCount = useOutboxItems().length;
 
   const wording =
@@ -25,7 +25,7 @@ export function useSignOut(): () => Promise<void> {
 
   return async function confirmSignOut() {
     if (await requestConfirmation({ ...wording, isDestructive: true })) {
-      await sessionManager.signOut().catch(showError);
+      await sessionManager.signOut().catch(showErrorToast);
     }
   };
 }

@@ -1,11 +1,8 @@
 import {
   convertDevanagariDigits,
   createRuleOptions,
-  DEFAULT_SITE_RADIUS_M,
   findOrderViolation,
   findScheduleViolations,
-  formatTypedCoordinates,
-  getCoordinates,
   milestoneSchema,
   orderSchema,
   parseTypedCoordinates,
@@ -13,14 +10,12 @@ import {
   REVISABLE_TERMS,
   typedAmountSchema,
   type CalendarDate,
-  type EditProjectInput,
   type Project,
   type RuleViolation,
   type WorkType,
 } from '@kosmark/domain';
-import type { DefaultValues } from 'react-hook-form';
 import { z } from 'zod';
-import { formatTypedAmount, type ZodForm } from '../../../shared/ui';
+import type { ZodForm } from '../../../shared/ui';
 
 const typedNumberSchema = z
   .string()
@@ -46,7 +41,7 @@ const uncheckedOrderSchema = z.object({
   reason: z.string(),
 });
 
-/** The answer to "correction or order?". The order's fields are validated only for an order. */
+/** Classifies a changed cost or target date. The order fields are validated only for `order`. */
 const termChangeSchema = z.discriminatedUnion('kind', [
   uncheckedOrderSchema.extend({ kind: z.enum(['unanswered', 'correction']) }),
   orderSchema.extend({ kind: z.literal('order') }),
@@ -68,8 +63,8 @@ const projectFormSchema = projectFieldsSchema.omit({ lat: true, lng: true }).ext
 });
 
 export type ProjectForm = ZodForm<typeof projectFormSchema>;
-type ProjectFormValues = z.input<typeof projectFormSchema>;
-type ProjectFormOutput = z.output<typeof projectFormSchema>;
+export type ProjectFormValues = z.input<typeof projectFormSchema>;
+export type ProjectFormOutput = z.output<typeof projectFormSchema>;
 
 export const siteRadiusSchema = projectFormSchema.shape.siteRadiusM;
 
@@ -118,52 +113,4 @@ export function createProjectFormSchema(
       }
     }
   });
-}
-
-export function createInitialValues(
-  project: Project | undefined,
-  today: CalendarDate,
-): DefaultValues<ProjectFormValues> {
-  const coordinates = project && getCoordinates(project);
-  const termChange = { kind: 'unanswered', orderNo: '', orderDate: today, reason: '' } as const;
-  return {
-    code: project?.code ?? '',
-    name: project?.name ?? '',
-    workType: project?.workType,
-    scheme: project?.scheme ?? '',
-    contractor: project?.contractor ?? '',
-    sanctionedCost: project ? formatTypedAmount(project.sanctionedCost) : '',
-    startDate: project?.startDate ?? '',
-    targetDate: project?.targetDate ?? '',
-    coordinates: coordinates ? formatTypedCoordinates(coordinates) : '',
-    siteRadiusM: String(project?.siteRadiusM ?? DEFAULT_SITE_RADIUS_M),
-    alignmentPoints: project?.alignmentPoints ?? [],
-    milestones: formatMilestones(project?.milestones ?? []),
-    assignedOfficerIds: project?.assignedOfficerIds ?? [],
-    timeExtension: termChange,
-    revisedSanction: termChange,
-  };
-}
-
-export function formatMilestones(
-  milestones: Project['milestones'],
-): ProjectFormValues['milestones'] {
-  return milestones.map(milestone => ({
-    ...milestone,
-    cumulativePct: String(milestone.cumulativePct),
-  }));
-}
-
-export function createProjectRequest({
-  coordinates,
-  timeExtension,
-  revisedSanction,
-  ...fields
-}: ProjectFormOutput): EditProjectInput {
-  return {
-    ...fields,
-    ...coordinates,
-    timeExtension: timeExtension.kind === 'order' ? timeExtension : undefined,
-    revisedSanction: revisedSanction.kind === 'order' ? revisedSanction : undefined,
-  };
 }

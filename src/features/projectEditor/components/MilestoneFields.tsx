@@ -6,7 +6,8 @@ import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button, Card, DateField, IconButton, Text, TextField } from '../../../shared/ui';
-import { formatMilestones, type ProjectForm } from '../application/projectForm';
+import type { ProjectForm } from '../application/projectForm';
+import { formatMilestones } from '../application/projectFormValues';
 
 export function MilestoneFields({ form }: { form: ProjectForm }): ReactElement {
   const { control } = form;

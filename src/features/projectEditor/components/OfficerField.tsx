@@ -2,7 +2,7 @@ import { canBeAssigned } from '@kosmark/domain';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Field, formatCount, MultipleOptionSheet, PickerButton } from '../../../shared/ui';
-import { createOfficerOption, useUsers } from '../../users';
+import { createUserOption, useUsers } from '../../users';
 import type { ProjectForm } from '../application/projectForm';
 
 const LABEL = 'Assigned officers';
@@ -46,7 +46,7 @@ export function OfficerField({ form }: { form: ProjectForm }): ReactElement {
         <MultipleOptionSheet
           isSearchable
           title={LABEL}
-          options={candidates.map(createOfficerOption)}
+          options={candidates.map(createUserOption)}
           selectedValues={field.value}
           onChange={field.onChange}
           onClose={() => setIsOpen(false)}

@@ -1,19 +1,12 @@
-import { formatDate, getCalendarDate, progressUpdateSchema, type Project } from '@kosmark/domain';
+import { formatDate, getCalendarDate, type Project } from '@kosmark/domain';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useApiList } from '../../../shared/hooks';
-import { createProjectKey } from '../../../shared/infrastructure';
 import { formatCount, Notice } from '../../../shared/ui';
+import { createPendingUpdatesQuery } from '../infrastructure/projectEditorApi';
 
 export function PendingUpdatesNotice({ project }: { project: Project }): ReactElement {
-  const pendingUpdates = useApiList({
-    queryKey: createProjectKey(project.id, 'updates', 'pending'),
-    fetchData: api =>
-      api.getAllPages('/updates', progressUpdateSchema, {
-        projectId: project.id,
-        state: 'submitted',
-      }),
-  });
+  const pendingUpdates = useApiList(createPendingUpdatesQuery(project.id));
   const updateLines = pendingUpdates.items.map(
     ({ physicalPct, authorName, effectiveAt }) =>
       `${physicalPct}% by ${authorName}, ${formatDate(getCalendarDate(effectiveAt))}`,

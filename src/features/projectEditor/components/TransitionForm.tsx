@@ -1,6 +1,5 @@
 import {
   MAX_REMARKS_LENGTH,
-  projectSchema,
   type Project,
   type stallProjectSchema,
   type StatusTransition,
@@ -16,6 +15,7 @@ import {
   useToast,
   type ZodForm,
 } from '../../../shared/ui';
+import { changeProjectStatus } from '../infrastructure/projectEditorApi';
 import { PendingUpdatesNotice } from './PendingUpdatesNotice';
 import { TRANSITION_WORDING } from './transitionWording';
 
@@ -37,7 +37,7 @@ export function TransitionForm({
   const { label, description, successMessage } = TRANSITION_WORDING[transition];
   const mutation = useApiMutation({
     sendRequest: (api, body: { remarks?: string }) =>
-      api.post(`/projects/${project.id}/${transition}`, projectSchema, body),
+      changeProjectStatus(api, project.id, transition, body),
     change: { entity: 'project', id: project.id, projectId: project.id },
     onSuccess: () => {
       showToast(successMessage);

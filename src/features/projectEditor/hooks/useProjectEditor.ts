@@ -1,13 +1,15 @@
-import { hasErrorCode, projectSchema, type Project } from '@kosmark/domain';
+import { hasErrorCode, type Project } from '@kosmark/domain';
 import { useRecordMutation, useToday, type RecordMutation } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
-import { getErrorMessage, useDiscardConfirmation, useToast, useZodForm } from '../../../shared/ui';
 import {
-  createInitialValues,
-  createProjectFormSchema,
-  createProjectRequest,
-  type ProjectForm,
-} from '../application/projectForm';
+  setServerFieldError,
+  useDiscardConfirmation,
+  useToast,
+  useZodForm,
+} from '../../../shared/ui';
+import { createProjectFormSchema, type ProjectForm } from '../application/projectForm';
+import { createInitialValues, createProjectRequest } from '../application/projectFormValues';
+import { PROJECT_COLLECTION } from '../infrastructure/projectEditorApi';
 
 interface ProjectEditorViewModel {
   form: ProjectForm;
@@ -29,9 +31,7 @@ export function useProjectEditor(
   const { skipConfirmation } = useDiscardConfirmation(form.formState.isDirty);
 
   const mutation = useRecordMutation({
-    entity: 'project',
-    collectionUrl: '/projects',
-    recordSchema: projectSchema,
+    collection: PROJECT_COLLECTION,
     projectId: editedProject?.id,
     editedRecord: editedProject,
     records: projects,
@@ -43,7 +43,7 @@ export function useProjectEditor(
     },
     onError: error => {
       if (hasErrorCode(error, 'duplicate_code')) {
-        form.setError('code', { message: getErrorMessage(error) }, { shouldFocus: true });
+        setServerFieldError(form, 'code', error);
       }
     },
   });

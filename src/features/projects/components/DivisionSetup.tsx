@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useAppNavigation } from '../../../shared/navigation';
 import { EmptyState, IconTile, ListRow, RowGroup } from '../../../shared/ui';
 
-/** The first steps of an administrator whose division has no projects. */
+/** The empty state of an administrator whose division has no projects. */
 export function DivisionSetup(): ReactElement {
   const navigation = useAppNavigation();
   return (

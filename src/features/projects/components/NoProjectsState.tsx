@@ -6,7 +6,7 @@ import { useCurrentUser } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import { EmptyState } from '../../../shared/ui';
 
-/** The next step, by role, for a user who can see no project at all. */
+/** The empty state, by role, of a user who may read no project. */
 export function NoProjectsState(): ReactElement {
   const navigation = useAppNavigation();
   const user = useCurrentUser();

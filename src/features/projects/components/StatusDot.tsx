@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { STATUS_COLORS } from '../../../shared/ui';
 
-/** The key to a pin or a chart segment. It needs the status label beside it. */
+/** The legend colour of a map pin or a chart segment. Render the status label beside it. */
 export function StatusDot({ status }: { status: ProjectStatus }): ReactElement {
   return (
     <View className="h-2 w-2 rounded-full" style={{ backgroundColor: STATUS_COLORS[status] }} />

@@ -19,9 +19,9 @@ export function useProjects(): ListState<FlaggedProject> {
 }
 
 /** Undefined when the user may not read the project, or it has not arrived yet. */
-export function useProject(projectId: string): FlaggedProject | undefined {
+export function useProject(projectId: string | null | undefined): FlaggedProject | undefined {
   const project = useStore(useService(ProjectCache).store, state =>
-    state.projectsById.get(projectId),
+    projectId ? state.projectsById.get(projectId) : undefined,
   );
   const today = useToday();
   return project && getFlaggedProject(project, today);

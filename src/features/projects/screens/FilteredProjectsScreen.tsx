@@ -5,7 +5,7 @@ import { EmptyState, formatCount, StackScreen, SyncBanner, Text } from '../../..
 import { ProjectList } from '../components/ProjectList';
 import { useProjectList } from '../hooks/useProjectList';
 
-/** The projects behind one figure, such as a count of the Summary. */
+/** Lists the projects that match the route's `filter`, such as those of one Summary count. */
 export function FilteredProjectsScreen({
   route,
   navigation,

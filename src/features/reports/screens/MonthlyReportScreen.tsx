@@ -10,7 +10,7 @@ import { ReportFooter } from '../components/ReportFooter';
 import { ReportHeading } from '../components/ReportHeading';
 import { useMonthlyReport, type MonthlyReportViewModel } from '../hooks/useMonthlyReport';
 
-function NoProjectsState(): ReactElement {
+function NothingToReportState(): ReactElement {
   const message = canReadAllProjects(useCurrentUser())
     ? 'The report is available once an administrator adds a project.'
     : 'The report is available once an administrator assigns a project to you.';
@@ -41,7 +41,7 @@ export function MonthlyReportScreen(): ReactElement {
       footer={report.hasProjects && <ReportFooter report={report} />}
     >
       <ScrollBody>
-        {report.hasProjects ? <ReportOptions report={report} /> : <NoProjectsState />}
+        {report.hasProjects ? <ReportOptions report={report} /> : <NothingToReportState />}
       </ScrollBody>
     </StackScreen>
   );

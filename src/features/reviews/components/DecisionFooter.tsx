@@ -10,7 +10,7 @@ import type { QueueNavigation } from '../hooks/useQueueNavigation';
 import type { ReviewDecisionViewModel } from '../hooks/useReviewDecision';
 import { ReturnSheet } from './ReturnSheet';
 
-/** Return and Approve or, when the user has nothing to decide, the way on. */
+/** Shows Return and Approve or, when the user cannot decide `update`, Next update or Done. */
 export function DecisionFooter({
   project,
   update,

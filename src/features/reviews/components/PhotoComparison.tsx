@@ -12,7 +12,7 @@ import { View } from 'react-native';
 import { useApiQuery } from '../../../shared/hooks';
 import { Icon, Text } from '../../../shared/ui';
 import { listPhotos, PhotoGrid, PhotoTile } from '../../updates';
-import { createLatestApprovalsQuery } from '../infrastructure/reviewApi';
+import { createLatestApprovalsQuery } from '../infrastructure/reviewsApi';
 
 const PLACEHOLDER_TEXTS = {
   loading: 'Loading the earlier photo',

@@ -2,7 +2,7 @@ import type { ProgressUpdate } from '@kosmark/domain';
 import { useCurrentUser, usePagedApiQuery } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import { findNextUpdate } from '../application/findNextUpdate';
-import { createQueueQuery, type QueueFilter } from '../infrastructure/reviewApi';
+import { createQueueQuery, type QueueFilter } from '../infrastructure/reviewsApi';
 
 export interface QueueNavigation {
   /** `1 of 6`, or `1 of 50+` while more pages exist. Null for an update outside the loaded queue. */

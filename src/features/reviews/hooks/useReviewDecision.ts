@@ -1,16 +1,14 @@
 import { hasErrorCode, isLowerThanApproved, returnUpdateSchema } from '@kosmark/domain';
 import { useState } from 'react';
-import { useApiMutation, type AsyncAction } from '../../../shared/hooks';
+import { useApiMutation, type ActionState } from '../../../shared/hooks';
 import { useConfirmation, useToast, useZodForm, type ZodForm } from '../../../shared/ui';
 import type { UpdateProps } from '../../updates';
-import { approveUpdate, returnUpdate } from '../infrastructure/reviewApi';
-
-type MutationState = Pick<AsyncAction<never>, 'isPending' | 'error'>;
+import { approveUpdate, returnUpdate } from '../infrastructure/reviewsApi';
 
 export interface ReviewDecisionViewModel {
-  approveMutation: MutationState;
+  approveMutation: ActionState;
   submitApproval: () => Promise<void>;
-  returnMutation: MutationState;
+  returnMutation: ActionState;
   /** Outlives the sheet, so closing it to look at a photo again keeps the reason. */
   returnForm: ZodForm<typeof returnUpdateSchema>;
   submitReturn: () => Promise<void>;

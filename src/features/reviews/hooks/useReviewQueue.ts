@@ -5,7 +5,7 @@ import { usePagedApiQuery, type ListState } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import { formatCount, type Option } from '../../../shared/ui';
 import { useProjects } from '../../projects';
-import { createQueueQuery, type QueueFilter } from '../infrastructure/reviewApi';
+import { createQueueQuery, type QueueFilter } from '../infrastructure/reviewsApi';
 import { usePendingUpdateCount } from './usePendingUpdateCount';
 
 /** Assigned officers cover the pages not yet loaded; authors cover officers unassigned since. */

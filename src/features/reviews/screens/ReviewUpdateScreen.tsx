@@ -2,14 +2,15 @@ import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../shared/navigation';
 import { ScrollBody, StackScreen, SyncBanner, Text } from '../../../shared/ui';
-import { CommentComposer, CommentThread, useCanComment } from '../../comments';
+import { CommentComposer, CommentThread } from '../../comments';
+import { useCanContribute } from '../../projects';
 import { UpdateGuard, UpdateHeader, UpdateSections, type UpdateProps } from '../../updates';
 import { ApprovalNotice } from '../components/ApprovalNotice';
 import { DecisionFooter } from '../components/DecisionFooter';
 import { PhotoComparison } from '../components/PhotoComparison';
 import { useQueueNavigation } from '../hooks/useQueueNavigation';
 import { useReviewDecision } from '../hooks/useReviewDecision';
-import type { QueueFilter } from '../infrastructure/reviewApi';
+import type { QueueFilter } from '../infrastructure/reviewsApi';
 
 const TITLE = 'Review update';
 
@@ -20,7 +21,7 @@ function ReviewUpdate({
 }: UpdateProps & { queueFilter: QueueFilter }): ReactElement {
   const queue = useQueueNavigation(update, queueFilter);
   const decision = useReviewDecision({ project, update }, queue.openNextUpdate);
-  const canComment = useCanComment(project);
+  const canComment = useCanContribute(project);
   const [composerState, setComposerState] = useState<'unused' | 'open' | 'closed'>('unused');
   const addCommentAction = {
     label: 'Add comment',

@@ -13,7 +13,7 @@ import {
   SectionHeader,
   Text,
 } from '../../../shared/ui';
-import { useOpenProjects } from '../hooks/useOpenProjects';
+import { useProjectListNavigation } from '../hooks/useProjectListNavigation';
 
 const DIMENSION_LABELS: Record<BreakdownDimension, string> = {
   scheme: 'Scheme',
@@ -56,9 +56,9 @@ export function BreakdownHeader({ dimension, onSelect }: BreakdownHeaderProps): 
 }
 
 export function BreakdownCard({ group }: { group: BreakdownGroup }): ReactElement {
-  const openProjects = useOpenProjects();
+  const openProjectList = useProjectListNavigation();
   return (
-    <Card onPress={() => openProjects(group.label, group.filter)} className="gap-2.5">
+    <Card onPress={() => openProjectList(group.label, group.filter)} className="gap-2.5">
       <View>
         <View className="flex-row items-baseline gap-3">
           <Text weight="semibold" numberOfLines={3} className="flex-1">

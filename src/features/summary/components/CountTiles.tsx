@@ -10,7 +10,7 @@ import {
   type IconComponent,
   type Tone,
 } from '../../../shared/ui';
-import { useOpenProjects } from '../hooks/useOpenProjects';
+import { useProjectListNavigation } from '../hooks/useProjectListNavigation';
 
 /** Above it, a label's longest word no longer fits half of the screen. */
 const MAX_FONT_SCALE_FOR_TWO_COLUMNS = 1.3;
@@ -25,12 +25,12 @@ export interface CountTileProps {
 }
 
 function CountTile({ label, projectCount, filter, icon, tone }: CountTileProps): ReactElement {
-  const openProjects = useOpenProjects();
+  const openProjectList = useProjectListNavigation();
   return (
     <Pressable
       role="button"
       aria-label={`${label}, ${formatCount(projectCount, 'project')}`}
-      onPress={() => openProjects(label, filter)}
+      onPress={() => openProjectList(label, filter)}
       className="flex-1 flex-row items-center gap-2.5 rounded-2xl border border-border bg-card py-3 pl-3 pr-2 active:opacity-70"
     >
       <IconTile icon={icon} tone={projectCount > 0 ? tone : 'neutral'} />

@@ -15,14 +15,14 @@ import {
   Text,
 } from '../../../shared/ui';
 import { StatusDot } from '../../projects';
-import { useOpenProjects } from '../hooks/useOpenProjects';
+import { useProjectListNavigation } from '../hooks/useProjectListNavigation';
 
 function Spending({ totals }: Pick<PortfolioSummary, 'totals'>): ReactElement {
-  const openProjects = useOpenProjects();
+  const openProjectList = useProjectListNavigation();
   return (
     <Pressable
       role="button"
-      onPress={() => openProjects('All projects', {})}
+      onPress={() => openProjectList('All projects', {})}
       className="p-4 active:bg-muted"
     >
       <View className="flex-row items-center justify-between gap-3">
@@ -48,7 +48,7 @@ function Spending({ totals }: Pick<PortfolioSummary, 'totals'>): ReactElement {
 }
 
 function StatusCounts({ statusCounts }: Pick<PortfolioSummary, 'statusCounts'>): ReactElement {
-  const openProjects = useOpenProjects();
+  const openProjectList = useProjectListNavigation();
   const segments = statusCounts.filter(({ projectCount }) => projectCount > 0);
   return (
     <View className="px-4 pb-2 pt-4">
@@ -67,7 +67,7 @@ function StatusCounts({ statusCounts }: Pick<PortfolioSummary, 'statusCounts'>):
             key={status}
             role="button"
             aria-label={`${PROJECT_STATUS_LABELS[status]}, ${formatCount(projectCount, 'project')}`}
-            onPress={() => openProjects(PROJECT_STATUS_LABELS[status], { statuses: [status] })}
+            onPress={() => openProjectList(PROJECT_STATUS_LABELS[status], { statuses: [status] })}
             className="min-h-12 min-w-[33%] justify-center pr-1 active:opacity-60"
           >
             <View className="flex-row items-center gap-1.5">

@@ -6,7 +6,7 @@ export function listPhotos<Item extends Pick<Attachment, 'kind'>>(update: {
   return update.attachments.filter(attachment => attachment.kind === 'photo');
 }
 
-/** The label that keeps a photo from passing as taken on the spot. Null for a camera photo. */
+/** The badge text of a photo whose time and position are unverified. Null for a camera photo. */
 export function getSourceWarning({ source }: Pick<Attachment, 'source'>): string | null {
   if (source === 'camera') {
     return null;

@@ -1,6 +1,6 @@
 import type { OfflineCaches } from '../../../shared/infrastructure';
 import { createCommentsQuery } from '../../comments';
-import { createTimelineQuery } from '../infrastructure/updateApi';
+import { createTimelineQuery } from '../infrastructure/updatesApi';
 import { listPhotos } from './photos';
 
 /** Stores a project's recent updates with their comments and thumbnails, one request at a time. */

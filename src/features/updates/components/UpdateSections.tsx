@@ -5,7 +5,7 @@ import { SectionHeader, Text } from '../../../shared/ui';
 import { DocumentRow } from '../../documents';
 import { SiteMap } from '../../map';
 import { formatFix, formatSiteDistance } from '../application/positionFormats';
-import { ProgressCard } from './ProgressCard';
+import { UpdateProgressCard } from './UpdateProgressCard';
 import type { UpdateProps } from './UpdateGuard';
 
 function LocationSection({ project, update }: UpdateProps): ReactElement | null {
@@ -37,7 +37,7 @@ export function UpdateSections({ project, update }: UpdateProps): ReactElement {
   const documents = update.attachments.filter(attachment => attachment.kind === 'document');
   return (
     <>
-      <ProgressCard project={project} update={update} />
+      <UpdateProgressCard project={project} update={update} />
       {documents.map(attachment => (
         <DocumentRow key={attachment.id} document={attachment} />
       ))}

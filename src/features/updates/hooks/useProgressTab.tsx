@@ -9,7 +9,7 @@ import { buildTimeline } from '../application/buildTimeline';
 import { TimelineRow, TimelineRowSkeleton } from '../components/TimelineRow';
 import { UnsentUpdateCard } from '../components/UnsentUpdateCard';
 import { UpdateCard } from '../components/UpdateCard';
-import { createTimelineQuery } from '../infrastructure/updateApi';
+import { createTimelineQuery } from '../infrastructure/updatesApi';
 
 function EmptyTimelineState({ project }: { project: Project }): ReactElement {
   const message = canAddUpdate(useCurrentUser(), project)

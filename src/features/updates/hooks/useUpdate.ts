@@ -1,6 +1,6 @@
 import type { ProgressUpdate } from '@kosmark/domain';
 import { useApiQuery, usePagedApiQuery } from '../../../shared/hooks';
-import { createTimelineQuery, createUpdateQuery } from '../infrastructure/updateApi';
+import { createTimelineQuery, createUpdateQuery } from '../infrastructure/updatesApi';
 
 interface UpdateState {
   update: ProgressUpdate | undefined;

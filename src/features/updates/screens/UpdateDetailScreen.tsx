@@ -4,7 +4,8 @@ import { useCurrentUser } from '../../../shared/hooks';
 import { useAppNavigation, type ScreenProps } from '../../../shared/navigation';
 import { Notice, ScrollBody, StackScreen, SyncBanner } from '../../../shared/ui';
 import { CorrectAndResendButton } from '../../capture';
-import { CommentComposer, CommentThread, useCanComment } from '../../comments';
+import { CommentComposer, CommentThread } from '../../comments';
+import { useCanContribute } from '../../projects';
 import { listPhotos } from '../application/photos';
 import { PhotoGrid } from '../components/PhotoGrid';
 import { UPDATE_STATE_STYLES } from '../components/UpdateChips';
@@ -37,7 +38,7 @@ function UpdateDetail({
   update,
   shouldShowComments = false,
 }: UpdateProps & { shouldShowComments?: boolean }): ReactElement {
-  const canComment = useCanComment(project);
+  const canComment = useCanContribute(project);
   const [shouldScrollToEnd, setShouldScrollToEnd] = useState(shouldShowComments);
   return (
     <StackScreen

@@ -1,18 +1,9 @@
-import { userSchema, type User } from '@kosmark/domain';
+import type { User } from '@kosmark/domain';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactElement } from 'react';
-import { useApiMutation } from '../../../shared/hooks';
-import { useAppNavigation } from '../../../shared/navigation';
-import {
-  Button,
-  formatCount,
-  ScrollBody,
-  Sheet,
-  Text,
-  useErrorToast,
-  useToast,
-} from '../../../shared/ui';
+import { Button, formatCount, ScrollBody, Sheet, Text } from '../../../shared/ui';
+import { useAccountStatus } from '../hooks/useAccountStatus';
 
 export function AccountStatusButton({
   user,
@@ -21,22 +12,8 @@ export function AccountStatusButton({
   user: User;
   projectCount: number;
 }): ReactElement {
-  const navigation = useAppNavigation();
-  const showToast = useToast();
-  const showError = useErrorToast();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { runAction, isPending } = useApiMutation({
-    sendRequest: (api, input: { isActive: boolean; shouldTransfer?: boolean }) =>
-      api.patch(`/users/${user.id}`, userSchema, { active: input.isActive }),
-    change: { entity: 'user', id: user.id },
-    onSuccess: (_user, { isActive, shouldTransfer }) => {
-      showToast(`${user.name} ${isActive ? 'can sign in again' : 'can no longer sign in'}`);
-      if (shouldTransfer) {
-        navigation.navigate('TransferProjects', { userId: user.id });
-      }
-    },
-    onError: showError,
-  });
+  const { runAction, isPending } = useAccountStatus(user);
 
   function disableAccount(shouldTransfer: boolean): Promise<void> {
     setIsConfirming(false);

@@ -1,8 +1,7 @@
-import { resetPasswordSchema, userSchema, type User } from '@kosmark/domain';
-import { useState, type ReactElement } from 'react';
-import { useApiMutation } from '../../../shared/hooks';
-import { Button, ScrollBody, Sheet, SubmitFooter, Text, useZodForm } from '../../../shared/ui';
-import { generatePassword } from '../application/generatePassword';
+import type { User } from '@kosmark/domain';
+import type { ReactElement } from 'react';
+import { Button, ScrollBody, Sheet, SubmitFooter, Text } from '../../../shared/ui';
+import { usePasswordReset } from '../hooks/usePasswordReset';
 import { CredentialsCard } from './CredentialsCard';
 import { TemporaryPasswordField } from './TemporaryPasswordField';
 
@@ -13,15 +12,7 @@ export function ResetPasswordSheet({
   user: User;
   onClose: () => void;
 }): ReactElement {
-  const [suggestedPassword] = useState(generatePassword);
-  const [issuedPassword, setIssuedPassword] = useState<string | null>(null);
-  const form = useZodForm(resetPasswordSchema, { password: suggestedPassword });
-  const mutation = useApiMutation({
-    sendRequest: (api, input: { password: string }) =>
-      api.post(`/users/${user.id}/password`, userSchema, input),
-    change: { entity: 'user', id: user.id },
-    onSuccess: (_user, { password }) => setIssuedPassword(password),
-  });
+  const { form, mutation, issuedPassword, submitForm } = usePasswordReset(user.id);
 
   if (issuedPassword) {
     return (
@@ -40,13 +31,7 @@ export function ResetPasswordSheet({
     <Sheet
       title={`Reset the password of ${user.name}?`}
       onClose={onClose}
-      footer={
-        <SubmitFooter
-          label="Set this password"
-          mutation={mutation}
-          onPress={form.handleSubmit(mutation.runAction)}
-        />
-      }
+      footer={<SubmitFooter label="Set this password" mutation={mutation} onPress={submitForm} />}
     >
       <ScrollBody>
         <Text color="secondary">This unlocks the account and signs it out on every phone.</Text>

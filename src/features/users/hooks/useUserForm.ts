@@ -1,8 +1,9 @@
-import { createUserSchema, hasErrorCode, userSchema, type User } from '@kosmark/domain';
+import { createUserSchema, hasErrorCode, type User } from '@kosmark/domain';
 import { useState } from 'react';
 import { useRecordMutation, type RecordMutation } from '../../../shared/hooks';
-import { getErrorMessage, useFormExit, useZodForm, type ZodForm } from '../../../shared/ui';
+import { setServerFieldError, useFormExit, useZodForm, type ZodForm } from '../../../shared/ui';
 import { generatePassword } from '../application/generatePassword';
+import { USER_COLLECTION } from '../infrastructure/usersApi';
 
 const userFormSchema = createUserSchema.omit({ id: true });
 
@@ -16,7 +17,7 @@ interface UserFormViewModel {
   mutation: RecordMutation<User>;
   /** A password is issued only with a new account. */
   isNewAccount: boolean;
-  /** Set once the account exists, for the administrator to hand over. */
+  /** Null until the server has created the account. */
   createdAccount: CreatedAccount | null;
   submitForm: () => void;
   closeForm: (toastMessage: string) => void;
@@ -34,9 +35,7 @@ export function useUserForm(users: User[], editedUser: User | undefined): UserFo
   const closeForm = useFormExit(form.formState.isDirty && !createdAccount);
 
   const mutation = useRecordMutation({
-    entity: 'user',
-    collectionUrl: '/users',
-    recordSchema: userSchema,
+    collection: USER_COLLECTION,
     editedRecord: editedUser,
     records: users,
     onSuccess: (user, { password }) =>
@@ -45,7 +44,7 @@ export function useUserForm(users: User[], editedUser: User | undefined): UserFo
         : closeForm('User saved'),
     onError: error => {
       if (hasErrorCode(error, 'duplicate_email')) {
-        form.setError('email', { message: getErrorMessage(error) }, { shouldFocus: true });
+        setServerFieldError(form, 'email', error);
       }
     },
   });

@@ -1,13 +1,6 @@
-import { userSchema, type User } from '@kosmark/domain';
-import { sortBy } from 'es-toolkit/array';
+import type { User } from '@kosmark/domain';
 import { useApiList, type ListState } from '../../../shared/hooks';
-import { createDivisionKey, type ApiQuery } from '../../../shared/infrastructure';
-
-const USERS_QUERY: ApiQuery<User[]> = {
-  queryKey: createDivisionKey('users'),
-  fetchData: async api =>
-    sortBy(await api.getAllPages('/users', userSchema), [user => user.name.toLowerCase()]),
-};
+import { USERS_QUERY } from '../infrastructure/usersApi';
 
 /** Every user, by name. Only an administrator may call it. */
 export function useUsers(): ListState<User> {

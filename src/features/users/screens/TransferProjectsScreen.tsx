@@ -1,4 +1,4 @@
-import { canBeAssigned, PROJECT_STATUS_LABELS } from '@kosmark/domain';
+import { PROJECT_STATUS_LABELS } from '@kosmark/domain';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -14,25 +14,22 @@ import {
   StackScreen,
   SubmitFooter,
 } from '../../../shared/ui';
-import { createOfficerOption } from '../components/createOfficerOption';
+import { createUserOption } from '../components/createUserOption';
 import { useProjectTransfer } from '../hooks/useProjectTransfer';
-import { useUsers } from '../hooks/useUsers';
 
 export function TransferProjectsScreen({ route }: ScreenProps<'TransferProjects'>): ReactElement {
-  const { userId } = route.params;
-  const users = useUsers().items;
   const {
     form,
     mutation,
+    officerName,
+    recipients,
     projects,
     selectedIds,
     isAllSelected,
     toggleProject,
-    toggleAll,
+    toggleAllProjects,
     submitForm,
-  } = useProjectTransfer(userId);
-  const officerName = users.find(user => user.id === userId)?.name ?? 'this officer';
-  const recipients = users.filter(user => user.id !== userId && canBeAssigned(user));
+  } = useProjectTransfer(route.params.userId);
   return (
     <StackScreen
       isForm
@@ -58,11 +55,14 @@ export function TransferProjectsScreen({ route }: ScreenProps<'TransferProjects'
               name="toUserId"
               label="Transfer to"
               placeholder="Choose an officer"
-              options={recipients.map(createOfficerOption)}
+              options={recipients.map(createUserOption)}
             />
             <SectionHeader
               title={`From ${officerName}`}
-              action={{ label: isAllSelected ? 'Select none' : 'Select all', onPress: toggleAll }}
+              action={{
+                label: isAllSelected ? 'Select none' : 'Select all',
+                onPress: toggleAllProjects,
+              }}
             />
           </View>
         }

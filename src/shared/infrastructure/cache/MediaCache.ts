@@ -7,7 +7,7 @@ import type { Session } from '../session/Session';
 
 const MAX_MEDIA_CACHE_BYTES = 200 * 1024 * 1024;
 
-/** How a JPEG, a PDF and an XLSX file begin. */
+/** The leading bytes of a JPEG, a PDF and an XLSX file. */
 const FILE_SIGNATURES = ['\xFF\xD8\xFF', PDF_SIGNATURE, 'PK'];
 
 export type MediaVariant = 'thumbnail' | 'original';
@@ -16,7 +16,7 @@ export type RemoteFile = Pick<Attachment, 'projectId' | 'remoteKey' | 'kind'>;
 export interface RemoteReport {
   url: string;
   format: ReportFormat;
-  /** Tells this report's file from those of other reports. */
+  /** Unique among reports; part of the cached file's name. */
   cacheName: string;
 }
 
@@ -47,7 +47,7 @@ function isThumbnail(file: FileEntry): boolean {
   return file.path.endsWith('.thumbnail.jpg');
 }
 
-/** Keeps downloaded files on disk, because `Image` cannot be trusted with an access token. */
+/** Downloads files to disk, so that `Image` needs no access token and works offline. */
 export class MediaCache {
   private readonly pendingFiles = new Map<string, Promise<string>>();
 

@@ -1,5 +1,5 @@
 import type { InjectionToken } from 'tsyringe';
 import type { DeviceAdapters } from '../../application/ports';
 
-/** A service that is a class needs no token, because the class is its own. */
+/** Only an interface needs a token. A class is its own injection token. */
 export const DEVICE_ADAPTERS: InjectionToken<DeviceAdapters> = Symbol('DeviceAdapters');

@@ -6,7 +6,7 @@ type ProjectTopic = 'updates' | 'comments' | 'finance' | 'documents' | 'hindranc
 export const DIVISION_TOPICS = ['review-queue', 'notifications', 'users', 'audit-log'] as const;
 type DivisionTopic = (typeof DIVISION_TOPICS)[number];
 
-/** `parameters` tell apart several queries of one topic. */
+/** `parameters` distinguish several queries of one topic. */
 export function createProjectKey(
   projectId: string,
   topic: ProjectTopic,

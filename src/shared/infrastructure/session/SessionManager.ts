@@ -54,7 +54,7 @@ export class SessionManager {
     this.startSession(storedSession, accessToken);
   }
 
-  /** Works offline: the token leaves the phone even if the server cannot revoke it. */
+  /** Works offline: the stored token is deleted even if the server cannot revoke it. */
   async signOut(): Promise<void> {
     const { session } = this.store.getState();
     if (session) {

@@ -23,7 +23,7 @@ interface Dependencies {
   sessionManager: SessionManager;
 }
 
-/** Decides what a change on the server means for the phone's caches. */
+/** Refetches or removes the cached data that a change on the server affects. */
 export class CacheUpdater {
   constructor(private readonly dependencies: Dependencies) {}
 

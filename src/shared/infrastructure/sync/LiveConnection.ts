@@ -1,5 +1,6 @@
 import { serverMessageSchema, type ClientMessage, type ServerMessage } from '@kosmark/domain';
 import { noop } from 'es-toolkit/function';
+import { clamp } from 'es-toolkit/math';
 import type { CancelTimer, DeviceAdapters, Socket, Unsubscribe } from '../../application/ports';
 import { parseJson } from '../api/responses';
 import type { Session } from '../session/Session';
@@ -93,10 +94,7 @@ export class LiveConnection {
   /** The first attempt after a working connection is immediate; later ones back off. */
   private scheduleReconnect(): void {
     const delayMs = this.reconnectDelayMs;
-    this.reconnectDelayMs = Math.min(
-      Math.max(2 * delayMs, MIN_RECONNECT_DELAY_MS),
-      MAX_RECONNECT_DELAY_MS,
-    );
+    this.reconnectDelayMs = clamp(2 * delayMs, MIN_RECONNECT_DELAY_MS, MAX_RECONNECT_DELAY_MS);
     this.closeSocket();
     this.replaceTimer(() => void this.reconnectSocket(), delayMs);
   }

@@ -14,7 +14,7 @@ export function formatLastSync(lastSyncTime: number | null, today: CalendarDate)
 }
 
 /** Returns null while synchronisation works. */
-export function describeSyncProblem(isOnline: boolean, hasFailed: boolean): string | null {
+export function describeSyncFailure(isOnline: boolean, hasFailed: boolean): string | null {
   if (!isOnline) {
     return 'Offline';
   }
@@ -26,8 +26,8 @@ export function SyncBanner(): ReactElement | null {
   const isOnline = useIsOnline();
   const { hasFailed, lastSyncTime } = useSync();
   const today = useToday();
-  const problem = describeSyncProblem(isOnline, hasFailed);
-  if (!problem) {
+  const failureText = describeSyncFailure(isOnline, hasFailed);
+  if (!failureText) {
     return null;
   }
   return (
@@ -35,7 +35,7 @@ export function SyncBanner(): ReactElement | null {
       <Notice
         tone="warning"
         icon={CloudOff}
-        message={`${problem} · ${formatLastSync(lastSyncTime, today)}`}
+        message={`${failureText} · ${formatLastSync(lastSyncTime, today)}`}
       />
     </View>
   );

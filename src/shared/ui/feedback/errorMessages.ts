@@ -29,7 +29,7 @@ const MESSAGES_BY_CODE: Record<ErrorCode, string> = {
   unavailable: 'The server is not available right now. Try again shortly.',
 };
 
-/** Words any thrown value for users. */
+/** Returns the user-facing message for any thrown value. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ConnectionError) {
     return 'The server could not be reached. Check your connection and try again.';

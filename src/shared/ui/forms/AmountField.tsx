@@ -10,7 +10,7 @@ export function formatTypedAmount(amount: Amount): string {
   return amount.replace(/\.00$/, '');
 }
 
-/** For a `typedAmountSchema` value. It echoes the amount in lakh or crore, which exposes a stray zero. */
+/** For a `typedAmountSchema` value. The hint repeats it in lakh or crore, to reveal an extra zero. */
 export function AmountField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,
 ): ReactElement {

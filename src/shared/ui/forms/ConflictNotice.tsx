@@ -2,7 +2,7 @@ import CopyCheck from 'lucide-react-native/icons/copy-check';
 import type { ReactElement } from 'react';
 import { Notice } from '../feedback/Notice';
 
-/** Shows the `conflictingRecord` of `useRecordMutation`, which `description` puts into words. */
+/** `description` summarises the `conflictingRecord` of `useRecordMutation`. */
 export function ConflictNotice({ description }: { description: string }): ReactElement {
   return (
     <Notice

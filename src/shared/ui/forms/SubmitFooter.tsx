@@ -1,6 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
-import { useIsOnline, type AsyncAction } from '../../hooks';
+import { useIsOnline, type ActionState } from '../../hooks';
 import { ErrorNotice } from '../feedback/ErrorNotice';
 import { Notice } from '../feedback/Notice';
 import { useIsKeyboardVisible } from '../layout/useIsKeyboardVisible';
@@ -21,9 +21,18 @@ export function WriteNotice({ error }: { error: unknown }): ReactElement {
   );
 }
 
+/** Points to invalid fields, because they can be scrolled out of view. */
+export function FieldErrorPrompt(): ReactElement {
+  return (
+    <Text size="label" weight="medium" color="danger" className="text-center">
+      Check the fields marked in red.
+    </Text>
+  );
+}
+
 interface SubmitFooterProps extends Action {
-  mutation: Pick<AsyncAction<never>, 'isPending' | 'error'>;
-  /** The form's errors. The footer points to them, because they can be scrolled out of view. */
+  mutation: ActionState;
+  /** The `formState.errors` of the form. */
   fieldErrors?: object;
 }
 
@@ -37,13 +46,7 @@ export function SubmitFooter({
   const hasFieldErrors = Object.keys(fieldErrors).length > 0;
   return (
     <>
-      {hasFieldErrors && isOnline ? (
-        <Text size="label" weight="medium" color="danger" className="text-center">
-          Check the fields marked in red.
-        </Text>
-      ) : (
-        <WriteNotice error={mutation.error} />
-      )}
+      {hasFieldErrors && isOnline ? <FieldErrorPrompt /> : <WriteNotice error={mutation.error} />}
       <Button {...action} isBusy={mutation.isPending} isDisabled={!isOnline} />
     </>
   );

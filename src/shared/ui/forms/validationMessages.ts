@@ -22,7 +22,7 @@ export const RULE_MESSAGES: Record<ValidationRule, string> = {
 
 const REQUIRED_MESSAGE = 'This is required.';
 
-/** Words a zod issue for users. A message that the schema itself sets takes precedence. */
+/** Returns the user-facing message for `issue`. A message set by the schema takes precedence. */
 export function getValidationMessage(issue: z.core.$ZodRawIssue): string {
   const { input } = issue;
   if (input === undefined || input === null || input === '') {

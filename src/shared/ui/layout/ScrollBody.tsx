@@ -24,7 +24,7 @@ export function ScrollBody({
   const viewportRef = useRef({ top: 0, height: 0 });
 
   // iOS does not scroll to the focused input when the keyboard shrinks the viewport.
-  function revealInput(input: HostInstance | null): void {
+  function scrollToInput(input: HostInstance | null): void {
     focusedInputRef.current = input;
     if (input && contentRef.current) {
       input.measureLayout(contentRef.current, (_left, top, _width, height) => {
@@ -44,7 +44,7 @@ export function ScrollBody({
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     viewportRef.current.height = nativeEvent.layout.height;
-    revealInput(focusedInputRef.current);
+    scrollToInput(focusedInputRef.current);
     handleResize();
   }
 
@@ -60,7 +60,7 @@ export function ScrollBody({
       }}
     >
       <View ref={contentRef} collapsable={false} className="gap-3 px-4 pb-6 pt-1">
-        <FocusedInputContext value={revealInput}>{children}</FocusedInputContext>
+        <FocusedInputContext value={scrollToInput}>{children}</FocusedInputContext>
       </View>
     </ScrollView>
   );

@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SyncBanner } from '../feedback/SyncBanner';
 import { Text } from '../primitives/Text';
 
-/** The bell and the avatar. The tab navigator supplies them, because they belong to features. */
+/** The Notifications and Profile buttons. They belong to features, so the navigator supplies them. */
 export const TabHeaderActionsContext = createContext<ReactNode>(null);
 
 export function TabScreen({

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Divider } from '../primitives/Card';
 
-/** One slice of a card. Consecutive rows look like a `RowGroup`, and a list can virtualise them. */
+/** One row of a card. Consecutive rows look like a `RowGroup`, and a list can virtualise them. */
 export function GroupedRow({
   index,
   rowCount,

@@ -5,14 +5,18 @@ import { useTheme } from '../theme/ThemeProvider';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
-const FILLED = 'min-h-[52px] rounded-[14px] px-4 py-2';
-const OUTLINED = 'min-h-12 rounded-[14px] border border-border bg-card px-3 py-2';
+const FILLED_CLASSES = 'min-h-[52px] rounded-[14px] px-4 py-2';
+const OUTLINED_CLASSES = 'min-h-12 rounded-[14px] border border-border bg-card px-3 py-2';
 
 const VARIANTS = {
-  primary: { className: `${FILLED} bg-primary`, color: 'on-primary', size: 'title' },
-  destructive: { className: `${FILLED} bg-destructive`, color: 'on-primary', size: 'title' },
-  outline: { className: OUTLINED, color: 'foreground', size: 'body' },
-  'outline-danger': { className: OUTLINED, color: 'danger', size: 'body' },
+  primary: { className: `${FILLED_CLASSES} bg-primary`, color: 'on-primary', size: 'title' },
+  destructive: {
+    className: `${FILLED_CLASSES} bg-destructive`,
+    color: 'on-primary',
+    size: 'title',
+  },
+  outline: { className: OUTLINED_CLASSES, color: 'foreground', size: 'body' },
+  'outline-danger': { className: OUTLINED_CLASSES, color: 'danger', size: 'body' },
   link: { className: 'min-h-12 min-w-12', color: 'info', size: 'detail' },
 } as const;
 

@@ -9,13 +9,13 @@ import { Sheet } from './Sheet';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 8;
 
-interface Options<Value extends string> {
+interface OptionSourceProps<Value extends string> {
   options: Option<Value>[];
   /** Defaults to true for a long list. */
   isSearchable?: boolean;
 }
 
-interface OptionListProps<Value extends string> extends Options<Value> {
+interface OptionListProps<Value extends string> extends OptionSourceProps<Value> {
   role: 'radio' | 'checkbox';
   selectedValues: (Value | null)[];
   onPress: (value: Value) => void;
@@ -61,7 +61,7 @@ function OptionList<Value extends string>({
   );
 }
 
-interface OptionSheetProps<Value extends string> extends Options<Value> {
+interface OptionSheetProps<Value extends string> extends OptionSourceProps<Value> {
   title: string;
   onClose: () => void;
 }

@@ -1,7 +1,7 @@
 import { ROLE_LABELS, type User } from '@kosmark/domain';
 import { Avatar, type Option } from '../../../shared/ui';
 
-export function createOfficerOption({ id, name, role, active }: User): Option<string> {
+export function createUserOption({ id, name, role, active }: User): Option<string> {
   return {
     value: id,
     label: name,

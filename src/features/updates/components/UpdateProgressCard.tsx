@@ -5,11 +5,11 @@ import {
   type CalendarDate,
   type ProgressUpdate,
 } from '@kosmark/domain';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useToday } from '../../../shared/hooks';
-import { Avatar, Card, Divider, Icon, ProgressBar, Text } from '../../../shared/ui';
+import { Avatar, Card, Divider, ProgressBar, Text } from '../../../shared/ui';
+import { ProgressChange } from './ProgressChange';
 import type { UpdateProps } from './UpdateGuard';
 
 function formatUpdateTimes(update: ProgressUpdate, today: CalendarDate): string {
@@ -24,41 +24,12 @@ function formatUpdateTimes(update: ProgressUpdate, today: CalendarDate): string 
   return `Captured ${formatRelativeDateTime(capturedAt, today)} · received ${receivedText}`;
 }
 
-/** `40% → 46%`, or `46%` alone when `previousPct` is null. */
-export function ProgressChange({
-  previousPct,
-  pct,
-}: {
-  previousPct: number | null;
-  pct: number;
-}): ReactElement {
-  return (
-    <View
-      accessible
-      aria-label={previousPct === null ? `${pct}%` : `From ${previousPct}% to ${pct}%`}
-      className="flex-row items-center gap-1.5"
-    >
-      {previousPct !== null && (
-        <>
-          <Text weight="semibold" color="secondary">
-            {previousPct}%
-          </Text>
-          <Icon icon={ArrowRight} size={15} />
-        </>
-      )}
-      <Text size="title" weight="bold" color={pct < (previousPct ?? 0) ? 'danger' : 'foreground'}>
-        {pct}%
-      </Text>
-    </View>
-  );
-}
-
 function ProgressMarker({ pct }: { pct: number }): ReactElement {
   const markerStyle: ViewStyle = { left: `${pct}%` };
   return <View className="absolute -inset-y-0.5 -ml-px w-0.5 bg-foreground" style={markerStyle} />;
 }
 
-export function ProgressCard({ project, update }: UpdateProps): ReactElement {
+export function UpdateProgressCard({ project, update }: UpdateProps): ReactElement {
   const today = useToday();
   const previousPct =
     update.state === 'submitted' ? project.physicalPct : update.previousPhysicalPct;

@@ -35,7 +35,7 @@ function Figure({ label, value, dotClassName }: FigureProps): ReactElement {
   );
 }
 
-function ChartPlaceholder({ history }: Pick<ProgressCardProps, 'history'>): ReactElement {
+function ChartPlaceholder({ history }: Pick<ProjectProgressCardProps, 'history'>): ReactElement {
   const isOnline = useIsOnline();
   if (history.status === 'loading') {
     return <SkeletonList count={1} item={<Skeleton className="h-[140px]" />} />;
@@ -56,12 +56,12 @@ function ChartPlaceholder({ history }: Pick<ProgressCardProps, 'history'>): Reac
   );
 }
 
-interface ProgressCardProps {
+interface ProjectProgressCardProps {
   project: Project;
   history: QueryState<ProgressHistory>;
 }
 
-export function ProgressCard({ project, history }: ProgressCardProps): ReactElement {
+export function ProjectProgressCard({ project, history }: ProjectProgressCardProps): ReactElement {
   const plannedPct = calculatePlannedPct(project, useToday());
   return (
     <Card className="gap-3">

@@ -3,7 +3,7 @@ import type { ListState } from '../../../shared/hooks';
 import { useProjects } from '../../projects';
 
 /** The user's projects that can be transferred. A closed project is read-only. */
-export function useOpenProjects(userId: string): ListState<Project> {
+export function useTransferableProjects(userId: string): ListState<Project> {
   const projects = useProjects();
   return {
     ...projects,
