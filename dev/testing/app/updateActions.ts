@@ -1,7 +1,7 @@
-import type { Page, ProgressUpdate } from '@kosmark/domain';
+import type { ProgressUpdate } from '@kosmark/domain';
 import { screen, waitFor } from '@testing-library/react-native';
+import { listItems } from '../server/recordReaders';
 import type { TestUser } from '../server/startTestServer';
-import { requireSuccess } from '../server/TestClient';
 import { enterText, pressButton } from './screenActions';
 
 export const TEST_REMARKS = 'Sub-base laid up to chainage 2+400.';
@@ -20,9 +20,8 @@ export async function fillUpdateForm(): Promise<void> {
   await addPhoto();
 }
 
-export async function listSubmittedUpdates(user: TestUser): Promise<ProgressUpdate[]> {
-  const page = await requireSuccess(user.api.get<Page<ProgressUpdate>>('/updates?state=submitted'));
-  return page.items;
+export function listSubmittedUpdates(user: TestUser): Promise<ProgressUpdate[]> {
+  return listItems(user, '/updates?state=submitted');
 }
 
 /** Waits until exactly one update awaits review. */

@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { Field, Notice } from '../../../shared/ui';
 import type { DraftAttachments } from '../hooks/useDraftAttachments';
 import { PhotoPreviewSheet } from './PhotoPreviewSheet';
-import { PendingPhotoTile, PhotoTile, SourceTile } from './PhotoTiles';
+import { PendingPhotoTile, DraftPhotoTile, SourceTile } from './PhotoTiles';
 
 interface PhotoFieldProps {
   projectId: string;
@@ -37,7 +37,7 @@ export function PhotoField({ projectId, attachments, hasError }: PhotoFieldProps
           {...sourceProps}
         />
         {photos.map((photo, index) => (
-          <PhotoTile
+          <DraftPhotoTile
             key={photo.id}
             projectId={projectId}
             photo={photo}

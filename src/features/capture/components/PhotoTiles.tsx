@@ -52,7 +52,7 @@ export function SourceTile({
   );
 }
 
-interface PhotoTileProps {
+interface DraftPhotoTileProps {
   projectId: string;
   photo: OutboxAttachment;
   /** Starts at 1. */
@@ -61,13 +61,13 @@ interface PhotoTileProps {
   onRemove: () => unknown;
 }
 
-export function PhotoTile({
+export function DraftPhotoTile({
   projectId,
   photo,
   photoNumber,
   onOpen,
   onRemove,
-}: PhotoTileProps): ReactElement {
+}: DraftPhotoTileProps): ReactElement {
   const isFromGallery = photo.source === 'gallery';
   return (
     <GridCell>

@@ -10,7 +10,7 @@ import { useUpdateForm, type ProjectRefusal } from '../hooks/useUpdateForm';
 import { DocumentField } from './DocumentField';
 import { LocationCard } from './LocationCard';
 import { PhotoField } from './PhotoField';
-import { ProgressCard } from './ProgressCard';
+import { PercentageCard } from './PercentageCard';
 
 const REFUSAL_MESSAGES: Record<ProjectRefusal, string> = {
   closed: 'This project has been closed. Your update stays on this phone until it is reopened.',
@@ -73,7 +73,7 @@ export function UpdateForm({ getInitialDraft }: UpdateFormProps): ReactElement {
           />
         ) : null}
         <LocationCard editor={viewModel.editor} />
-        <ProgressCard form={form} project={project} physicalPct={draft.physicalPct} />
+        <PercentageCard form={form} project={project} physicalPct={draft.physicalPct} />
         <PhotoField
           projectId={draft.projectId}
           attachments={attachments}

@@ -194,7 +194,7 @@ describe('DraftEditor', () => {
   test('does not recreate a submitted update on a late change', async () => {
     await addPhoto('camera');
     await editor.queueUpdate({ physicalPct: 40, remarks: 'Sub-base laid.' });
-    await outbox.removeSubmitted(editor.getDraft().id);
+    await outbox.removeSubmittedRecord(editor.getDraft().id);
 
     await editor.editDraft({ remarks: 'Late keystroke' });
 

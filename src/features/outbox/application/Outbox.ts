@@ -94,11 +94,11 @@ export class Outbox {
     );
   }
 
-  removeSubmitted(id: string): Promise<void> {
+  removeSubmittedRecord(id: string): Promise<void> {
     return this.runTransition(id, 'queued', record => this.removeRecord(record));
   }
 
-  requeueRejected(id: string): Promise<void> {
+  requeueRejectedRecord(id: string): Promise<void> {
     return this.runTransition(id, 'failed', record =>
       this.writeRecord({ ...record, state: 'queued', rejection: null }),
     );

@@ -71,7 +71,7 @@ export class OutboxSender {
   /** The user's Retry, which also applies to a rejected record. */
   async retryRecord(id: string): Promise<void> {
     this.retrySchedule.resetBackoffs([id]);
-    await this.dependencies.outbox.requeueRejected(id);
+    await this.dependencies.outbox.requeueRejectedRecord(id);
   }
 
   private canSend(): boolean {
@@ -130,7 +130,7 @@ export class OutboxSender {
       await outbox.markRejected(id, rejection);
       return;
     }
-    await outbox.removeSubmitted(id);
+    await outbox.removeSubmittedRecord(id);
     void synchronizer.applyChanges([
       { entity: 'update', id: updateId, projectId },
       { entity: 'project', id: projectId, projectId },

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCurrentTime, useIsOnline } from '../../../shared/hooks';
 import { Icon, ProgressBar, Text } from '../../../shared/ui';
-import { describeStatus } from '../application/describeStatus';
+import { describeOutboxStatus } from '../application/describeOutboxStatus';
 import type { OutboxItem } from '../application/outboxItem';
 
 /** One sentence on what happens to `item` next, with its upload progress or a live countdown. */
@@ -24,7 +24,7 @@ export function OutboxStatus({ item }: { item: OutboxItem }): ReactElement {
           color={state === 'failed' ? 'foreground' : 'secondary'}
           className="flex-1"
         >
-          {describeStatus(item, isOnline, currentTime)}
+          {describeOutboxStatus(item, isOnline, currentTime)}
         </Text>
       </View>
     </View>

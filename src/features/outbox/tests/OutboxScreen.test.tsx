@@ -4,6 +4,7 @@ import { queueTestUpdate } from '../../../../dev/testing/app/queueTestUpdate';
 import { renderApp } from '../../../../dev/testing/app/renderApp';
 import { pressButton, pressTab } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
+import { editTestProject } from '../../../../dev/testing/server/projectBuilders';
 import { Outbox } from '../application/Outbox';
 
 async function openOutbox() {
@@ -18,7 +19,7 @@ async function openOutbox() {
 
 async function openRejectedUpdate() {
   const app = await openOutbox();
-  await app.admin.api.patch(`/projects/${app.project.id}`, { assignedOfficerIds: [] });
+  await editTestProject(app.admin, app.project, { assignedOfficerIds: [] });
   await app.queueUpdate();
   await screen.findByText('Failed');
   return app;

@@ -2,7 +2,7 @@ import { ApiError } from '@kosmark/domain';
 import { InMemoryFileSystem } from '../../../../dev/adapters/InMemoryFileSystem';
 import { convertToDraft } from '../application/convertToDraft';
 import { findRejection } from '../application/deliverRecord';
-import { describeStatus } from '../application/describeStatus';
+import { describeOutboxStatus } from '../application/describeOutboxStatus';
 import { createOutboxItem } from '../application/outboxItem';
 import { parseRow, serializeRecord } from '../application/outboxRecord';
 import { OutboxFiles } from '../infrastructure/OutboxFiles';
@@ -68,7 +68,7 @@ describe('convertToDraft', () => {
   });
 });
 
-describe('describeStatus', () => {
+describe('describeOutboxStatus', () => {
   const queuedRecord = { ...record, state: 'queued', rejection: null };
 
   test.each([
@@ -80,13 +80,13 @@ describe('describeStatus', () => {
     const backoff = { failureCount: 2, status: 'waiting', startTime: 1_000_000, delayMs: 120_000 };
     const item = createOutboxItem(queuedRecord, undefined, backoff);
 
-    expect(describeStatus(item, true, currentTime)).toBe(expected);
+    expect(describeOutboxStatus(item, true, currentTime)).toBe(expected);
   });
 
   test('gives the file number and the sizes during an upload', () => {
     const progress = { fileNumber: 2, sentBytes: 1_153_434, totalBytes: 1_887_437 };
     const item = createOutboxItem(queuedRecord, progress, undefined);
 
-    expect(describeStatus(item, true, 0)).toBe('File 2 of 2 · 1.1 MB of 1.8 MB');
+    expect(describeOutboxStatus(item, true, 0)).toBe('File 2 of 2 · 1.1 MB of 1.8 MB');
   });
 });

@@ -1,5 +1,6 @@
 import { createSamplePdf } from '../../../../dev/adapters/sampleFiles';
 import { waitForSubmittedUpdate } from '../../../../dev/testing/app/updateActions';
+import { editTestProject } from '../../../../dev/testing/server/projectBuilders';
 import { closeTestProject } from '../../../../dev/testing/server/updateBuilders';
 import { createPhotos, startOutboxTest, type OutboxTest } from './startOutboxTest';
 
@@ -11,7 +12,7 @@ beforeEach(async () => {
 });
 
 function assignOfficers(assignedOfficerIds: string[]) {
-  return app.admin.api.patch(`/projects/${app.project.id}`, { assignedOfficerIds });
+  return editTestProject(app.admin, app.project, { assignedOfficerIds });
 }
 
 function reconnectUntilRejected() {

@@ -23,14 +23,14 @@ const INPUT_WIDTH_DP = 48;
 
 const styles = StyleSheet.create({ slider: { height: 48 } });
 
-interface ProgressCardProps {
+interface PercentageCardProps {
   form: DraftForm;
   project: Project | undefined;
   /** Null while the field holds no valid percentage. */
   physicalPct: number | null;
 }
 
-export function ProgressCard({ form, project, physicalPct }: ProgressCardProps): ReactElement {
+export function PercentageCard({ form, project, physicalPct }: PercentageCardProps): ReactElement {
   const { colors, colorScheme } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { field, fieldState } = useController({ control: form.control, name: 'physicalPct' });

@@ -29,7 +29,11 @@ function formatCountdown(durationMs: number): string {
   return seconds === 0 ? `${minutes} min` : `${minutes} min ${seconds} s`;
 }
 
-export function describeStatus(item: OutboxItem, isOnline: boolean, currentTime: number): string {
+export function describeOutboxStatus(
+  item: OutboxItem,
+  isOnline: boolean,
+  currentTime: number,
+): string {
   const { state, rejection, progress, backoff, attachments } = item;
   if (state === 'draft') {
     return 'Not sent yet. Finish and save it.';
