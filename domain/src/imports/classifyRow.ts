@@ -1,4 +1,4 @@
-import type { Table } from './header';
+import type { SheetTable } from './header';
 import type { ColumnMapping } from './importSettings';
 import type { RowCause } from './importSummary';
 import { getCell, getCellExcerpt, listFilledTexts, type SheetRow } from './sheet';
@@ -8,7 +8,7 @@ const TOTAL_WORD = /\b(sub)?totals?\b|(^| )(एकूण|कुल|योग)( |
 const TOTAL_LABEL = /^(grand |sub[- ]?)total\b|^total( ?[:(–-]| of | for )|(^| )(total|एकूण):?$/i;
 const FIGURES = /^[\d., -]+$/;
 
-function isRepeatedHeader(texts: string[], { headerRows }: Table): boolean {
+function isRepeatedHeader(texts: string[], { headerRows }: SheetTable): boolean {
   return headerRows.some(row => listFilledTexts(row).join() === texts.join());
 }
 
@@ -35,7 +35,7 @@ function isSubtotal(row: SheetRow, texts: string[], columns: ColumnMapping): boo
 /** Returns why `row` describes no project, or null when it does. */
 export function findIgnoreCause(
   row: SheetRow,
-  table: Table,
+  table: SheetTable,
   columns: ColumnMapping,
 ): RowCause | null {
   const texts = listFilledTexts(row);

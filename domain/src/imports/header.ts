@@ -5,7 +5,7 @@ import { getCellExcerpt, listFilledTexts, type Cell, type SheetRow } from './she
 import { suggestColumns } from './suggestColumns';
 
 /** The rows of a sheet, split at its header. */
-export interface Table {
+export interface SheetTable {
   titleRows: SheetRow[];
   headerRows: SheetRow[];
   bodyRows: SheetRow[];
@@ -35,7 +35,7 @@ function joinTitles(upperCells: Cell[] = [], lowerCells: Cell[] = []): string[] 
 export function splitTable(
   rows: SheetRow[],
   { headerRowNumber, headerRowCount }: HeaderRange,
-): Table {
+): SheetTable {
   const bodyRowNumber = headerRowNumber + headerRowCount;
   const headerRows = rows.filter(
     ({ rowNumber }) => rowNumber >= headerRowNumber && rowNumber < bodyRowNumber,

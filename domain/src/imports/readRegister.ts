@@ -3,7 +3,7 @@ import { findIgnoreCause } from './classifyRow';
 import { CodeAllocator } from './CodeAllocator';
 import { isMonthFirstDate } from './dateCells';
 import { createFileRefusal } from './fileRefusals';
-import { splitTable, type Table } from './header';
+import { splitTable, type SheetTable } from './header';
 import type { ImportSettings } from './importSettings';
 import type { OmittedRow, RowCause } from './importSummary';
 import { readProjectRow, type RegisterRow, type SheetContext } from './readProjectRow';
@@ -18,7 +18,7 @@ import { suggestPercentageScale } from './suggestUnits';
 import { createGroupNameParser } from './textCells';
 
 /** An unquoted delimiter makes a CSV row longer than the others, even if its last cells are blank. */
-function createExtraCellCheck({ titles, bodyRows }: Table): SheetContext['hasExtraCells'] {
+function createExtraCellCheck({ titles, bodyRows }: SheetTable): SheetContext['hasExtraCells'] {
   const rowsByLength = Object.values(groupBy(bodyRows, row => row.cells.length));
   const modalLength = maxBy(rowsByLength, rows => rows.length)?.[0]?.cells.length ?? 0;
   const maxLength = Math.max(titles.length, modalLength);
@@ -26,7 +26,7 @@ function createExtraCellCheck({ titles, bodyRows }: Table): SheetContext['hasExt
     cells.length > maxLength || cells.slice(titles.length).some(cell => cell !== '');
 }
 
-function createSheetContext(table: Table, settings: ImportSettings): SheetContext {
+function createSheetContext(table: SheetTable, settings: ImportSettings): SheetContext {
   const { columns, repeatedCodePolicy } = settings;
   const codeCells = table.bodyRows.map(row => getCell(row, columns.code));
   const monthFirstRow = table.bodyRows.find(row =>

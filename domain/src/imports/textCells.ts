@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit/function';
-import type { OptionalCoordinates } from '../geography/coordinates';
+import type { Coordinates, OptionalCoordinates } from '../geography/coordinates';
 import { parseTypedCoordinates } from '../geography/typedCoordinates';
 import { workTypeSchema, type WorkType } from '../projects/project';
 import { projectFieldsSchema } from '../projects/projectInputs';
@@ -14,6 +14,8 @@ const LOST_CHARACTERS = /\?{3}|\uFFFD/;
 const SCIENTIFIC_NOTATION = /^\d(\.\d+)?e\+\d+$/i;
 /** A spreadsheet keeps 15 significant digits and drops trailing decimal zeros. */
 const EXACT_INTEGER = /^\d{1,15}$/;
+
+const INDIA_BOUNDS = { south: 6, north: 38, west: 68, east: 98 };
 
 const WORK_TYPE_PATTERNS: Record<WorkType, RegExp> = {
   road: /\b(road|highway)s?\b|रस्त|सड़क/i,
@@ -56,6 +58,11 @@ export function parseWorkTypeCell(cell: Cell): CellResult<WorkType> {
   return workType && !otherType ? { value: workType } : { cause: 'work_type_unknown' };
 }
 
+function isInIndia({ lat, lng }: Coordinates): boolean {
+  const { south, north, west, east } = INDIA_BOUNDS;
+  return lat >= south && lat <= north && lng >= west && lng <= east;
+}
+
 /** Blanks and zeros mean no location. A point outside India indicates swapped columns. */
 export function parseLocationCells(latCell: Cell, lngCell: Cell): CellResult<OptionalCoordinates> {
   if (Number(latCell) === 0 && Number(lngCell) === 0) {
@@ -63,7 +70,5 @@ export function parseLocationCells(latCell: Cell, lngCell: Cell): CellResult<Opt
   }
   const texts = [latCell, lngCell].map(cell => getCellExcerpt(cell).replace(/ /g, ''));
   const point = texts.includes('') ? null : parseTypedCoordinates(texts.join(' '));
-  return point && point.lat >= 6 && point.lat <= 38 && point.lng >= 68 && point.lng <= 98
-    ? { value: point }
-    : { cause: 'location_invalid' };
+  return point && isInIndia(point) ? { value: point } : { cause: 'location_invalid' };
 }

@@ -12,7 +12,7 @@ import {
   type CalendarDate,
   type HeaderRange,
   type SheetOutline,
-  type Table,
+  type SheetTable,
 } from '@kosmark/domain';
 import { mapValues, pickBy } from 'es-toolkit/object';
 import { z } from 'zod';
@@ -60,7 +60,7 @@ export function suggestHeader(sheets: SheetOutline[], sheetIndex: number): Heade
 }
 
 /** Keeps only the body rows that describe projects, so that their cells can serve as examples. */
-export function getSampleTable(sheets: SheetOutline[], header: HeaderSelection): Table {
+export function getSampleTable(sheets: SheetOutline[], header: HeaderSelection): SheetTable {
   const table = splitTable(sheets[header.sheetIndex]?.leadingRows ?? [], header);
   return { ...table, bodyRows: table.bodyRows.filter(row => !findIgnoreCause(row, table, {})) };
 }

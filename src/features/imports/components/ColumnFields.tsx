@@ -9,7 +9,7 @@ import {
   type ImportAmountField,
   type ImportField,
   type PercentageScale,
-  type Table,
+  type SheetTable,
 } from '@kosmark/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -28,7 +28,7 @@ const DEPENDENT_FIELD_CLASSES = 'ml-1 border-l-2 border-border pl-3';
 
 interface ColumnFieldProps<Name extends ImportField> {
   form: ImportForm;
-  table: Table;
+  table: SheetTable;
   field: Name;
 }
 
@@ -38,11 +38,11 @@ function useColumnIndex(form: ImportForm, field: ImportField): number | null {
   return text ? Number(text) : null;
 }
 
-function findSample({ bodyRows }: Table, columnIndex: number): string | undefined {
+function findSample({ bodyRows }: SheetTable, columnIndex: number): string | undefined {
   return bodyRows.map(row => getCellExcerpt(getCell(row, columnIndex))).find(Boolean);
 }
 
-function describeUnit(table: Table, columnIndex: number, unit: AmountUnit): string {
+function describeUnit(table: SheetTable, columnIndex: number, unit: AmountUnit): string {
   const sample = findSample(table, columnIndex) ?? '';
   const amount = parseAmountCell(sample, unit);
   const example = 'value' in amount ? `${sample} is read as ${formatRupees(amount.value)}.` : '';

@@ -10,6 +10,7 @@ import {
   type RowOutcome,
   type SampleRow,
 } from '@kosmark/domain';
+import { compact } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, Chip, Notice, ProgressPair, Text } from '../../../shared/ui';
@@ -58,7 +59,7 @@ export function SampleRowCard({ row }: { row: SampleRow }): ReactElement {
       <RowHeading {...row} outcome="imported" amount={row.sanctionedCost} />
       <View>
         <Text size="label" color="secondary">
-          {facts.filter(Boolean).join(' · ')}
+          {compact(facts).join(' · ')}
         </Text>
         <Text size="label" color="secondary">
           {formatDate(row.startDate)} to {formatDate(row.targetDate)}

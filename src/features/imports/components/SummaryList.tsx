@@ -14,7 +14,7 @@ import { FilterBar, FilterChip, formatCount, Notice, Text } from '../../../share
 import { FIELD_LABELS } from '../application/importMessages';
 import { OUTCOME_STYLES } from './outcomeStyles';
 import { OmittedRowCard, SampleRowCard } from './RowCards';
-import { TotalsCard } from './TotalsCard';
+import { ImportTotalsCard } from './ImportTotalsCard';
 
 type ListedRow = SampleRow | OmittedRow;
 
@@ -59,7 +59,7 @@ export function SummaryList({ summary, heading }: SummaryListProps): ReactElemen
     <>
       <View className="gap-3 px-4 pt-1">
         {heading}
-        <TotalsCard summary={summary} />
+        <ImportTotalsCard summary={summary} />
         <AppliedDefaultsNotice summary={summary} />
       </View>
       <FilterBar>

@@ -1,4 +1,4 @@
-import type { ImportSettings, ImportSummary, Table } from '@kosmark/domain';
+import type { ImportSettings, ImportSummary, SheetTable } from '@kosmark/domain';
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -20,7 +20,7 @@ import {
   type HeaderSelection,
   type ImportForm,
 } from '../application/importForm';
-import { sendRegister, type Register } from '../infrastructure/importsApi';
+import { commitImport, previewImport, type Register } from '../infrastructure/importsApi';
 
 type Step =
   | { name: 'header' | 'columns' | 'defaults' }
@@ -38,7 +38,7 @@ export interface ImportWizardViewModel {
   form: ImportForm;
   header: HeaderSelection;
   /** Holds only the leading rows of the sheet. */
-  table: Table;
+  table: SheetTable;
   selectHeader: (header: HeaderSelection) => void;
   confirmHeader: () => void;
   confirmColumns: () => Promise<void>;
@@ -74,12 +74,12 @@ export function useImportWizard(register: Register): ImportWizardViewModel {
   useDiscardConfirmation(form.formState.isDirty && step.name === 'header');
 
   const previewRequest = useAsyncAction(async (settings: ImportSettings) => {
-    const summary = await sendRegister(api, '/imports/preview', register, settings);
+    const summary = await previewImport(api, register, settings);
     setStep({ name: 'preview', settings, summary });
   });
 
   async function importRegister(settings: ImportSettings): Promise<void> {
-    const summary = await sendRegister(api, '/imports', register, settings);
+    const summary = await commitImport(api, register, settings);
     setStep({ name: 'result', settings, summary });
     void runFullSync();
   }

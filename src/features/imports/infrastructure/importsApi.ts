@@ -19,9 +19,9 @@ export async function loadRegister(api: ApiClient, file: PickedDocument): Promis
   return { ...file, ...(await api.uploadFile('/imports/outline', fileOutlineSchema, upload)) };
 }
 
-export function sendRegister(
+function sendRegister(
   api: ApiClient,
-  url: '/imports/preview' | '/imports',
+  url: string,
   { path, fileName }: PickedDocument,
   settings: ImportSettings,
 ): Promise<ImportSummary> {
@@ -30,4 +30,20 @@ export function sendRegister(
     mime: MIME,
     fields: { fileName: fileName.slice(-MAX_FILE_NAME_LENGTH), settings: JSON.stringify(settings) },
   });
+}
+
+export function previewImport(
+  api: ApiClient,
+  file: PickedDocument,
+  settings: ImportSettings,
+): Promise<ImportSummary> {
+  return sendRegister(api, '/imports/preview', file, settings);
+}
+
+export function commitImport(
+  api: ApiClient,
+  file: PickedDocument,
+  settings: ImportSettings,
+): Promise<ImportSummary> {
+  return sendRegister(api, '/imports', file, settings);
 }

@@ -26,7 +26,7 @@ export interface ImportedProject extends ImportedValues {
   id: string;
 }
 
-export function buildProject(
+export function buildImportedProject(
   project: ImportedProject,
   { asOfDate, now }: ImportOrigin,
 ): NewProject {

@@ -9,7 +9,7 @@ import { v7 as createTimeOrderedId } from 'uuid';
 import type { RequestContext } from '../../../Context';
 import {
   buildOpeningRecords,
-  buildProject,
+  buildImportedProject,
   type ImportedProject,
   type ImportOrigin,
 } from './buildRecords';
@@ -33,7 +33,7 @@ async function saveBatch(
   projects: ImportedProject[],
   origin: ImportOrigin,
 ): Promise<ImportedProject[]> {
-  const newProjects = projects.map(project => buildProject(project, origin));
+  const newProjects = projects.map(project => buildImportedProject(project, origin));
   const insertedIds = new Set(await store.insertNewProjects(newProjects));
   const insertedProjects = projects.filter(project => insertedIds.has(project.id));
   await store.insertOpeningRecords(buildOpeningRecords(insertedProjects, origin));

@@ -12,7 +12,7 @@ import { OUTCOME_STYLES } from './outcomeStyles';
 
 const COSTED_OUTCOMES = rowOutcomeSchema.exclude(['ignored']).options;
 
-export function TotalsCard({ summary }: { summary: ImportSummary }): ReactElement {
+export function ImportTotalsCard({ summary }: { summary: ImportSummary }): ReactElement {
   const { totals, spentAmount, omittedRows } = summary;
   const outcomes = COSTED_OUTCOMES.filter(outcome => totals[outcome].rowCount > 0);
   const uncostedRowCount = omittedRows.filter(
