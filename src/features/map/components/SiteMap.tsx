@@ -9,7 +9,7 @@ import { calculateProjectBounds, getSiteCircle } from '../application/mapBounds'
 import { useMapTiles } from '../hooks/useMapTiles';
 import { useSiteCamera } from '../hooks/useSiteCamera';
 import { MapCanvas } from './MapCanvas';
-import { MapRetryNote } from './MapRetryNote';
+import { MapFailureNotice } from './MapFailureNotice';
 
 interface SiteMapProps {
   site: Site & Pick<Project, 'status' | 'workType'>;
@@ -65,7 +65,7 @@ export function SiteMap({
         onMapPress={handleMapPress}
       />
       <View className="m-2">
-        <MapRetryNote tiles={tiles} />
+        <MapFailureNotice tiles={tiles} />
       </View>
     </View>
   );

@@ -7,7 +7,7 @@ import { SyncBanner } from '../../../shared/ui';
 import { ProjectFilters } from '../../projects';
 import { MapCanvas } from '../components/MapCanvas';
 import { MapPanel } from '../components/MapPanel';
-import { MapRetryNote } from '../components/MapRetryNote';
+import { MapFailureNotice } from '../components/MapFailureNotice';
 import { NearMeButton } from '../components/NearMeButton';
 import { useMapTiles } from '../hooks/useMapTiles';
 import { useProjectMap } from '../hooks/useProjectMap';
@@ -53,7 +53,7 @@ export function MapScreen({ route }: BottomTabScreenProps<TabParams, 'Map'>): Re
         </View>
         {!tiles.failure && <SyncBanner />}
         <View className="px-4">
-          <MapRetryNote tiles={tiles} />
+          <MapFailureNotice tiles={tiles} />
         </View>
       </View>
       <View pointerEvents="box-none" className="shrink gap-3 px-4 pt-2">

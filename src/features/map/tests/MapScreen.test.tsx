@@ -11,7 +11,7 @@ import { startAppDivision, type AppDivision } from '../../../../dev/testing/app/
 import { createTestProject } from '../../../../dev/testing/server/projectBuilders';
 
 const ROAD_PIN = 'RD/2026/014, Not started';
-const RETRY_NOTE = 'The map could not load';
+const FAILURE_NOTICE = 'The map could not load';
 
 let division: AppDivision;
 
@@ -192,19 +192,19 @@ describe('Near me', () => {
   });
 });
 
-describe('the retry note', () => {
+describe('the failure notice', () => {
   test('appears when no tiles load within 15 seconds', async () => {
     const { device } = await openMap({ mapCondition: 'tiles_failing' });
 
     device.clock.advanceTime(15_000);
 
-    expect(await screen.findByText(RETRY_NOTE)).toBeVisible();
+    expect(await screen.findByText(FAILURE_NOTICE)).toBeVisible();
   });
 
   test('appears when the build has no map key', async () => {
     await openMap({ mapCondition: 'key_missing' });
 
-    expect(screen.getByText(RETRY_NOTE)).toBeVisible();
+    expect(screen.getByText(FAILURE_NOTICE)).toBeVisible();
   });
 
   test('appears when the device goes offline', async () => {
@@ -212,7 +212,7 @@ describe('the retry note', () => {
 
     device.connectivity.setOnline(false);
 
-    expect(await screen.findByText(RETRY_NOTE)).toBeVisible();
+    expect(await screen.findByText(FAILURE_NOTICE)).toBeVisible();
   });
 
   test('mounts a new map on Retry', async () => {

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil, { type ReactNativeBlobUtilStat } from 'react-native-blob-util';
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createId } from 'uuid';
 import type { FileEntry, FileSystem } from '../../application/ports';
 import { convertPathToUri } from './fileUris';
 
@@ -43,7 +43,7 @@ export class NativeFileSystem implements FileSystem {
 
   /** Returns an unused path that `removeTemporaryFiles` covers. */
   createTemporaryPath(): string {
-    return `${this.cacheDirectory}/${generateUuid()}`;
+    return `${this.cacheDirectory}/${createId()}`;
   }
 
   async getFileSize(path: string): Promise<number | null> {

@@ -87,7 +87,7 @@ export function GoogleMapView(props: MapViewProps): ReactElement {
       pointerEvents={isStatic ? 'none' : 'auto'}
       onLayout={onLayout}
     >
-      <MapPropsContext.Provider value={{ ...props, isScreenReaderEnabled }}>
+      <MapPropsContext value={{ ...props, isScreenReaderEnabled }}>
         <ClusteredMapView
           accessibilityLabel={props.accessibilityLabel}
           style={StyleSheet.absoluteFill}
@@ -119,7 +119,7 @@ export function GoogleMapView(props: MapViewProps): ReactElement {
         >
           {mapChildren}
         </ClusteredMapView>
-      </MapPropsContext.Provider>
+      </MapPropsContext>
     </View>
   );
 }

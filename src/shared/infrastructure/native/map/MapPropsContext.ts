@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, use } from 'react';
 import type { MapViewProps } from '../../../application/ports';
 
 interface MapChildProps extends Omit<MapViewProps, 'accessibilityLabel' | 'bounds'> {
@@ -16,5 +16,5 @@ export const MapPropsContext = createContext<MapChildProps>({
 });
 
 export function useMapProps(): MapChildProps {
-  return useContext(MapPropsContext);
+  return use(MapPropsContext);
 }

@@ -9,7 +9,7 @@ const FAILURE_MESSAGES: Record<MapFailure, string> = {
   timeout: 'Check your connection and try again.',
 };
 
-export function MapRetryNote({ tiles }: { tiles: MapTiles }): ReactElement | null {
+export function MapFailureNotice({ tiles }: { tiles: MapTiles }): ReactElement | null {
   const canRetry = tiles.failure !== 'key_missing';
   return (
     tiles.failure && (
