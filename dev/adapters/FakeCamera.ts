@@ -1,4 +1,5 @@
-import type { Camera } from '../../src/shared/application/ports';
+import { partition } from 'es-toolkit/array';
+import type { Camera, PickedPhotos } from '../../src/shared/application/ports';
 import type { FakePermissions } from './FakePermissions';
 import type { Bytes, InMemoryFileSystem } from './InMemoryFileSystem';
 import { ResultQueue } from './ResultQueue';
@@ -23,10 +24,13 @@ export class FakeCamera extends ResultQueue<Bytes[]> implements Camera {
     return photo ? this.fileSystem.writeTemporaryFile(photo) : null;
   }
 
-  async pickPhotos(maxCount: number): Promise<string[]> {
+  /** A photo of zero bytes is unreadable. */
+  async pickPhotos(maxCount: number): Promise<PickedPhotos> {
     const photos = await this.takeResult(() => this.media.choosePhotos());
-    return Promise.all(
-      photos.slice(0, maxCount).map(photo => this.fileSystem.writeTemporaryFile(photo)),
+    const [readablePhotos, unreadablePhotos] = partition(photos, photo => photo.length > 0);
+    const paths = await Promise.all(
+      readablePhotos.slice(0, maxCount).map(photo => this.fileSystem.writeTemporaryFile(photo)),
     );
+    return { paths, unreadableCount: unreadablePhotos.length };
   }
 }

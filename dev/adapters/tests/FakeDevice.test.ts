@@ -73,7 +73,7 @@ describe('FakeCamera', () => {
   test('pickPhotos resolves at most maxCount paths', async () => {
     device.camera.enqueueResult([createSampleJpeg(), createSampleJpeg(), createSampleJpeg()]);
 
-    expect(await adapters.camera.pickPhotos(2)).toHaveLength(2);
+    expect((await adapters.camera.pickPhotos(2)).paths).toHaveLength(2);
   });
 });
 

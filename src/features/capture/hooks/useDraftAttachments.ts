@@ -6,14 +6,14 @@ import { useStore } from 'zustand';
 import { useAsyncAction, usePermission, useService } from '../../../shared/hooks';
 import { DEVICE_ADAPTERS } from '../../../shared/infrastructure';
 import { useAppNavigation } from '../../../shared/navigation';
-import { useConfirmation, useToast } from '../../../shared/ui';
+import { formatCount, useConfirmation, useToast } from '../../../shared/ui';
 import { usePdfPicker } from '../../documents';
 import { Outbox, type OutboxAttachment } from '../../outbox';
 import type { DraftEditor } from '../application/DraftEditor';
 import { importPhoto } from '../application/importPhoto';
 
 const IMPORT_FAILURE_MESSAGE =
-  'A file could not be added. Check the free space on this phone and try again.';
+  'A file could not be added. Check that it opens and that this phone has free space.';
 
 export interface DraftAttachments {
   photos: OutboxAttachment[];
@@ -78,7 +78,15 @@ export function useDraftAttachments(editor: DraftEditor): DraftAttachments {
   }
 
   async function addGalleryPhotos(): Promise<void> {
-    await addPhotos(await adapters.camera.pickPhotos(MAX_PHOTO_COUNT - photos.length), 'gallery');
+    const maxCount = MAX_PHOTO_COUNT - photos.length;
+    const { paths, unreadableCount } = await adapters.camera.pickPhotos(maxCount);
+    if (unreadableCount > 0) {
+      showToast(
+        `${formatCount(unreadableCount, 'photo')} could not be opened. If a photo is stored online, download it to this phone first.`,
+        'error',
+      );
+    }
+    await addPhotos(paths, 'gallery');
   }
 
   async function addDocument(): Promise<void> {

@@ -1,12 +1,12 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import {
   isFreshFix,
   isPermissionGranted,
   useCurrentTime,
   useLocationFix,
-  usePermission,
 } from '../../../shared/hooks';
+import { useRequestedPermission } from '../../../shared/hooks/useRequestedPermission';
 import { useProject } from '../../projects';
 import { describeLocation, type LocationSummary } from '../application/describeLocation';
 import type { DraftEditor } from '../application/DraftEditor';
@@ -20,17 +20,9 @@ interface VisitLocation extends LocationSummary {
 export function useVisitLocation(editor: DraftEditor): VisitLocation {
   const draft = useStore(editor.store, state => state.draft);
   const site = useProject(draft.projectId);
-  const { status: permissionStatus, requestPermission, openSettings } = usePermission('location');
+  const { status: permissionStatus, openSettings } = useRequestedPermission('location');
   const fix = useLocationFix(isPermissionGranted(permissionStatus));
   const currentTime = useCurrentTime(draft.position === null);
-  const hasRequestedRef = useRef(false);
-
-  useEffect(() => {
-    if (permissionStatus === 'denied' && !hasRequestedRef.current) {
-      hasRequestedRef.current = true;
-      void requestPermission();
-    }
-  }, [permissionStatus, requestPermission]);
 
   useEffect(() => {
     if (fix) {
