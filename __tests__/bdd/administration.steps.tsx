@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { defineFeature, loadFeature } from 'jest-cucumber';
 import { fillNewProject } from '../../dev/testing/app/fillNewProject';
 import { renderApp } from '../../dev/testing/app/renderApp';
@@ -6,11 +6,14 @@ import {
   enterText,
   openProject,
   pressButton,
+  pressCheckbox,
+  pressSiteMap,
   pressTab,
   selectOption,
   submitSignIn,
 } from '../../dev/testing/app/screenActions';
 import { startAppDivision } from '../../dev/testing/app/startAppDivision';
+import { editTestProject } from '../../dev/testing/server/projectBuilders';
 import { createApprovedUpdate } from '../../dev/testing/server/updateBuilders';
 
 defineFeature(loadFeature('__tests__/bdd/administration.feature'), test => {
@@ -52,10 +55,10 @@ defineFeature(loadFeature('__tests__/bdd/administration.feature'), test => {
       async cost => {
         await fillNewProject('RD/2027/001', cost);
         await pressButton('Drop a pin');
-        fireEvent(await screen.findByLabelText('Site map'), 'mapPress', { lat: 17.8, lng: 74 });
+        await pressSiteMap({ lat: 17.8, lng: 74 });
         await pressButton('Done');
         await pressButton(/^Assigned officers:/);
-        fireEvent.press(await screen.findByRole('checkbox', { name: /Anil Patil/ }));
+        await pressCheckbox(/Anil Patil/);
         await pressButton('Done');
         await pressButton('Save project');
         await screen.findByText('₹1,00,00,000');
@@ -78,7 +81,7 @@ defineFeature(loadFeature('__tests__/bdd/administration.feature'), test => {
 
     and('a project that is assigned to a user of each writing role is completed', async () => {
       const { admin, reviewer, officer, project } = division;
-      await admin.api.patch(`/projects/${project.id}`, {
+      await editTestProject(admin, project, {
         assignedOfficerIds: [admin.id, reviewer.id, officer.id],
       });
       await createApprovedUpdate(officer, reviewer, project, { physicalPct: 100 });

@@ -1,8 +1,12 @@
-import { fireEvent } from '@testing-library/react-native';
 import { autoBindSteps, loadFeature, type StepDefinitions } from 'jest-cucumber';
-import { renderTwoApps, type AppQueries } from '../../dev/testing/app/renderApp';
+import { renderTwoApps } from '../../dev/testing/app/renderApp';
 import { openOldestUpdate } from '../../dev/testing/app/reviewActions';
-import { enterText, pressButton } from '../../dev/testing/app/screenActions';
+import {
+  enterText,
+  pressButton,
+  pressText,
+  type AppQueries,
+} from '../../dev/testing/app/screenActions';
 import { startAppDivision } from '../../dev/testing/app/startAppDivision';
 import { submitTestUpdate } from '../../dev/testing/server/updateBuilders';
 
@@ -51,7 +55,7 @@ const defineSteps: StepDefinitions = ({ given, when, then }) => {
     async (participant: Participant, text) => {
       const view = views[participant];
       await pressButton('Notifications, 1 unread', view);
-      fireEvent.press(await view.findByText(text));
+      await pressText(text, view);
       await view.findByRole('heading', { name: 'Progress update' });
 
       expect(await view.findByText(text, { exact: false })).toBeVisible();

@@ -7,7 +7,7 @@ import { openOldestUpdate } from '../../dev/testing/app/reviewActions';
 import { enterText, pressButton, pressTab } from '../../dev/testing/app/screenActions';
 import { startAppDivision, type AppDivision } from '../../dev/testing/app/startAppDivision';
 import { createTestJpeg } from '../../dev/testing/server/attachmentBuilders';
-import { createTestProject } from '../../dev/testing/server/projectBuilders';
+import { createTestProject, editTestProject } from '../../dev/testing/server/projectBuilders';
 import { requireSuccess } from '../../dev/testing/server/TestClient';
 import { createApprovedUpdate, submitTestUpdate } from '../../dev/testing/server/updateBuilders';
 
@@ -33,7 +33,7 @@ const defineSteps: StepDefinitions = ({ given, when, then }) => {
   given(/^its road is drawn from the site pin to (\d+) km north$/, async northKm => {
     const alignmentPoints = [SITE_PIN, offsetSitePin(Number(northKm), 0)];
     const { admin, project } = division;
-    await requireSuccess(admin.api.patch(`/projects/${project.id}`, { alignmentPoints }));
+    await editTestProject(admin, project, { alignmentPoints });
   });
 
   given(/^its officer has submitted an update of (\d+)%$/, async physicalPct => {

@@ -1,10 +1,12 @@
 import { expect, test } from '../../dev/testing/browser/fixtures';
 import {
+  enterCredentials,
   enterText,
   getButton,
   getVisibleText,
   openProject,
   pressButton,
+  pressCheckbox,
   pressTab,
   selectDate,
   selectOption,
@@ -38,8 +40,7 @@ test('an empty division takes a project from creation to closed and reopened', a
     await pressButton(page, 'Done');
     await pressButton(page, 'Back');
     await pressButton(page, 'Back');
-    await enterText(officerPage, 'Official email', OFFICER_EMAIL);
-    await enterText(officerPage, 'Password', password);
+    await enterCredentials(officerPage, OFFICER_EMAIL, password);
     await pressButton(officerPage, 'Sign in');
   });
 
@@ -50,7 +51,7 @@ test('an empty division takes a project from creation to closed and reopened', a
     await selectOption(page, 'Work type', 'Building');
     await enterText(page, 'Scheme', 'District Plan');
     await pressButton(page, /^Assigned officers:/);
-    await page.getByRole('checkbox', { name: 'Gauri Shinde' }).click();
+    await pressCheckbox(page, 'Gauri Shinde');
     await pressButton(page, 'Done');
     await enterText(page, 'Sanctioned cost', '1,00,00,000');
     await selectDate(page, 'Start date', '2026-07-01');

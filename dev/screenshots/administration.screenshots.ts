@@ -1,6 +1,6 @@
 import { DEMO_CODES } from '../seed/demoCodes';
 import { test } from '../testing/browser/fixtures';
-import { enterText, openProject, pressButton } from '../testing/browser/pageActions';
+import { enterText, openProject, pressButton, waitForText } from '../testing/browser/pageActions';
 
 test('profile', async ({ openPhone }) => {
   const phone = await openPhone({ role: 'field' });
@@ -35,7 +35,7 @@ test('user management', async ({ openPhone }) => {
   await phone.captureScreenshot('users-offline');
   await phone.restoreRequests();
   await phone.changeSettings({ isOnline: true });
-  await page.getByText('Anil Patil').waitFor();
+  await waitForText(page, 'Anil Patil');
   await phone.captureScreenshot('users');
 
   await pressButton(page, /Anil Patil/);
@@ -62,7 +62,7 @@ test('new user', async ({ openPhone, server }) => {
   await enterText(page, 'Official email', 'gauri.shinde@satara.example');
   await phone.captureScreenshot('user-form');
   await pressButton(page, 'Save user');
-  await page.getByText('Account created').waitFor();
+  await waitForText(page, 'Account created');
   await phone.captureScreenshot('user-created');
 });
 
@@ -72,10 +72,7 @@ test('audit log', async ({ openPhone }) => {
   await openProject(page, DEMO_CODES.revised);
   await pressButton(page, 'Project actions');
   await pressButton(page, /^Audit log/);
-  await page
-    .getByText(/approved the/)
-    .first()
-    .waitFor();
+  await waitForText(page, /approved the/);
   await phone.captureScreenshot('audit-log');
   await pressButton(page, /approved the/);
   await phone.captureScreenshot('audit-entry');

@@ -1,7 +1,7 @@
 import { createSamplePdf } from '../adapters/sampleFiles';
 import { DEMO_CODES } from '../seed/demoCodes';
 import { test } from '../testing/browser/fixtures';
-import { getButton, openProject, pressButton } from '../testing/browser/pageActions';
+import { getButton, openProject, pressButton, waitForText } from '../testing/browser/pageActions';
 
 test('documents tab', async ({ openPhone }) => {
   const phone = await openPhone({ role: 'reviewer' });
@@ -37,6 +37,6 @@ test('PDF viewer', async ({ openPhone }) => {
 
   await phone.restoreRequests();
   await phone.changeSettings({ isOnline: true });
-  await page.getByText(/Page 1 of/).waitFor();
+  await waitForText(page, /Page 1 of/);
   await phone.captureScreenshot('pdf-viewer');
 });

@@ -1,6 +1,6 @@
 import { DEMO_CODES } from '../seed/demoCodes';
 import { test } from '../testing/browser/fixtures';
-import { enterText, openProject, pressButton } from '../testing/browser/pageActions';
+import { enterText, openProject, pressButton, pressRadio } from '../testing/browser/pageActions';
 import type { Phone } from '../testing/browser/Phone';
 
 async function openRegister({ page }: Phone, code: string): Promise<void> {
@@ -26,7 +26,7 @@ test('new hindrance', async ({ openPhone }) => {
   await pressButton(page, 'Record hindrance');
   await pressButton(page, /^Cause:/);
   await phone.captureScreenshot('hindrance-form-causes');
-  await page.getByRole('radio', { name: 'Utility shifting' }).click();
+  await pressRadio(page, 'Utility shifting');
   await enterText(
     page,
     'Remarks',

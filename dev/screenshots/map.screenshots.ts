@@ -1,10 +1,17 @@
 import { DEMO_CODES } from '../seed/demoCodes';
 import { test } from '../testing/browser/fixtures';
-import { pressButton, pressTab } from '../testing/browser/pageActions';
+import {
+  enterSearchText,
+  getButton,
+  openProject,
+  pressButton,
+  pressTab,
+  waitForText,
+} from '../testing/browser/pageActions';
 import type { Phone } from '../testing/browser/Phone';
 
 async function openMap(phone: Phone): Promise<Phone> {
-  await phone.page.getByText(DEMO_CODES.featured).waitFor();
+  await waitForText(phone.page, DEMO_CODES.featured);
   await pressTab(phone.page, 'Map');
   return phone;
 }
@@ -17,20 +24,19 @@ test('map', async ({ openPhone }) => {
   await pressButton(page, 'Near me');
   await phone.captureScreenshot('map-near-me');
 
-  await page.getByRole('searchbox').fill(DEMO_CODES.featured);
+  await enterSearchText(page, DEMO_CODES.featured);
   await page.getByRole('button', { name: `${DEMO_CODES.featured},` }).click();
   await phone.captureScreenshot('map-selected');
 
-  await page.getByRole('searchbox').fill('metro station');
-  await page.getByText('No matching projects').waitFor();
+  await enterSearchText(page, 'metro station');
+  await waitForText(page, 'No matching projects');
   await phone.captureScreenshot('map-no-matches');
 });
 
 test('map with two projects at one coordinate', async ({ openPhone }) => {
   const phone = await openPhone({ role: 'field' });
   const { page } = phone;
-  await page.getByRole('searchbox').fill(DEMO_CODES.lowerPct);
-  await page.getByText(DEMO_CODES.lowerPct).click();
+  await openProject(page, DEMO_CODES.lowerPct);
   await pressButton(page, /Site radius/);
   await phone.captureScreenshot('map-shared-site');
   await pressButton(page, /projects at this location/);
@@ -44,7 +50,7 @@ test('map without the location permission', async ({ openPhone }) => {
 
 test('map without tiles', async ({ openPhone }) => {
   const phone = await openMap(await openPhone({ role: 'field', mapCondition: 'tiles_failing' }));
-  await phone.page.getByRole('button', { name: 'Near me' }).waitFor();
+  await getButton(phone.page, 'Near me').waitFor();
   await phone.advanceTime(15_000);
   await phone.captureScreenshot('map-tiles-failed');
   await phone.changeSettings({ isOnline: false });

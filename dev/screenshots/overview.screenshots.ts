@@ -1,7 +1,7 @@
 import { DEMO_CODES } from '../seed/demoCodes';
 import { test } from '../testing/browser/fixtures';
-import { openProject, pressButton } from '../testing/browser/pageActions';
-import { createTestProject } from '../testing/server/projectBuilders';
+import { openProject, pressButton, waitForText } from '../testing/browser/pageActions';
+import { createTestProject, editTestProject } from '../testing/server/projectBuilders';
 
 const CODES_BY_SCREENSHOT_NAME = {
   overview: DEMO_CODES.featured,
@@ -35,7 +35,7 @@ test('overview with orders', async ({ openPhone }) => {
 
 test('overview without its history', async ({ openPhone }) => {
   const phone = await openPhone({ role: 'viewer' });
-  await phone.page.getByText(DEMO_CODES.featured).waitFor();
+  await waitForText(phone.page, DEMO_CODES.featured);
   await phone.stallRequests('/projects/');
   await openProject(phone.page, DEMO_CODES.featured);
   await phone.captureScreenshot('overview-loading');
@@ -49,7 +49,7 @@ test('overview after access is lost', async ({ openPhone, server }) => {
   const project = await createTestProject(admin, { assignedOfficerIds: [officer.id] });
   const phone = await openPhone({ user: officer });
   await openProject(phone.page, project.code);
-  await admin.api.patch(`/projects/${project.id}`, { assignedOfficerIds: [] });
-  await phone.page.getByText('This project is no longer available').waitFor();
+  await editTestProject(admin, project, { assignedOfficerIds: [] });
+  await waitForText(phone.page, 'This project is no longer available');
   await phone.captureScreenshot('overview-access-lost');
 });

@@ -1,6 +1,13 @@
 import { DEMO_CODES } from '../seed/demoCodes';
 import { test } from '../testing/browser/fixtures';
-import { openProject, pressButton, scrollToText, selectDate } from '../testing/browser/pageActions';
+import {
+  openProject,
+  pressButton,
+  pressCheckbox,
+  pressRadio,
+  scrollToText,
+  selectDate,
+} from '../testing/browser/pageActions';
 
 test('new project', async ({ openPhone }) => {
   const phone = await openPhone({ role: 'admin', locationPermission: 'blocked' });
@@ -8,7 +15,7 @@ test('new project', async ({ openPhone }) => {
   await pressButton(page, 'New project');
   await phone.captureScreenshot('editor-new');
   await pressButton(page, /^Assigned officers:/);
-  await page.getByRole('checkbox', { name: 'Anil Patil' }).click();
+  await pressCheckbox(page, 'Anil Patil');
   await phone.captureScreenshot('editor-officers');
   await pressButton(page, 'Done');
   await pressButton(page, 'Save project');
@@ -31,7 +38,7 @@ test('existing project', async ({ openPhone }) => {
   await pressButton(page, 'Edit project');
   await phone.captureScreenshot('editor');
   await selectDate(page, 'Target date', '2030-03-31');
-  await page.getByRole('radio', { name: 'Time extension' }).click();
+  await pressRadio(page, 'Time extension');
   await scrollToText(page, /^Target date$/);
   await phone.captureScreenshot('editor-time-extension');
   await scrollToText(page, /^Location$/);

@@ -1,13 +1,19 @@
 import type { Page } from '@playwright/test';
 import { DEMO_CODES } from '../seed/demoCodes';
 import { test } from '../testing/browser/fixtures';
-import { getVisibleText, openProject, pressButton, pressTab } from '../testing/browser/pageActions';
-import { createTestProject } from '../testing/server/projectBuilders';
+import {
+  openProject,
+  pressButton,
+  pressRadio,
+  pressTab,
+  waitForText,
+} from '../testing/browser/pageActions';
+import { createTestProject, editTestProject } from '../testing/server/projectBuilders';
 
 async function openMonthlyReport(page: Page): Promise<void> {
   await pressTab(page, 'Summary');
   await pressButton(page, 'Monthly report');
-  await getVisibleText(page, 'Excel workbook').waitFor();
+  await waitForText(page, 'Excel workbook');
 }
 
 test('monthly report', async ({ openPhone }) => {
@@ -23,11 +29,11 @@ test('monthly report', async ({ openPhone }) => {
 
   await phone.restoreRequests();
   await pressButton(page, 'Open PDF');
-  await getVisibleText(page, /^Page 1 of/).waitFor();
+  await waitForText(page, /^Page 1 of/);
   await phone.captureScreenshot('report-monthly-viewer');
 
   await pressButton(page, 'Back');
-  await page.getByRole('radio', { name: 'Excel workbook' }).click();
+  await pressRadio(page, 'Excel workbook');
   await phone.stallRequests('/reports');
   await pressButton(page, 'Share workbook');
   await phone.captureScreenshot('report-monthly-preparing');
@@ -43,9 +49,9 @@ test('monthly report offline and without projects', async ({ openPhone, server }
   await phone.changeSettings({ isOnline: false });
   await phone.captureScreenshot('report-monthly-offline');
 
-  await admin.api.patch(`/projects/${project.id}`, { assignedOfficerIds: [] });
+  await editTestProject(admin, project, { assignedOfficerIds: [] });
   await phone.changeSettings({ isOnline: true });
-  await getVisibleText(phone.page, 'No projects to report on').waitFor();
+  await waitForText(phone.page, 'No projects to report on');
   await phone.captureScreenshot('report-monthly-empty');
 });
 

@@ -2,7 +2,13 @@ import type { Page } from '@playwright/test';
 import { DEMO_CODES } from '../seed/demoCodes';
 import { createSitePhoto } from '../seed/demoFiles';
 import { test } from '../testing/browser/fixtures';
-import { enterText, pressButton, pressTab } from '../testing/browser/pageActions';
+import {
+  enterText,
+  pressButton,
+  pressRadio,
+  pressTab,
+  waitForText,
+} from '../testing/browser/pageActions';
 import { createTestProject } from '../testing/server/projectBuilders';
 import {
   createApprovedUpdate,
@@ -18,7 +24,7 @@ async function buildIllustratedUpdate(physicalPct: number) {
 async function openReview(page: Page, code: string) {
   await pressTab(page, 'Review');
   await page.getByRole('button', { name: new RegExp(`${code}.*From \\d+%`) }).click();
-  await page.getByText('Physical progress').waitFor();
+  await waitForText(page, 'Physical progress');
 }
 
 test('review queue', async ({ openPhone }) => {
@@ -31,7 +37,7 @@ test('review queue', async ({ openPhone }) => {
   await pressButton(page, 'Project');
   await phone.captureScreenshot('review-queue-project-filter');
 
-  await page.getByRole('radio', { name: DEMO_CODES.lowerPct }).click();
+  await pressRadio(page, DEMO_CODES.lowerPct);
   await phone.captureScreenshot('review-queue-no-matches');
 });
 
@@ -85,7 +91,7 @@ test('review of ten photos with comments', async ({ openPhone }) => {
   await phone.captureScreenshot('review-comment');
 });
 
-test('review of doubtful evidence', async ({ openPhone }) => {
+test('review of flagged evidence', async ({ openPhone }) => {
   const phone = await openPhone({ role: 'reviewer' });
   const codesByScreenshot = {
     'review-gallery-photos': DEMO_CODES.longName,
@@ -117,6 +123,6 @@ test('review without an approval', async ({ openPhone, server }) => {
   await phone.captureScreenshot('review-own-update');
 
   await returnTestUpdate(admin, update);
-  await phone.page.getByText('Returned by').waitFor();
+  await waitForText(phone.page, 'Returned by');
   await phone.captureScreenshot('review-already-decided');
 });

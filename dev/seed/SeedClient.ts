@@ -45,7 +45,9 @@ export class SeedClient {
     };
     const { statusCode, body } = await this.server.inject({ ...request, headers });
     if (statusCode >= 300) {
-      throw new Error(`Seed request ${request.method} ${request.url} got ${statusCode}: ${body}`);
+      throw new Error(
+        `Seed request ${request.method} ${request.url} failed with status ${statusCode}: ${body}`,
+      );
     }
     return JSON.parse(body || 'null') as Body;
   }

@@ -9,10 +9,10 @@ import { createSeedId, type SeedClient } from './SeedClient';
 
 const PHOTO_WIDTH_PX = 960;
 
-// Rendering is the slowest step of the seed, so updates at one stage share their pictures.
+// Rendering is the slowest step of the seed, so updates at one stage share their images.
 const jpegsByScene = new Map<string, Promise<Buffer>>();
 
-/** Decoders ignore `trailer`, which keeps equal pictures from counting as a reused photo. */
+/** Decoders ignore `trailer`, which gives identical images different digests. */
 export async function createSitePhoto(scene: SiteScene, trailer: string): Promise<Buffer> {
   const key = JSON.stringify(scene);
   const jpeg =

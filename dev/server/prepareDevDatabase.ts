@@ -1,7 +1,7 @@
 import { Client, escapeIdentifier } from 'pg';
 import { migrateDatabase } from '../../server/src/shared/database/migrateDatabase';
 
-async function countRows(databaseUrl: string, query: string, values?: string[]): Promise<number> {
+async function runQuery(databaseUrl: string, query: string, values?: string[]): Promise<unknown[]> {
   const client = new Client({ connectionString: databaseUrl, connectionTimeoutMillis: 5_000 });
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new Error(
@@ -10,7 +10,7 @@ async function countRows(databaseUrl: string, query: string, values?: string[]):
     );
   });
   const { rows } = await client.query(query, values).finally(() => client.end());
-  return rows.length;
+  return rows;
 }
 
 async function createDatabaseIfAbsent(databaseUrl: string): Promise<void> {
@@ -20,8 +20,9 @@ async function createDatabaseIfAbsent(databaseUrl: string): Promise<void> {
   }
   const maintenanceUrl = Object.assign(new URL(databaseUrl), { pathname: 'postgres' }).href;
   const query = 'select from pg_database where datname = $1';
-  if ((await countRows(maintenanceUrl, query, [databaseName])) === 0) {
-    await countRows(
+  const databaseRows = await runQuery(maintenanceUrl, query, [databaseName]);
+  if (databaseRows.length === 0) {
+    await runQuery(
       maintenanceUrl,
       `create database ${escapeIdentifier(databaseName)} encoding 'UTF8' template template0`,
     );
@@ -32,5 +33,6 @@ async function createDatabaseIfAbsent(databaseUrl: string): Promise<void> {
 export async function prepareDevDatabase(databaseUrl: string): Promise<{ hasUsers: boolean }> {
   await createDatabaseIfAbsent(databaseUrl);
   await migrateDatabase(databaseUrl);
-  return { hasUsers: (await countRows(databaseUrl, 'select from users limit 1')) > 0 };
+  const userRows = await runQuery(databaseUrl, 'select from users limit 1');
+  return { hasUsers: userRows.length > 0 };
 }

@@ -43,8 +43,3 @@ export async function startDevServers({ hasUsers, ...storage }: DevServerOptions
   await startPreview({ apiUrl, port: Number(PREVIEW_PORT), isBundled: flags.bundled === true });
   printAddresses(apiUrl);
 }
-
-export function exitWithError(error: Error): never {
-  console.error(error.message);
-  process.exit(1);
-}

@@ -1,8 +1,9 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { runCommand } from '../../server/src/shared/commands';
 import { createDiskMediaStorage } from '../../server/src/shared/media/createDiskMediaStorage';
-import { exitWithError, startDevServers } from './startDevServers';
+import { startDevServers } from './startDevServers';
 import { createInMemoryPersistence } from './stores/createInMemoryPersistence';
 
 const mediaDirectory = mkdtempSync(path.join(tmpdir(), 'kosmark-media-'));
@@ -11,8 +12,10 @@ process.on('exit', () => rmSync(mediaDirectory, { recursive: true, force: true }
 process.on('SIGINT', () => process.exit());
 process.on('SIGTERM', () => process.exit());
 
-startDevServers({
-  persistence: createInMemoryPersistence(),
-  mediaStorage: createDiskMediaStorage(mediaDirectory),
-  hasUsers: false,
-}).catch(exitWithError);
+runCommand(() =>
+  startDevServers({
+    persistence: createInMemoryPersistence(),
+    mediaStorage: createDiskMediaStorage(mediaDirectory),
+    hasUsers: false,
+  }),
+);

@@ -2,9 +2,10 @@ import { mkdir } from 'node:fs/promises';
 import { homedir } from 'node:os';
 import path from 'node:path';
 import { createPostgresPersistence } from '../../server/src/createPostgresPersistence';
+import { runCommand } from '../../server/src/shared/commands';
 import { createDiskMediaStorage } from '../../server/src/shared/media/createDiskMediaStorage';
 import { prepareDevDatabase } from './prepareDevDatabase';
-import { exitWithError, startDevServers } from './startDevServers';
+import { startDevServers } from './startDevServers';
 
 const {
   DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/kosmark_dev',
@@ -22,4 +23,4 @@ async function startOnPostgres(): Promise<void> {
   });
 }
 
-startOnPostgres().catch(exitWithError);
+runCommand(startOnPostgres);

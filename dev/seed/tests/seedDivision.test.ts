@@ -73,7 +73,7 @@ describe('seedDivision', () => {
     expect(Math.max(...lengths)).toBe(499);
   });
 
-  test('flags only the four updates with doubtful evidence', async () => {
+  test('sets evidence flags on exactly four updates', async () => {
     const updates = await listRecords<ProgressUpdate>('admin', '/updates?limit=500');
 
     expect(updates.flatMap(update => update.evidenceFlags).sort()).toEqual([

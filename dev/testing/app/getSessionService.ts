@@ -1,3 +1,4 @@
+import { invariant } from 'es-toolkit/util';
 import type { DependencyContainer, InjectionToken } from 'tsyringe';
 import { AppRuntime } from '../../../src/app/bootstrap/AppRuntime';
 
@@ -6,8 +7,6 @@ export function getSessionService<Service>(
   token: InjectionToken<Service>,
 ): Service {
   const { sessionContainer } = appContainer.resolve(AppRuntime).store.getState();
-  if (!sessionContainer) {
-    throw new Error('getSessionService requires a signed-in user');
-  }
+  invariant(sessionContainer, 'getSessionService requires a signed-in user');
   return sessionContainer.resolve(token);
 }

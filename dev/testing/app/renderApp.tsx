@@ -12,6 +12,7 @@ import { FakePdfView } from '../../adapters/views/FakePdfView';
 import type { TestUser } from '../server/startTestServer';
 import { addCleanup } from './addCleanup';
 import { createTestDevice } from './createTestDevice';
+import type { AppQueries } from './screenActions';
 import type { AppServer } from './startAppServer';
 import { switchUser } from './switchUser';
 
@@ -21,7 +22,6 @@ const SCREEN_METRICS: Metrics = {
 };
 
 type ServerAddress = Pick<AppServer, 'url'>;
-export type AppQueries = ReturnType<typeof within>;
 
 interface RenderOptions {
   /** Signs in without the form. Omit it to start signed out, or in the session of `device`. */

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { invariant } from 'es-toolkit/util';
-import type { AppQueries } from './renderApp';
-import { pressTab } from './screenActions';
+import { pressTab, type AppQueries } from './screenActions';
 
 /** Starts on any tab, and resolves when the review screen shows the first update of the queue. */
 export async function openOldestUpdate(view: AppQueries = screen): Promise<void> {

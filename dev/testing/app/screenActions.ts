@@ -1,15 +1,17 @@
+import type { Coordinates } from '@kosmark/domain';
 import { fireEvent, screen, type within } from '@testing-library/react-native';
+import { invariant } from 'es-toolkit/util';
 
 type Name = string | RegExp;
 /** The queries of one app, for a test that runs two. */
-type View = ReturnType<typeof within>;
+export type AppQueries = ReturnType<typeof within>;
 
 /** Waits until the button exists and is enabled. */
-export async function pressButton(name: Name, view: View = screen): Promise<void> {
+export async function pressButton(name: Name, view: AppQueries = screen): Promise<void> {
   fireEvent.press(await view.findByRole('button', { name, disabled: false }));
 }
 
-export async function pressTab(name: Name, view: View = screen): Promise<void> {
+export async function pressTab(name: Name, view: AppQueries = screen): Promise<void> {
   fireEvent.press(await view.findByRole('tab', { name }));
 }
 
@@ -17,7 +19,19 @@ export async function pressRadio(name: Name): Promise<void> {
   fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
-export async function enterText(label: string, text: string, view: View = screen): Promise<void> {
+export async function pressCheckbox(name: Name): Promise<void> {
+  fireEvent.press(await screen.findByRole('checkbox', { name }));
+}
+
+export async function pressText(text: Name, view: AppQueries = screen): Promise<void> {
+  fireEvent.press(await view.findByText(text));
+}
+
+export async function enterText(
+  label: string,
+  text: string,
+  view: AppQueries = screen,
+): Promise<void> {
   fireEvent.changeText(await view.findByLabelText(label), text);
 }
 
@@ -33,7 +47,7 @@ export async function selectDate(fieldLabel: string, date: string): Promise<void
 
 /** Starts on the project list. */
 export async function openProject(code: string, tabName = 'Overview'): Promise<void> {
-  fireEvent.press(await screen.findByText(code));
+  await pressText(code);
   await pressTab(tabName);
 }
 
@@ -41,4 +55,11 @@ export async function submitSignIn(email: string, password: string): Promise<voi
   await enterText('Official email', email);
   await enterText('Password', password);
   await pressButton('Sign in');
+}
+
+/** Presses the topmost site map, which is the one in a sheet while a sheet is open. */
+export async function pressSiteMap(point: Coordinates): Promise<void> {
+  const siteMap = (await screen.findAllByLabelText('Site map')).at(-1);
+  invariant(siteMap, 'Expected a view with the label "Site map"');
+  fireEvent(siteMap, 'mapPress', point);
 }

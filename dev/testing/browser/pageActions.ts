@@ -11,6 +11,10 @@ export function getVisibleText(page: Page, text: Name): Locator {
   return page.getByText(text).filter({ visible: true }).first();
 }
 
+export function waitForText(page: Page, text: Name): Promise<void> {
+  return getVisibleText(page, text).waitFor();
+}
+
 export function scrollToText(page: Page, text: Name): Promise<void> {
   return getVisibleText(page, text).evaluate(element => element.scrollIntoView());
 }
@@ -23,6 +27,14 @@ export function pressTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name }).click();
 }
 
+export function pressRadio(page: Page, name: string): Promise<void> {
+  return page.getByRole('radio', { name }).first().click();
+}
+
+export function pressCheckbox(page: Page, name: string): Promise<void> {
+  return page.getByRole('checkbox', { name }).click();
+}
+
 export function enterText(page: Page, label: string, text: string): Promise<void> {
   return page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
 }
@@ -33,12 +45,21 @@ export async function selectOption(
   optionName: string,
 ): Promise<void> {
   await pressButton(page, new RegExp(`^${fieldLabel}:`));
-  await page.getByRole('radio', { name: optionName }).first().click();
+  await pressRadio(page, optionName);
 }
 
 export async function selectDate(page: Page, fieldLabel: string, date: string): Promise<void> {
   await pressButton(page, new RegExp(`^${fieldLabel}:`));
   await enterText(page, 'Type a date', date);
+}
+
+export async function enterCredentials(page: Page, email: string, password: string): Promise<void> {
+  await enterText(page, 'Official email', email);
+  await enterText(page, 'Password', password);
+}
+
+export function enterSearchText(page: Page, text: string): Promise<void> {
+  return page.getByRole('searchbox').fill(text);
 }
 
 /** Starts on the project list. */

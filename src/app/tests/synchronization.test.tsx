@@ -5,7 +5,7 @@ import { renderApp } from '../../../dev/testing/app/renderApp';
 import { openProject } from '../../../dev/testing/app/screenActions';
 import { startAppDivision } from '../../../dev/testing/app/startAppDivision';
 import { createTestEntry } from '../../../dev/testing/server/financeBuilders';
-import { createTestProject } from '../../../dev/testing/server/projectBuilders';
+import { createTestProject, editTestProject } from '../../../dev/testing/server/projectBuilders';
 import { Synchronizer } from '../../shared/infrastructure';
 
 async function startSyncedApp(role = 'officer') {
@@ -20,11 +20,15 @@ async function startSyncedApp(role = 'officer') {
   return { ...division, ...app, requests, synchronizer };
 }
 
+async function serializeCache({ cacheStorage }) {
+  return JSON.stringify(await cacheStorage.getItems(await cacheStorage.getKeys()));
+}
+
 describe('live changes', () => {
   test('refetch only the changed project', async () => {
     const { admin, project, requests } = await startSyncedApp('reviewer');
 
-    await admin.api.patch(`/projects/${project.id}`, { name: 'Renamed work' });
+    await editTestProject(admin, project, { name: 'Renamed work' });
     await screen.findByText('Renamed work');
 
     expect(requests.map(({ path }) => path).filter(path => path.startsWith('/projects'))).toEqual([
@@ -44,11 +48,11 @@ describe('live changes', () => {
     expect(requests.filter(({ path }) => path.startsWith('/projects'))).toHaveLength(1);
   });
 
-  test('replace an open project that the officer has lost', async () => {
+  test('replace an open project from which the officer is unassigned', async () => {
     const { admin, project } = await startSyncedApp();
     await openProject(project.code);
 
-    await admin.api.patch(`/projects/${project.id}`, { assignedOfficerIds: [] });
+    await editTestProject(admin, project, { assignedOfficerIds: [] });
 
     expect(await screen.findByText('This project is no longer available')).toBeVisible();
   });
@@ -66,7 +70,7 @@ describe('live changes', () => {
     const { admin, device, project } = await startSyncedApp();
     device.cacheStorage.failingWriteCount = Infinity;
 
-    await admin.api.patch(`/projects/${project.id}`, { name: 'Renamed work' });
+    await editTestProject(admin, project, { name: 'Renamed work' });
 
     expect(await screen.findByText('Renamed work')).toBeVisible();
   });
@@ -85,17 +89,14 @@ describe('the catch-up after reconnecting', () => {
     expect(await screen.findByText(/RA-07/)).toBeVisible();
   });
 
-  test('purges the stored data of a project that the officer has lost', async () => {
+  test('purges the stored data of a project from which the officer is unassigned', async () => {
     const { admin, device, project } = await startSyncedApp();
     device.connectivity.setOnline(false);
-    await admin.api.patch(`/projects/${project.id}`, { assignedOfficerIds: [] });
+    await editTestProject(admin, project, { assignedOfficerIds: [] });
 
     device.connectivity.setOnline(true);
 
-    await waitFor(async () => {
-      const storedItems = await device.cacheStorage.getItems(await device.cacheStorage.getKeys());
-      expect(JSON.stringify(storedItems)).not.toContain(project.id);
-    });
+    await waitFor(async () => expect(await serializeCache(device)).not.toContain(project.id));
   });
 });
 
@@ -118,10 +119,7 @@ describe('the offline banner', () => {
 test('an assigned project shows its payments offline without having been opened', async () => {
   const { device, project, restartApp, reviewer } = await startSyncedApp();
   await createTestEntry(reviewer, project, { refNo: 'RA-07' });
-  await waitFor(async () => {
-    const storedItems = await device.cacheStorage.getItems(await device.cacheStorage.getKeys());
-    expect(JSON.stringify(storedItems)).toContain('RA-07');
-  });
+  await waitFor(async () => expect(await serializeCache(device)).toContain('RA-07'));
   device.connectivity.setOnline(false);
   await restartApp();
 

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createTestProject } from '../../server/projectBuilders';
 import { renderApp, renderTwoApps } from '../renderApp';
+import { pressText } from '../screenActions';
 import { startAppServer } from '../startAppServer';
 
 describe('renderApp', () => {
@@ -41,7 +42,7 @@ describe('renderTwoApps', () => {
       await server.createUser('viewer'),
     );
 
-    fireEvent.press(await firstApp.findByText('RD/1'));
+    await pressText('RD/1', firstApp);
 
     expect(await firstApp.findByText('Sanctioned cost')).toBeVisible();
     expect(secondApp.queryByText('Sanctioned cost')).toBeNull();

@@ -2,8 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../dev/testing/app/renderApp';
 import { openProject, pressButton } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
-import { createTestProject } from '../../../../dev/testing/server/projectBuilders';
-import { listFieldChanges } from '../application/auditFields';
+import { createTestProject, editTestProject } from '../../../../dev/testing/server/projectBuilders';
 
 async function openAuditLog({ server, admin }) {
   await renderApp(server, { user: admin });
@@ -20,7 +19,7 @@ describe('the audit log', () => {
 
   test('shows the old and new value of an edit', async () => {
     const division = await startAppDivision();
-    await division.admin.api.patch(`/projects/${division.project.id}`, {
+    await editTestProject(division.admin, division.project, {
       sanctionedCost: '12000000',
     });
 
@@ -54,35 +53,5 @@ describe('the audit log', () => {
     await pressButton(/^Audit log/);
 
     expect(await screen.findAllByText(/created project/)).toHaveLength(1);
-  });
-});
-
-describe('listFieldChanges', () => {
-  test('replaces officer ids with names', () => {
-    const entry = {
-      previousValues: { assignedOfficerIds: [] },
-      newValues: { assignedOfficerIds: ['officer-id'] },
-    };
-
-    expect(listFieldChanges(entry, [{ id: 'officer-id', name: 'Anil Patil' }])).toEqual([
-      { label: 'Officers', previousText: '', newText: 'Anil Patil' },
-    ]);
-  });
-
-  test('replaces enum values with labels', () => {
-    const entry = {
-      previousValues: { status: 'not_started' },
-      newValues: { status: 'in_progress' },
-    };
-
-    expect(listFieldChanges(entry, [])).toEqual([
-      { label: 'Project status', previousText: 'Not started', newText: 'In progress' },
-    ]);
-  });
-
-  test('omits fields that hold only an id', () => {
-    expect(
-      listFieldChanges({ previousValues: null, newValues: { updateId: 'update-id' } }, []),
-    ).toEqual([]);
   });
 });

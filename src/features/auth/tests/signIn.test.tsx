@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../dev/testing/app/renderApp';
 import { submitSignIn } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
+import { failSignIn } from '../../../../dev/testing/server/accountRequests';
 
 describe('Sign-in', () => {
   test('opens the project list for an email typed with capitals and spaces', async () => {
@@ -34,9 +35,7 @@ describe('Sign-in', () => {
 
   test('states the remaining lock duration after five failures', async () => {
     const { server, officer } = await startAppDivision();
-    for (let failureCount = 0; failureCount < 5; failureCount += 1) {
-      await officer.api.post('/auth/login', { email: officer.email, password: 'incorrect' });
-    }
+    await failSignIn(officer.api, officer.email, 5);
     await renderApp(server);
 
     await submitSignIn(officer.email, officer.password);

@@ -1,9 +1,10 @@
-import type { Page, ProgressUpdate, UpdateComment } from '@kosmark/domain';
+import type { ProgressUpdate, UpdateComment } from '@kosmark/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createRecordingDevice } from '../../../../dev/testing/app/createRecordingDevice';
 import { renderApp } from '../../../../dev/testing/app/renderApp';
 import { enterText, openProject, pressButton } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision, type AppDivision } from '../../../../dev/testing/app/startAppDivision';
+import { listItems } from '../../../../dev/testing/server/recordReaders';
 import {
   closeTestProject,
   createApprovedUpdate,
@@ -38,8 +39,8 @@ function waitForEmptyComposer() {
 
 async function fetchCommentTexts() {
   const path = `/comments?updateId=${update.id}`;
-  const { body } = await division.admin.api.get<Page<UpdateComment>>(path);
-  return body.items.map(comment => comment.text);
+  const comments = await listItems<UpdateComment>(division.admin, path);
+  return comments.map(comment => comment.text);
 }
 
 describe('CommentThread', () => {

@@ -9,6 +9,7 @@ import {
 } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
 import { createTestEntry } from '../../../../dev/testing/server/financeBuilders';
+import { listItems } from '../../../../dev/testing/server/recordReaders';
 
 async function openFinanceTab(entryOverrides = []) {
   const { server, admin, reviewer, project } = await startAppDivision();
@@ -18,8 +19,7 @@ async function openFinanceTab(entryOverrides = []) {
   const { device, dropNextResponse } = createRecordingDevice();
   await renderApp(server, { user: reviewer, device });
   await openProject(project.code, 'Finance');
-  const listStoredEntries = async () =>
-    (await reviewer.api.get(`/financial-entries?projectId=${project.id}`)).body.items;
+  const listStoredEntries = () => listItems(reviewer, `/financial-entries?projectId=${project.id}`);
   return { admin, device, dropNextResponse, entries, listStoredEntries };
 }
 

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../dev/testing/app/renderApp';
-import { pressButton } from '../../../../dev/testing/app/screenActions';
+import { pressButton, pressText } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision, type AppDivision } from '../../../../dev/testing/app/startAppDivision';
 import { createTestHindrance } from '../../../../dev/testing/server/hindranceBuilders';
 import type { TestUser } from '../../../../dev/testing/server/startTestServer';
@@ -22,7 +22,7 @@ async function openNotifications(user: TestUser) {
 
 async function openNotification(user: TestUser, title: string) {
   await openNotifications(user);
-  fireEvent.press(await screen.findByText(title));
+  await pressText(title);
 }
 
 describe('NotificationBell', () => {

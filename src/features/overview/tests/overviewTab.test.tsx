@@ -5,6 +5,7 @@ import { openProject, pressButton } from '../../../../dev/testing/app/screenActi
 import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
 import { createTestEntry } from '../../../../dev/testing/server/financeBuilders';
 import { createTestHindrance } from '../../../../dev/testing/server/hindranceBuilders';
+import { editTestProject, stallTestProject } from '../../../../dev/testing/server/projectBuilders';
 import { createApprovedUpdate } from '../../../../dev/testing/server/updateBuilders';
 
 const TODAY = getCalendarDate(Date.now());
@@ -66,7 +67,7 @@ describe('the progress card', () => {
 describe('a revised sanction', () => {
   beforeEach(async () => {
     const { admin, project } = await openOverview();
-    await admin.api.patch(`/projects/${project.id}`, {
+    await editTestProject(admin, project, {
       sanctionedCost: '12500000',
       revisedSanction: ORDER,
     });
@@ -102,7 +103,7 @@ describe('the location row', () => {
 test('the Overview of a stalled project shows the remarks', async () => {
   const { admin, project } = await openOverview();
 
-  await admin.api.post(`/projects/${project.id}/stall`, { remarks: 'The quarry is closed.' });
+  await stallTestProject(admin, project, 'The quarry is closed.');
 
   expect(await screen.findByText('The quarry is closed.')).toBeVisible();
 });

@@ -7,6 +7,7 @@ import {
   pressRadio,
 } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
+import { requestSignIn } from '../../../../dev/testing/server/accountRequests';
 
 async function startOfficerApp() {
   const { server, officer } = await startAppDivision();
@@ -80,7 +81,7 @@ describe('Change password', () => {
     await screen.findByText('Password changed');
 
     const credentials = { email: officer.email, password: 'three plain words' };
-    expect((await officer.api.post('/auth/login', credentials)).status).toBe(200);
+    expect((await requestSignIn(officer.api, credentials)).status).toBe(200);
   });
 
   test('reports a wrong current password', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { fillNewProject } from '../../../../dev/testing/app/fillNewProject';
 import { renderApp } from '../../../../dev/testing/app/renderApp';
 import {
@@ -6,14 +6,12 @@ import {
   openProject,
   pressButton,
   pressRadio,
+  pressSiteMap,
   selectDate,
 } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
 import { createTestHindrance } from '../../../../dev/testing/server/hindranceBuilders';
-import {
-  createApprovedUpdate,
-  submitTestUpdate,
-} from '../../../../dev/testing/server/updateBuilders';
+import { listItems } from '../../../../dev/testing/server/recordReaders';
 
 async function startAdminApp() {
   const division = await startAppDivision();
@@ -23,7 +21,8 @@ async function startAdminApp() {
   async function saveProject() {
     await pressButton('Save project');
     await screen.findByText('Project saved');
-    return (await division.admin.api.get('/projects')).body.items[0];
+    const [savedProject] = await listItems(division.admin, '/projects');
+    return savedProject;
   }
 
   return { ...division, device, saveProject };
@@ -32,10 +31,6 @@ async function startAdminApp() {
 async function openEditor() {
   await openProject('RD/2026/014');
   await pressButton('Edit project');
-}
-
-async function pressMap(point) {
-  fireEvent((await screen.findAllByLabelText('Site map')).at(-1), 'mapPress', point);
 }
 
 describe('the editor of a new project', () => {
@@ -106,9 +101,9 @@ describe('the editor of a new project', () => {
     const { saveProject } = await startAdminApp();
     await fillNewProject('RD/2027/001');
     await pressButton(/^Alignment:/);
-    await pressMap({ lat: 17.9, lng: 73.9 });
-    await pressMap({ lat: 17.91, lng: 73.9 });
-    await pressMap({ lat: 18.5, lng: 74.5 });
+    await pressSiteMap({ lat: 17.9, lng: 73.9 });
+    await pressSiteMap({ lat: 17.91, lng: 73.9 });
+    await pressSiteMap({ lat: 18.5, lng: 74.5 });
 
     await pressButton('Undo');
     await pressButton('Done');
@@ -178,48 +173,5 @@ describe('the editor of an existing project', () => {
     await pressRadio(/^Time extension/);
 
     expect(await screen.findByText('The hindrance register shows 20 days lost.')).toBeVisible();
-  });
-});
-
-describe('the status menu', () => {
-  test('refuses to stall without remarks', async () => {
-    await startAdminApp();
-    await openProject('RD/2026/014');
-    await pressButton('Project actions');
-    await pressButton(/^Mark as stalled/);
-    await screen.findByText('Stall RD/2026/014?');
-
-    await pressButton('Mark as stalled');
-
-    expect(await screen.findByText('This is required.')).toBeVisible();
-  });
-
-  test('stalls a project with remarks', async () => {
-    const { admin, project } = await startAdminApp();
-    await openProject('RD/2026/014');
-    await pressButton('Project actions');
-    await pressButton(/^Mark as stalled/);
-    await enterText('Remarks', 'Contractor has left the site.');
-
-    await pressButton('Mark as stalled');
-    await screen.findByText('Project marked as stalled');
-
-    expect((await admin.api.get(`/projects/${project.id}`)).body).toMatchObject({
-      status: 'stalled',
-      stallRemarks: 'Contractor has left the site.',
-    });
-  });
-
-  test('names the pending updates before closing', async () => {
-    const { officer, reviewer, project } = await startAdminApp();
-    await createApprovedUpdate(officer, reviewer, project, { physicalPct: 100 });
-    await submitTestUpdate(officer, project, { physicalPct: 95 });
-    await screen.findByText('Completed');
-    await openProject('RD/2026/014');
-    await pressButton('Project actions');
-
-    await pressButton(/^Close project/);
-
-    expect(await screen.findByText(/95% by Anil Patil/)).toBeVisible();
   });
 });

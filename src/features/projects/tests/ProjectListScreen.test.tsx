@@ -1,12 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createTestDevice } from '../../../../dev/testing/app/createTestDevice';
 import { renderApp } from '../../../../dev/testing/app/renderApp';
-import { enterText, openProject, pressButton } from '../../../../dev/testing/app/screenActions';
+import {
+  enterText,
+  openProject,
+  pressButton,
+  pressCheckbox,
+  pressRadio,
+} from '../../../../dev/testing/app/screenActions';
 import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
 import { startAppServer } from '../../../../dev/testing/app/startAppServer';
 import { waitForProjectCodes } from '../../../../dev/testing/app/waitForProjectCodes';
 import { createTestEntry } from '../../../../dev/testing/server/financeBuilders';
-import { createTestProject } from '../../../../dev/testing/server/projectBuilders';
+import { createTestProject, editTestProject } from '../../../../dev/testing/server/projectBuilders';
 
 const ROAD_CODE = 'RD/2026/014';
 const BRIDGE_CODE = 'BR/2025/003';
@@ -30,7 +36,7 @@ async function openProjectList(device = createTestDevice()) {
 
 async function selectSortOrder(name: string) {
   await pressButton('Sort projects');
-  fireEvent.press(await screen.findByRole('radio', { name }));
+  await pressRadio(name);
 }
 
 describe('search and filters', () => {
@@ -51,7 +57,7 @@ describe('search and filters', () => {
     await openProjectList();
 
     await pressButton(filterName);
-    fireEvent.press(await screen.findByRole('checkbox', { name }));
+    await pressCheckbox(name);
     await pressButton('Done');
 
     await waitForProjectCodes(expectedCodes);
@@ -129,7 +135,7 @@ describe('states', () => {
     ['field', 'No projects assigned to you'],
     ['viewer', 'No projects yet'],
     ['admin', 'Set up your division'],
-  ] as const)('an empty list tells the %s role "%s"', async (role, expectedTitle) => {
+  ] as const)('an empty list for the %s role has the title "%s"', async (role, expectedTitle) => {
     const server = await startAppServer();
 
     await renderApp(server, { user: await server.createUser(role) });
@@ -180,7 +186,7 @@ describe('states', () => {
     await renderApp(server, { user: officer });
     await openProject(ROAD_CODE);
 
-    await admin.api.patch(`/projects/${project.id}`, { assignedOfficerIds: [] });
+    await editTestProject(admin, project, { assignedOfficerIds: [] });
 
     expect(await screen.findByText('This project is no longer available')).toBeVisible();
   });

@@ -1,27 +1,33 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { NODE_TRANSPORT } from '../../../../dev/adapters/nodeTransport';
 import { createTestDevice } from '../../../../dev/testing/app/createTestDevice';
 import { renderApp } from '../../../../dev/testing/app/renderApp';
-import { openProject, pressButton, pressTab } from '../../../../dev/testing/app/screenActions';
+import {
+  openProject,
+  pressButton,
+  pressRadio,
+  pressTab,
+} from '../../../../dev/testing/app/screenActions';
 import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
+import { editTestProject } from '../../../../dev/testing/server/projectBuilders';
 import { readPdfPages } from '../../../../dev/testing/server/readPdfPages';
 
 const UNREACHABLE_MESSAGE = 'The server could not be reached. Check your connection and try again.';
 
-let division, device, reportRequestGate;
+let division, device, reportRequestBarrier;
 
-/** Holds report requests until the returned function is called. */
-function holdReportRequests() {
-  let releaseRequests;
-  reportRequestGate = new Promise(resolve => {
-    releaseRequests = resolve;
+/** Blocks report requests until the returned function is called. */
+function blockReportRequests() {
+  let unblockRequests;
+  reportRequestBarrier = new Promise(resolve => {
+    unblockRequests = resolve;
   });
-  return releaseRequests;
+  return unblockRequests;
 }
 
-async function fetchThroughGate(input, init) {
+async function fetchAfterBarrier(input, init) {
   if (String(input).includes('/report')) {
-    await reportRequestGate;
+    await reportRequestBarrier;
   }
   return NODE_TRANSPORT.fetch(input, init);
 }
@@ -31,14 +37,10 @@ async function waitForSharedFile() {
   return device.sharing.sharedFiles[0];
 }
 
-function pressRadio(name) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-}
-
 beforeEach(async () => {
-  reportRequestGate = null;
+  reportRequestBarrier = null;
   division = await startAppDivision();
-  device = createTestDevice({ transport: { ...NODE_TRANSPORT, fetch: fetchThroughGate } });
+  device = createTestDevice({ transport: { ...NODE_TRANSPORT, fetch: fetchAfterBarrier } });
   device.clock.setTime(Date.parse('2027-01-08T06:00:00Z'));
   await renderApp(division.server, { user: division.officer, device });
 });
@@ -58,8 +60,8 @@ describe('MonthlyReportScreen', () => {
     expect(screen.getByRole('radio', { name: 'February 2027' })).toBeDisabled();
   });
 
-  test('dates the current month as on today', () => {
-    pressRadio('January 2027');
+  test('dates the current month as on today', async () => {
+    await pressRadio('January 2027');
 
     expect(
       screen.getByText('Progress and spending of your projects by scheme, as on 8 Jan 2027.'),
@@ -76,7 +78,7 @@ describe('MonthlyReportScreen', () => {
 
   test('shares the PDF of a month in an earlier financial year', async () => {
     await pressButton('Previous financial year');
-    pressRadio('March 2026');
+    await pressRadio('March 2026');
 
     await pressButton('Share');
 
@@ -85,7 +87,7 @@ describe('MonthlyReportScreen', () => {
   });
 
   test('shares the workbook with its name and type', async () => {
-    pressRadio(/Excel workbook/);
+    await pressRadio(/Excel workbook/);
 
     await pressButton('Share workbook');
 
@@ -96,7 +98,7 @@ describe('MonthlyReportScreen', () => {
   });
 
   test('shows a notice while the download is pending', async () => {
-    holdReportRequests();
+    blockReportRequests();
 
     await pressButton('Open PDF');
 
@@ -104,12 +106,12 @@ describe('MonthlyReportScreen', () => {
   });
 
   test('shares nothing when the download ends after the user has left', async () => {
-    const releaseRequests = holdReportRequests();
+    const unblockRequests = blockReportRequests();
     const readFileHeader = jest.spyOn(device.fileSystem, 'readFileHeader');
     await pressButton('Share');
     await pressButton('Back');
 
-    releaseRequests();
+    unblockRequests();
     await waitFor(() => expect(readFileHeader).toHaveReturned());
 
     expect(device.sharing.sharedFiles).toEqual([]);
@@ -142,7 +144,7 @@ describe('MonthlyReportScreen', () => {
   });
 
   test('shows the empty state when the last project is unassigned', async () => {
-    await division.admin.api.patch(`/projects/${division.project.id}`, { assignedOfficerIds: [] });
+    await editTestProject(division.admin, division.project, { assignedOfficerIds: [] });
 
     expect(await screen.findByText('No projects to report on')).toBeVisible();
   });
@@ -159,7 +161,7 @@ describe('ShareProjectReportButton', () => {
   });
 
   test('is busy while the download is pending', async () => {
-    holdReportRequests();
+    blockReportRequests();
 
     await pressButton('Share project report');
 

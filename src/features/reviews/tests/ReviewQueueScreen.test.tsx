@@ -1,7 +1,12 @@
 import { DAY_MS } from '@kosmark/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../../dev/testing/app/renderApp';
-import { pressButton, pressTab } from '../../../../dev/testing/app/screenActions';
+import {
+  pressButton,
+  pressRadio,
+  pressTab,
+  pressText,
+} from '../../../../dev/testing/app/screenActions';
 import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
 import { createTestProject } from '../../../../dev/testing/server/projectBuilders';
 import { submitTestUpdate } from '../../../../dev/testing/server/updateBuilders';
@@ -11,7 +16,7 @@ function getPastTimestamp(dayCount: number) {
 }
 
 /** By capture time: 10% (flagged), 20% (another project), 30% (another officer, flagged). */
-async function openQueueOfThree() {
+async function openQueueWithThreeUpdates() {
   const { server, admin, reviewer, officer, project } = await startAppDivision();
   const otherOfficer = await server.createUser('field', { name: 'Vikram Shinde' });
   const otherProject = await createTestProject(admin, {
@@ -32,72 +37,72 @@ async function openQueueOfThree() {
   await pressTab('Review, 3 waiting');
 }
 
-function expectPercentages(percentages: number[]) {
+function waitForPercentages(expectedPercentages: number[]) {
   return waitFor(() =>
     expect(screen.getAllByLabelText(/^From 0%/).map(view => view.props['aria-label'])).toEqual(
-      percentages.map(pct => `From 0% to ${pct}%`),
+      expectedPercentages.map(pct => `From 0% to ${pct}%`),
     ),
   );
 }
 
 async function selectFilterOption(filterLabel: string, optionName: string | RegExp) {
   await pressButton(filterLabel);
-  fireEvent.press(await screen.findByRole('radio', { name: optionName }));
+  await pressRadio(optionName);
 }
 
 describe('ReviewQueueScreen', () => {
   test('lists the oldest capture first', async () => {
-    await openQueueOfThree();
+    await openQueueWithThreeUpdates();
 
-    await expectPercentages([10, 20, 30]);
+    await waitForPercentages([10, 20, 30]);
   });
 
   test('with the Flagged filter, lists only flagged updates', async () => {
-    await openQueueOfThree();
+    await openQueueWithThreeUpdates();
 
     await pressButton('Flagged');
 
-    await expectPercentages([10, 30]);
+    await waitForPercentages([10, 30]);
   });
 
   test("with an officer filter, lists only that officer's updates", async () => {
-    await openQueueOfThree();
+    await openQueueWithThreeUpdates();
 
     await selectFilterOption('Officer', 'Anil Patil');
 
-    await expectPercentages([10, 20]);
+    await waitForPercentages([10, 20]);
   });
 
   test("with a project filter, lists only that project's updates", async () => {
-    await openQueueOfThree();
+    await openQueueWithThreeUpdates();
 
     await selectFilterOption('Project', /^BR\/2025\/003/);
 
-    await expectPercentages([20, 30]);
+    await waitForPercentages([20, 30]);
   });
 
   test('without matches, Clear filters restores the queue', async () => {
-    await openQueueOfThree();
+    await openQueueWithThreeUpdates();
     await selectFilterOption('Officer', 'Vikram Shinde');
     await selectFilterOption('Project', /^RD\/2026\/014/);
 
     await pressButton('Clear filters');
 
-    await expectPercentages([10, 20, 30]);
+    await waitForPercentages([10, 20, 30]);
   });
 
   test('an opened update shows its position in the queue', async () => {
-    await openQueueOfThree();
+    await openQueueWithThreeUpdates();
 
-    fireEvent.press(await screen.findByText('20%'));
+    await pressText('20%');
 
     expect(await screen.findByText('2 of 3')).toBeVisible();
   });
 
   test('after a decision, opens the next update that matches the filter', async () => {
-    await openQueueOfThree();
+    await openQueueWithThreeUpdates();
     await pressButton('Flagged');
-    await expectPercentages([10, 30]);
+    await waitForPercentages([10, 30]);
     fireEvent.press(screen.getByText('10%'));
 
     await pressButton('Approve');
@@ -114,7 +119,7 @@ describe('ReviewQueueScreen', () => {
 
     await submitTestUpdate(officer, project, { physicalPct: 40 });
 
-    await expectPercentages([40]);
+    await waitForPercentages([40]);
   });
 
   test('after a failed request, Retry loads the queue', async () => {

@@ -169,7 +169,7 @@ describe('ReviewUpdateScreen decisions', () => {
     expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
   });
 
-  test('without live events, a second decision is told who decided first', async () => {
+  test('without live events, a second decision shows the name of the first reviewer', async () => {
     const update = await submitUpdate();
     const openWebSocket = () => ({ addEventListener: noop, send: noop, close: noop });
     await openReview(createTestDevice({ transport: { ...NODE_TRANSPORT, openWebSocket } }));
@@ -180,15 +180,23 @@ describe('ReviewUpdateScreen decisions', () => {
     expect(await screen.findByText('Sanjay Deshmukh reviewed this update first.')).toBeVisible();
   });
 
-  test('a failed approval shows an error and can be repeated', async () => {
-    await submitUpdate();
-    await openReview();
-    await division.server.setFaults({ status: 503, method: 'POST', pathPrefix: '/updates' });
+  describe('after an approval fails with status 503', () => {
+    beforeEach(async () => {
+      await submitUpdate();
+      await openReview();
+      await division.server.setFaults({ status: 503, method: 'POST', pathPrefix: '/updates' });
+      await pressButton('Approve');
+    });
 
-    await pressButton('Approve');
+    test('shows the error', async () => {
+      expect(await screen.findByRole('alert')).toHaveTextContent(/^The server/);
+    });
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/^The server/);
-    expect(screen.getByRole('button', { name: 'Approve' })).toBeEnabled();
+    test('enables Approve again', async () => {
+      await screen.findByRole('alert');
+
+      expect(screen.getByRole('button', { name: 'Approve' })).toBeEnabled();
+    });
   });
 
   test('offline, the decision is disabled with an explanation', async () => {

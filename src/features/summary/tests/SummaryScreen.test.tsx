@@ -5,7 +5,10 @@ import { startAppDivision, type AppDivision } from '../../../../dev/testing/app/
 import { waitForProjectCodes } from '../../../../dev/testing/app/waitForProjectCodes';
 import { createTestEntry } from '../../../../dev/testing/server/financeBuilders';
 import { createTestHindrance } from '../../../../dev/testing/server/hindranceBuilders';
-import { createTestProject } from '../../../../dev/testing/server/projectBuilders';
+import {
+  createTestProject,
+  stallTestProject,
+} from '../../../../dev/testing/server/projectBuilders';
 
 let division: AppDivision;
 
@@ -22,7 +25,7 @@ beforeEach(async () => {
   });
   await createTestEntry(reviewer, project, { amount: '3000000' });
   await createTestHindrance(reviewer, bridge, { cause: 'land' });
-  await admin.api.post(`/projects/${bridge.id}/stall`, { remarks: 'Land is not handed over.' });
+  await stallTestProject(admin, bridge, 'Land is not handed over.');
 });
 
 async function openSummary(user = division.reviewer) {

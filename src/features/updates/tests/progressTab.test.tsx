@@ -5,6 +5,7 @@ import { renderApp } from '../../../../dev/testing/app/renderApp';
 import { openProject, pressButton } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision, type AppDivision } from '../../../../dev/testing/app/startAppDivision';
 import { buildRegisterCsv, sendImport } from '../../../../dev/testing/server/importBuilders';
+import { editTestProject } from '../../../../dev/testing/server/projectBuilders';
 import {
   approveTestUpdate,
   createApprovedUpdate,
@@ -38,7 +39,7 @@ describe('Progress tab', () => {
     expect(await screen.findByText('No updates yet')).toBeVisible();
   });
 
-  test('an approved update shows its gain over the previous approval', async () => {
+  test('an approved update shows its increase over the previous approval', async () => {
     const { officer, reviewer, project } = division;
     await createApprovedUpdate(officer, reviewer, project, { physicalPct: 26 });
     await createApprovedUpdate(officer, reviewer, project, { physicalPct: 40 });
@@ -133,7 +134,7 @@ describe('Progress tab', () => {
     await openProgressTab();
     await pressButton(/^Open the 40% update/);
 
-    await admin.api.patch(`/projects/${project.id}`, { assignedOfficerIds: [] });
+    await editTestProject(admin, project, { assignedOfficerIds: [] });
 
     expect(await screen.findByText('This project is no longer available')).toBeVisible();
   });

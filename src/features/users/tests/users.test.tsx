@@ -1,8 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../dev/testing/app/renderApp';
-import { enterText, pressButton, selectOption } from '../../../../dev/testing/app/screenActions';
+import {
+  enterText,
+  pressButton,
+  pressCheckbox,
+  selectOption,
+} from '../../../../dev/testing/app/screenActions';
 import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
+import { requestSignIn } from '../../../../dev/testing/server/accountRequests';
 import { createTestProject } from '../../../../dev/testing/server/projectBuilders';
+import { readTestProject } from '../../../../dev/testing/server/recordReaders';
 
 let division;
 
@@ -15,8 +22,8 @@ beforeEach(async () => {
 });
 
 async function getOfficerNames(project) {
-  const { body } = await division.admin.api.get(`/projects/${project.id}`);
-  return body.assignedOfficers.map(officer => officer.name);
+  const { assignedOfficers } = await readTestProject(division.admin, project);
+  return assignedOfficers.map(officer => officer.name);
 }
 
 describe('the user list', () => {
@@ -30,7 +37,7 @@ describe('the user list', () => {
   test('hides users of other roles', async () => {
     await pressButton('Role');
 
-    fireEvent.press(await screen.findByRole('checkbox', { name: 'Field officer' }));
+    await pressCheckbox('Field officer');
 
     expect(await screen.findByText('Anil Patil')).toBeVisible();
     expect(screen.queryByText('Meera Kulkarni')).toBeNull();
@@ -69,9 +76,8 @@ describe('the user detail', () => {
     await pressButton('Set this password');
 
     const password = (await screen.findByText(/^\w{4}-\w{4}-\w{4}$/)).props.children;
-    expect((await admin.api.post('/auth/login', { email: officer.email, password })).status).toBe(
-      200,
-    );
+    const response = await requestSignIn(admin.api, { email: officer.email, password });
+    expect(response.status).toBe(200);
   });
 
   test('transfers the projects of an officer who is disabled', async () => {
@@ -94,7 +100,7 @@ describe('the user detail', () => {
     });
     await pressButton(/Anil Patil/);
     await pressButton(/^Transfer projects/);
-    fireEvent.press(await screen.findByRole('checkbox', { name: /BR\/7/ }));
+    await pressCheckbox(/BR\/7/);
     await selectOption('Transfer to', /Meera Kulkarni/);
 
     await pressButton('Transfer 1 project');

@@ -27,7 +27,7 @@ function observeQuery(queryFn) {
   observer.subscribe(() => {});
 }
 
-async function storeAndRelaunch(data) {
+async function restartWithStoredData(data) {
   await queryStore.prefetchData({ queryKey, fetchData: async () => data });
   queryStore.client.clear();
   queryStore = new QueryStore(null, storage);
@@ -48,7 +48,7 @@ describe('QueryStore', () => {
   });
 
   test('provides stored data while a prefetch is stalled', async () => {
-    await storeAndRelaunch('stored');
+    await restartWithStoredData('stored');
     const fetchData = jest.fn(createStalledRequest);
     queryStore.prefetchData({ queryKey, fetchData }).catch(() => {});
     await waitFor(() => expect(fetchData).toHaveBeenCalled());
@@ -59,9 +59,9 @@ describe('QueryStore', () => {
   });
 
   test('refetches data that was stored at a time in the future', async () => {
-    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2099-01-01'));
-    await storeAndRelaunch('stored');
-    clock.mockRestore();
+    const dateNowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2099-01-01'));
+    await restartWithStoredData('stored');
+    dateNowSpy.mockRestore();
 
     observeQuery(async () => 'current');
 
@@ -69,7 +69,7 @@ describe('QueryStore', () => {
   });
 
   test('removes a stored division query that is not in memory', async () => {
-    await storeAndRelaunch('stored');
+    await restartWithStoredData('stored');
 
     await queryStore.resetDivisionQueries();
 
