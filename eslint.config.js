@@ -160,7 +160,7 @@ module.exports = defineConfig(
           ],
         },
       ],
-      'react-native/no-raw-text': ['error', { skip: ['AppText', 'SvgText'] }],
+      'react-native/no-raw-text': ['error', { skip: ['SvgText'] }],
     },
   },
   {

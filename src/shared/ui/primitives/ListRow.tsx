@@ -2,13 +2,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from './Icon';
-import { Text, type TextColor } from './Text';
+import { Text } from './Text';
 
 const ROW_CLASSES = 'min-h-16 flex-row items-center gap-3 px-4 py-3';
 
 interface ListRowProps {
   title: string;
-  titleColor?: TextColor;
   /** Opposite the title, or under it when both do not fit. */
   value?: string;
   subtitle?: string;
@@ -21,7 +20,6 @@ interface ListRowProps {
 
 export function ListRow({
   title,
-  titleColor,
   value,
   subtitle,
   leading,
@@ -33,7 +31,7 @@ export function ListRow({
       {leading}
       <View className="flex-1">
         <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Text weight="semibold" color={titleColor} numberOfLines={3} className="shrink">
+          <Text weight="semibold" numberOfLines={3} className="shrink">
             {title}
           </Text>
           {value ? <Text weight="semibold">{value}</Text> : null}

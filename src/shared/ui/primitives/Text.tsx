@@ -33,7 +33,7 @@ const COLOR_CLASSES = {
   accent: 'text-accent',
 };
 
-export type TextColor = keyof typeof COLOR_CLASSES;
+type TextColor = keyof typeof COLOR_CLASSES;
 
 interface TextProps extends NativeTextProps {
   size?: keyof typeof SIZE_CLASSES;
