@@ -18,11 +18,9 @@ const SHAPE_COLOR = THEME_COLORS.light.primary;
 const PIN_TIP_HEIGHT_FRACTION = 0.92;
 const INSEPARABLE_DISTANCE_M = 40;
 
-// The phone's own marker images. Vite would bundle all of them if it saw `import.meta.url` in place.
-const MODULE_URL = import.meta.url;
-
+/** The phone's own marker images. Vite bundles every file that the template can match. */
 function getImageUrl(name: string): string {
-  return new URL(`../../../../assets/map/${name}@3x.png`, MODULE_URL).href;
+  return new URL(`../../../../assets/map/${name}@3x.png`, import.meta.url).href;
 }
 
 class PinMarker extends Marker {
