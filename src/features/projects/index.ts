@@ -1,4 +1,5 @@
 export { ATTENTION_FLAG_STYLES, AttentionChip } from './components/AttentionChip';
+export { createOfficerOptions } from './components/createOfficerOptions';
 export { formatDistanceFromUser } from './components/formatDistanceFromUser';
 export { NoProjectsState } from './components/NoProjectsState';
 export { ProjectCardBody } from './components/ProjectCard';

@@ -1,5 +1,5 @@
-import type { AuditedEntity, AuditEntry } from '@kosmark/domain';
-import { useState, type ReactElement } from 'react';
+import type { AuditedEntity } from '@kosmark/domain';
+import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../../shared/navigation';
 import {
   createOptions,
@@ -11,8 +11,7 @@ import {
   StackScreen,
   SyncBanner,
 } from '../../../shared/ui';
-import { useProject } from '../../projects';
-import { createUserOption, useUsers } from '../../users';
+import { createUserOption } from '../../users';
 import { AuditCard } from '../components/AuditCard';
 import { AuditEntrySheet } from '../components/AuditEntrySheet';
 import { useAuditLog } from '../hooks/useAuditLog';
@@ -28,11 +27,8 @@ const ENTITY_OPTIONS = createOptions<AuditedEntity>({
 });
 
 export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>): ReactElement {
-  const { projectId } = route.params;
-  const { entries, filter, setFilter } = useAuditLog(projectId);
-  const project = useProject(projectId);
-  const users = useUsers().items;
-  const [selectedEntry, setSelectedEntry] = useState<AuditEntry | null>(null);
+  const { entries, project, users, filter, selectedEntry, setFilter, setSelectedEntry } =
+    useAuditLog(route.params.projectId);
   return (
     <StackScreen title="Audit log">
       <SyncBanner />

@@ -4,7 +4,15 @@ import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { Button, Notice, ScrollBody, StackScreen, Text, TextField } from '../../../shared/ui';
+import {
+  Button,
+  FieldErrorPrompt,
+  Notice,
+  ScrollBody,
+  StackScreen,
+  Text,
+  TextField,
+} from '../../../shared/ui';
 import { STORAGE_FAILURE_MESSAGE, type OutboxRecord } from '../../outbox';
 import { useUpdateForm, type ProjectRefusal } from '../hooks/useUpdateForm';
 import { DocumentField } from './DocumentField';
@@ -40,11 +48,7 @@ export function UpdateForm({ getInitialDraft }: UpdateFormProps): ReactElement {
           {saveStatus === 'failed' && (
             <Notice tone="danger" icon={CircleAlert} message={STORAGE_FAILURE_MESSAGE} />
           )}
-          {viewModel.hasFieldErrors && (
-            <Text size="label" weight="medium" color="danger" className="text-center">
-              Check the fields marked in red.
-            </Text>
-          )}
+          {viewModel.hasFieldErrors && <FieldErrorPrompt />}
           <Button
             label="Save update"
             isBusy={viewModel.isSubmitting}

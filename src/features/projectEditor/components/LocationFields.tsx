@@ -11,7 +11,8 @@ import { SiteMap } from '../../map';
 import { canHaveAlignment, type ProjectForm } from '../application/projectForm';
 import { useEditedSite } from '../hooks/useEditedSite';
 import { useLocationRequest } from '../hooks/useLocationRequest';
-import { AlignmentSheet, describeAlignment, PinSheet } from './SiteMapSheets';
+import { describeAlignment } from './describeAlignment';
+import { AlignmentSheet, PinSheet } from './SiteMapSheets';
 
 export function LocationFields({ form }: { form: ProjectForm }): ReactElement {
   const editedSite = useEditedSite(form);

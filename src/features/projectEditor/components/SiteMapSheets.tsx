@@ -1,5 +1,4 @@
 import {
-  calculateLineLength,
   formatCoordinates,
   formatDistance,
   getCoordinates,
@@ -9,9 +8,10 @@ import {
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, formatCount, Sheet, Text } from '../../../shared/ui';
+import { Button, Sheet, Text } from '../../../shared/ui';
 import { SiteMap } from '../../map';
 import type { EditedSite } from '../hooks/useEditedSite';
+import { describeAlignment } from './describeAlignment';
 
 interface SiteSheetProps extends EditedSite {
   onClose: () => void;
@@ -73,10 +73,6 @@ export function PinSheet({ site, setPin, onClose }: SiteSheetProps): ReactElemen
       onClose={onClose}
     />
   );
-}
-
-export function describeAlignment(points: Coordinates[]): string {
-  return `${formatDistance(calculateLineLength(points))} · ${formatCount(points.length, 'point')}`;
 }
 
 export function AlignmentSheet({

@@ -6,7 +6,6 @@ import {
   type Project,
   type ProjectFilter,
 } from '@kosmark/domain';
-import { sortBy, uniqBy } from 'es-toolkit/array';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
@@ -15,16 +14,8 @@ import {
   FilterChip,
   OptionFilter,
   SearchField,
-  type Option,
 } from '../../../shared/ui';
-
-function listOfficerOptions(projects: Project[]): Option<string>[] {
-  const officers = uniqBy(
-    projects.flatMap(project => project.assignedOfficers),
-    officer => officer.id,
-  );
-  return sortBy(officers, ['name']).map(({ id, name }) => ({ value: id, label: name }));
-}
+import { createOfficerOptions } from './createOfficerOptions';
 
 interface ProjectFiltersProps {
   /** The unfiltered projects, which determine the choices. */
@@ -41,7 +32,10 @@ export function ProjectFilters({
   onChange,
   trailing,
 }: ProjectFiltersProps): ReactElement {
-  const officerOptions = useMemo(() => listOfficerOptions(projects), [projects]);
+  const officerOptions = useMemo(
+    () => createOfficerOptions(projects.flatMap(project => project.assignedOfficers)),
+    [projects],
+  );
   const hasUnlocatedProject = useMemo(() => !projects.every(getCoordinates), [projects]);
   const { isLocationMissing = false } = filter;
   return (

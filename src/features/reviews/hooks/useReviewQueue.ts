@@ -1,25 +1,19 @@
 import type { ProgressUpdate, Project } from '@kosmark/domain';
-import { sortBy, uniqBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array';
 import { useState } from 'react';
 import { usePagedApiQuery, type ListState } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import { formatCount, type Option } from '../../../shared/ui';
-import { useProjects } from '../../projects';
+import { createOfficerOptions, useProjects } from '../../projects';
 import { createQueueQuery, type QueueFilter } from '../infrastructure/reviewsApi';
 import { usePendingUpdateCount } from './usePendingUpdateCount';
 
 /** Assigned officers cover the pages not yet loaded; authors cover officers unassigned since. */
 function listOfficerOptions(projects: Project[], updates: ProgressUpdate[]): Option<string>[] {
-  const options = [
-    ...projects.flatMap(project =>
-      project.assignedOfficers.map(({ id, name }) => ({ value: id, label: name })),
-    ),
-    ...updates.map(({ authorId, authorName }) => ({ value: authorId, label: authorName })),
-  ];
-  return sortBy(
-    uniqBy(options, option => option.value),
-    ['label'],
-  );
+  return createOfficerOptions([
+    ...projects.flatMap(project => project.assignedOfficers),
+    ...updates.map(({ authorId, authorName }) => ({ id: authorId, name: authorName })),
+  ]);
 }
 
 function listProjectOptions(projects: Project[]): Option<string>[] {
