@@ -1,4 +1,3 @@
-import type { User } from '@kosmark/domain';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../../shared/navigation';
 import { ScrollBody, SkeletonList, StackScreen, SyncBanner } from '../../../shared/ui';
