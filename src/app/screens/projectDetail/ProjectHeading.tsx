@@ -4,10 +4,18 @@ import { View } from 'react-native';
 import { AttentionChip, StatusChip } from '../../../features/projects';
 import { Text } from '../../../shared/ui';
 
+/** A longer name would fill a small screen at the heading size. */
+const MAX_LARGE_NAME_LENGTH = 140;
+
 export function ProjectHeading({ project }: { project: FlaggedProject }): ReactElement {
+  const isLongName = project.name.length > MAX_LARGE_NAME_LENGTH;
   return (
     <View className="gap-2.5 px-4 pb-1">
-      <Text role="heading" size="heading" weight="bold">
+      <Text
+        role="heading"
+        size={isLongName ? 'body' : 'heading'}
+        weight={isLongName ? 'semibold' : 'bold'}
+      >
         {project.name}
       </Text>
       <View className="flex-row flex-wrap gap-2">

@@ -24,6 +24,7 @@ export function SignInScreen(): ReactElement {
     <KeyboardSafeView className="bg-background">
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        style={{ marginBottom: insets.bottom }}
         contentContainerClassName="grow gap-3 px-6 py-4"
       >
         <View className="max-h-12 flex-1" />
@@ -67,10 +68,7 @@ export function SignInScreen(): ReactElement {
             Contact your administrator
           </Text>
         </View>
-        <View
-          className="flex-row items-center justify-center gap-2"
-          style={{ paddingBottom: insets.bottom }}
-        >
+        <View className="flex-row items-center justify-center gap-2">
           <Icon icon={ShieldCheck} size={16} />
           <Text size="caption" color="secondary" className="shrink">
             For authorised officials only. Activity is recorded.
