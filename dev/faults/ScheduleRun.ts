@@ -4,7 +4,7 @@ import { hash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { createSampleJpeg, createSamplePdf } from '../adapters/sampleFiles';
 import { queueTestUpdate } from '../testing/app/queueTestUpdate';
-import { assertInvariants, type Model } from './invariants';
+import { assertInvariants, type ExpectedState } from './invariants';
 import type { NetworkFault, Step } from './schedule';
 import { SimulatedNetwork } from './SimulatedNetwork';
 import { SimulatedPhone } from './SimulatedPhone';
@@ -21,7 +21,7 @@ export interface RunCounts {
 export class ScheduleRun {
   private readonly network: SimulatedNetwork;
   private readonly phone: SimulatedPhone;
-  private readonly model: Model;
+  private readonly expectedState: ExpectedState;
   private readonly counts = { networkFaultCount: 0, launchCount: 0 };
   private isAssigned = true;
 
@@ -31,7 +31,7 @@ export class ScheduleRun {
   ) {
     this.network = new SimulatedNetwork(division.router);
     this.phone = new SimulatedPhone(division.server.url, this.network);
-    this.model = { project, expectedUpdates: [], hasBeenUnassigned: false };
+    this.expectedState = { project, expectedUpdates: [], hasBeenUnassigned: false };
   }
 
   async runSchedule(steps: Step[]): Promise<RunCounts> {
@@ -54,7 +54,10 @@ export class ScheduleRun {
       await this.answerRequests(Infinity, null);
     }
     phone.killApp();
-    return { ...this.counts, ...(await assertInvariants(division, phone.device, this.model)) };
+    return {
+      ...this.counts,
+      ...(await assertInvariants(division, phone.device, this.expectedState)),
+    };
   }
 
   /** The device's ports settle within one turn of the event loop. A killed app is launched again. */
@@ -68,7 +71,7 @@ export class ScheduleRun {
   }
 
   private async applyStep(step: Step): Promise<void> {
-    const { division, model, phone } = this;
+    const { division, expectedState, phone } = this;
     const { appLifecycle, clock, connectivity, outboxStorage } = phone.device;
     switch (step.type) {
       case 'saveUpdate':
@@ -98,8 +101,8 @@ export class ScheduleRun {
         return division.expireSessions();
       case 'toggleAssignment':
         this.isAssigned = !this.isAssigned;
-        model.hasBeenUnassigned = true;
-        return division.setAssignment(model.project, this.isAssigned);
+        expectedState.hasBeenUnassigned = true;
+        return division.setAssignment(expectedState.project, this.isAssigned);
       case 'retryRejected':
       case 'resendRejected':
         return void this.handleRejectedRecord(step.type).catch(noop);
@@ -132,7 +135,7 @@ export class ScheduleRun {
     if (!services) {
       return;
     }
-    const remarks = `Site visit ${this.model.expectedUpdates.length + 1}`;
+    const remarks = `Site visit ${this.expectedState.expectedUpdates.length + 1}`;
     const photo = { kind: 'photo', bytes: createSampleJpeg() } as const;
     const pdf = { kind: 'document', bytes: createSamplePdf(remarks) } as const;
     const files = hasDocument ? [photo, pdf] : [photo];
@@ -143,16 +146,19 @@ export class ScheduleRun {
       isAcknowledged: false,
       isMovedToDrafts: false,
     };
-    this.model.expectedUpdates.push(expectedUpdate);
-    queueTestUpdate(device, services.outbox, this.model.project, { remarks, files }).then(() => {
-      expectedUpdate.isAcknowledged = true;
-    }, noop);
+    this.expectedState.expectedUpdates.push(expectedUpdate);
+    queueTestUpdate(device, services.outbox, this.expectedState.project, { remarks, files }).then(
+      () => {
+        expectedUpdate.isAcknowledged = true;
+      },
+      noop,
+    );
   }
 
   private async handleRejectedRecord(action: 'retryRejected' | 'resendRejected'): Promise<void> {
     const { services } = this.phone;
     const record = services?.outbox.store.getState().records.find(({ rejection }) => rejection);
-    const expectedUpdate = this.model.expectedUpdates.find(
+    const expectedUpdate = this.expectedState.expectedUpdates.find(
       ({ remarks }) => remarks === record?.remarks,
     );
     if (!services || !record || !expectedUpdate) {

@@ -7,16 +7,16 @@ import type { NetworkFault } from './schedule';
 const TRUNCATED_BYTE_COUNT = 100;
 const HTML_STATUS_BY_FAULT = { proxy503: 503, proxy403: 403, htmlPage: 200 };
 
-interface HeldRequest {
+interface PendingRequest {
   request: Request;
   resolve: (response: Response) => void;
-  fail: () => void;
+  failRequest: () => void;
 }
 
 /** Holds each request until a step decides its outcome, so that a seed fixes the interleaving. */
 export class SimulatedNetwork implements Transport {
-  private readonly heldRequests: HeldRequest[] = [];
-  private readonly stalledRequests: HeldRequest[] = [];
+  private readonly pendingRequests: PendingRequest[] = [];
+  private readonly stalledRequests: PendingRequest[] = [];
 
   constructor(private readonly server: FastifyInstance) {}
 
@@ -27,14 +27,14 @@ export class SimulatedNetwork implements Transport {
       return this.forwardRequest(request);
     }
     return new Promise((resolve, reject) => {
-      const fail = (): void => {
-        pull(this.heldRequests, [heldRequest]);
-        pull(this.stalledRequests, [heldRequest]);
+      const failRequest = (): void => {
+        pull(this.pendingRequests, [pendingRequest]);
+        pull(this.stalledRequests, [pendingRequest]);
         reject(new TypeError('Failed to fetch'));
       };
-      const heldRequest = { request, resolve, fail };
-      init?.signal?.addEventListener('abort', fail);
-      this.heldRequests.push(heldRequest);
+      const pendingRequest = { request, resolve, failRequest };
+      init?.signal?.addEventListener('abort', failRequest);
+      this.pendingRequests.push(pendingRequest);
     });
   };
 
@@ -42,40 +42,43 @@ export class SimulatedNetwork implements Transport {
     return { addEventListener: noop, send: noop, close: noop };
   }
 
-  /** Resolves false when no request is held. */
+  /** Resolves false when no request is pending. */
   async answerNextRequest(fault: NetworkFault | null): Promise<boolean> {
-    const heldRequest = this.heldRequests.shift();
-    if (heldRequest) {
-      await this.answerRequest(heldRequest, fault);
+    const pendingRequest = this.pendingRequests.shift();
+    if (pendingRequest) {
+      await this.answerRequest(pendingRequest, fault);
     }
-    return heldRequest !== undefined;
+    return pendingRequest !== undefined;
   }
 
-  /** The phone gives up on each stalled request, which then reaches the server after all. */
+  /** Rejects each stalled request on the phone, and then delivers it to the server. */
   async timeOutStalledRequests(): Promise<void> {
-    for (const { request, fail } of this.stalledRequests.splice(0)) {
-      fail();
+    for (const { request, failRequest } of this.stalledRequests.splice(0)) {
+      failRequest();
       await this.forwardRequest(request);
     }
   }
 
-  private async answerRequest(heldRequest: HeldRequest, fault: NetworkFault | null): Promise<void> {
-    const { request, resolve, fail } = heldRequest;
+  private async answerRequest(
+    pendingRequest: PendingRequest,
+    fault: NetworkFault | null,
+  ): Promise<void> {
+    const { request, resolve, failRequest } = pendingRequest;
     switch (fault) {
       case null:
         return resolve(await this.forwardRequest(request));
       case 'droppedRequest':
-        return fail();
+        return failRequest();
       case 'droppedResponse':
         await this.forwardRequest(request);
-        return fail();
+        return failRequest();
       case 'stall':
-        this.stalledRequests.push(heldRequest);
+        this.stalledRequests.push(pendingRequest);
         return;
       case 'truncatedUpload':
         return request.url.endsWith('/attachments')
           ? resolve(await this.forwardRequest(request, TRUNCATED_BYTE_COUNT))
-          : fail();
+          : failRequest();
       default:
         return resolve(new Response('<h1>Proxy</h1>', { status: HTML_STATUS_BY_FAULT[fault] }));
     }

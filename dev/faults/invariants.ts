@@ -21,7 +21,7 @@ interface ExpectedUpdate extends UpdateCopy {
   isMovedToDrafts: boolean;
 }
 
-export interface Model {
+export interface ExpectedState {
   project: Project;
   expectedUpdates: ExpectedUpdate[];
   hasBeenUnassigned: boolean;
@@ -72,7 +72,7 @@ async function listPhoneCopies(
 export async function assertInvariants(
   { server, officers }: SimulatedDivision,
   device: FakeDevice,
-  { project, expectedUpdates, hasBeenUnassigned }: Model,
+  { project, expectedUpdates, hasBeenUnassigned }: ExpectedState,
 ): Promise<{ submittedCount: number; retainedCount: number }> {
   const localFilePaths = device.fileSystem.listDescendantPaths(device.fileSystem.documentDirectory);
   const serverCopies = await listServerCopies(server.context, project.id);
@@ -101,7 +101,10 @@ export async function assertInvariants(
       retained?.state === 'draft'
         ? isMovedToDrafts
         : retained?.rejection === 'not_found' && hasBeenUnassigned;
-    assert.ok(!retained || hasReason, `Stuck: "${remarks}" is ${retained?.state} without a reason`);
+    assert.ok(
+      !retained || hasReason,
+      `Undelivered:  "${remarks}" is ${retained?.state} without a reason`,
+    );
   }
   const referencedFileCount = phoneCopies.flatMap(copy => copy.fileDigests).length;
   assert.equal(localFilePaths.length, referencedFileCount, 'Leaked: a local file has no record');

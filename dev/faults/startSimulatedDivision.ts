@@ -2,9 +2,8 @@ import { DAY_MS, type Project } from '@kosmark/domain';
 import { invariant } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 import { removeAbandonedUploads } from '../../server/src/features/attachments';
-import { createTestProject } from '../testing/server/projectBuilders';
+import { createTestProject, editTestProject } from '../testing/server/projectBuilders';
 import { startTestServer, type TestServer, type TestUser } from '../testing/server/startTestServer';
-import { requireSuccess } from '../testing/server/TestClient';
 
 export interface SimulatedDivision {
   server: TestServer;
@@ -34,9 +33,8 @@ export async function startSimulatedDivision(): Promise<SimulatedDivision> {
     createProject: async () =>
       createTestProject(await server.signIn(admin), { assignedOfficerIds: officerIds }),
     async setAssignment(project, isAssigned) {
-      const { api } = await server.signIn(admin);
       const assignedOfficerIds = isAssigned ? officerIds : [];
-      await requireSuccess(api.patch(`/projects/${project.id}`, { assignedOfficerIds }));
+      await editTestProject(await server.signIn(admin), project, { assignedOfficerIds });
     },
     async expireSessions() {
       server.advanceTime(31 * DAY_MS);

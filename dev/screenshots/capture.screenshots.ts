@@ -10,6 +10,7 @@ import {
   pressButton,
   pressTab,
   scrollToText,
+  waitForText,
 } from '../testing/browser/pageActions';
 import { createTestProject } from '../testing/server/projectBuilders';
 import type { TestServer } from '../testing/server/startTestServer';
@@ -84,13 +85,13 @@ test('progress update form', async ({ openPhone, server }) => {
     ),
   }));
   await phone.chooseFiles(getButton(page, 'Gallery'), await Promise.all(photos));
-  await page.getByText('10 of 10').waitFor();
+  await waitForText(page, '10 of 10');
   await enterText(page, 'Physical progress', '35');
   await phone.captureScreenshot('update-form-ten-photos-lower');
 
   await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Add PDF')]);
   await phone.restartApp();
-  await page.getByText('Your draft is safe').waitFor();
+  await waitForText(page, 'Your draft is safe');
   await page.evaluate(async () => {
     (await window.phoneControls).device.outboxStorage.failingWriteCount = Infinity;
   });
@@ -124,7 +125,7 @@ test('outbox', async ({ openPhone, server }) => {
   );
   const phone = await openPhone({ user: officer, position: NEAR_SITE });
   const { page } = phone;
-  await page.getByText('4 assigned to you').waitFor();
+  await waitForText(page, '4 assigned to you');
   await pressTab(page, 'Outbox');
   await phone.captureScreenshot('outbox-empty');
 
@@ -151,7 +152,7 @@ test('outbox', async ({ openPhone, server }) => {
     }
   });
   await phone.changeSettings({ isOnline: true });
-  await page.getByText('This project has been closed').waitFor();
+  await waitForText(page, 'This project has been closed');
   await phone.captureScreenshot('outbox');
   await scrollToText(page, 'Move to drafts');
   await phone.captureScreenshot('outbox-failed-and-draft');

@@ -8,6 +8,12 @@ import { startTestServer, type PersistenceKind, type TestServer } from '../serve
 
 const serversByUrl = new Map<string, TestServer>();
 
+/** A Jest worker that Babel blocks misses the closing of an idle connection, and then reuses it. */
+function disableIdleTimeouts({ server }: FastifyInstance): void {
+  server.keepAliveTimeout = 0;
+  server.setTimeout(0);
+}
+
 function registerControlRoutes(router: FastifyInstance, getServer: () => TestServer): void {
   registerFaultInjector(router);
   router.post<{ Body: { role: Role; overrides?: Partial<User> } }>('/dev/users', ({ body }) =>
@@ -28,11 +34,13 @@ async function stopServer(url: string): Promise<void> {
 }
 
 const host = Fastify();
+disableIdleTimeouts(host);
 
 host.post<{ Body: { kind: PersistenceKind } }>('/start', async ({ body }) => {
-  const server: TestServer = await startTestServer(body.kind, router =>
-    registerControlRoutes(router, () => server),
-  );
+  const server: TestServer = await startTestServer(body.kind, router => {
+    disableIdleTimeouts(router);
+    registerControlRoutes(router, () => server);
+  });
   serversByUrl.set(server.url, server);
   return { url: server.url };
 });

@@ -20,7 +20,7 @@ function reconnectUntilRejected() {
   return app.waitForRejection();
 }
 
-/** The cause of the rejection is gone when it resolves. */
+/** Resolves after reassigning the officer, so that a retry can succeed. */
 async function queueRejectedUpdate() {
   const record = await app.queueUpdate();
   await assignOfficers([]);
@@ -83,16 +83,27 @@ describe('a rejected update', () => {
     expect((await waitForSubmittedUpdate(app.reviewer)).id).toBe(updateId);
   });
 
-  test('is submitted under new ids after moveToDrafts', async () => {
-    const { id, updateId, attachments } = await queueRejectedUpdate();
+  describe('that is queued again after moveToDrafts', () => {
+    let rejectedRecord, update;
 
-    await app.getOutbox().moveToDrafts(id);
-    await app.getOutbox().saveDraft(app.getRecords()[0], 'queued');
+    beforeEach(async () => {
+      rejectedRecord = await queueRejectedUpdate();
+      await app.getOutbox().moveToDrafts(rejectedRecord.id);
+      await app.getOutbox().saveDraft(app.getRecords()[0], 'queued');
+      update = await waitForSubmittedUpdate(app.reviewer);
+    });
 
-    const update = await waitForSubmittedUpdate(app.reviewer);
-    expect(update.id).not.toBe(updateId);
-    expect(update.attachmentIds).not.toContain(attachments[0].id);
-    expect(update.attachments).toMatchObject([{ sha256: attachments[0].sha256 }]);
+    test('has a new update id', () => {
+      expect(update.id).not.toBe(rejectedRecord.updateId);
+    });
+
+    test('has new attachment ids', () => {
+      expect(update.attachmentIds).not.toContain(rejectedRecord.attachments[0].id);
+    });
+
+    test('keeps the content of its files', () => {
+      expect(update.attachments).toMatchObject([{ sha256: rejectedRecord.attachments[0].sha256 }]);
+    });
   });
 
   test('keeps only its intact files after moveToDrafts', async () => {
