@@ -1,4 +1,5 @@
 import type { DatedEntry } from '@kosmark/domain';
+import { orderBy } from 'es-toolkit';
 import type {
   EntryChanges,
   EntryFilter,
@@ -7,7 +8,7 @@ import type {
 } from '../../../server/src/features/finance';
 import type { PageRange } from '../../../server/src/shared/pagination';
 import { isProjectInScope } from './InMemoryProjectStore';
-import { getUserName, selectPage, updateRow, type Row, type Tables } from './tables';
+import { getUserName, updateRow, type Row, type Tables } from './tables';
 
 export class InMemoryFinancialEntryStore implements FinancialEntryStore {
   constructor(private readonly tables: Tables) {}
@@ -17,9 +18,14 @@ export class InMemoryFinancialEntryStore implements FinancialEntryStore {
     return row ? this.convertRow(row) : null;
   }
 
-  async listEntries(filter: EntryFilter, range: PageRange): Promise<StoredEntry[]> {
-    const rows = selectPage(this.listRows(filter), 'date', 'descending', range);
-    return rows.map(row => this.convertRow(row));
+  async listEntries(filter: EntryFilter, { after, limit }: PageRange): Promise<StoredEntry[]> {
+    const getSortKey = ({ date, id }: { date: string; id: string }): string =>
+      `${date} ${this.tables.financialEntries.get(id)?.createdAt} ${id}`;
+    const cursorKey = after && getSortKey({ date: after.sortValue, id: after.id });
+    const rows = this.listRows(filter).filter(row => !cursorKey || getSortKey(row) < cursorKey);
+    return orderBy(rows, [getSortKey], ['desc'])
+      .slice(0, limit)
+      .map(row => this.convertRow(row));
   }
 
   async listDatedAmounts(projectId: string): Promise<DatedEntry[]> {

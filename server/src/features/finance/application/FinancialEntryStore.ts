@@ -18,7 +18,7 @@ export interface EntryFilter extends ProjectScope {
 /** Only `findEntry` returns deleted entries. */
 export interface FinancialEntryStore {
   findEntry(id: string): Promise<StoredEntry | null>;
-  /** Sorted by `date`, newest first. */
+  /** Sorted by `date` and then `createdAt`, newest first. */
   listEntries(filter: EntryFilter, range: PageRange): Promise<StoredEntry[]>;
   listDatedAmounts(projectId: string): Promise<DatedEntry[]>;
   insertEntry(entry: Omit<StoredEntry, 'enteredByName'>): Promise<void>;

@@ -7,6 +7,6 @@ export async function listFinancialEntries(
   { stores, actor }: RequestContext,
   { projectId, ...pageQuery }: PageQuery & { projectId?: string },
 ): Promise<Page<FinancialEntry>> {
-  const filter = { projectId, ...(await getListScope(stores, actor, projectId)) };
+  const filter = await getListScope(stores, actor, projectId);
   return readPage(pageQuery, 'date', range => stores.financialEntries.listEntries(filter, range));
 }

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import type { Database } from '../../../shared/database/connection';
 import { createKeyset } from '../../../shared/database/keyset';
@@ -12,6 +12,12 @@ const ENTRY_COLUMNS = {
   enteredByName: selectUserName(financialEntries.enteredBy),
 };
 const KEYSET = createKeyset(financialEntries.date, financialEntries.id, 'descending');
+const SORT_COLUMNS = [financialEntries.date, financialEntries.createdAt, financialEntries.id];
+// A cursor has no entry time, so it is read from the cursor's row, which a deletion keeps.
+const CURSOR_CONDITION = sql`(${sql.join(SORT_COLUMNS, sql`, `)}) < (
+  ${sql.placeholder('cursorSortValue')},
+  (select created_at from ${financialEntries} where id = ${sql.placeholder('cursorId')}),
+  ${sql.placeholder('cursorId')})`;
 const NOT_DELETED_CONDITION = isNull(financialEntries.deletedAt);
 
 export function createPostgresFinancialEntryStore(database: Database): FinancialEntryStore {
@@ -36,10 +42,10 @@ export function createPostgresFinancialEntryStore(database: Database): Financial
             getRecordScopeCondition(filter, financialEntries.projectId),
             filter.projectId ? eq(financialEntries.projectId, filter.projectId) : undefined,
             NOT_DELETED_CONDITION,
-            KEYSET.condition,
+            CURSOR_CONDITION,
           ),
         )
-        .orderBy(...KEYSET.order)
+        .orderBy(...SORT_COLUMNS.map(desc))
         .limit(KEYSET.limit)
         .execute({ ...KEYSET.getParameters(range), officerId: filter.officerId }),
 

@@ -33,6 +33,19 @@ describe.each(PERSISTENCE_KINDS)('GET /financial-entries on %s', kind => {
     expect(listedIds.sort()).toEqual(entries.map(entry => entry.id).sort());
   });
 
+  test('lists the latest entry of one date first, across pages', async () => {
+    const { reviewer, project, listPath } = await createEntries([]);
+    for (const refNo of ['RA-1', 'RA-2', 'RA-3', 'RA-4', 'RA-5']) {
+      await createTestEntry(reviewer, project, { date: '2025-03-31', refNo });
+    }
+
+    const { body: firstPage } = await reviewer.api.get(`${listPath}&limit=2`);
+    const lastEntries = await listItems(reviewer, `${listPath}&cursor=${firstPage.nextCursor}`);
+
+    const refNos = [...firstPage.items, ...lastEntries].map(entry => entry.refNo);
+    expect(refNos).toEqual(['RA-5', 'RA-4', 'RA-3', 'RA-2', 'RA-1']);
+  });
+
   test('omits a deleted entry', async () => {
     const { reviewer, entries, listPath } = await createEntries(['2025-03-31']);
     await reviewer.api.delete(`/financial-entries/${entries[0].id}`);

@@ -78,11 +78,12 @@ export async function getListScope(
   stores: Stores,
   actor: Actor,
   projectId: string | undefined,
-): Promise<ProjectScope> {
-  if (projectId) {
-    await getReadableProject(stores, actor, projectId);
+): Promise<ProjectScope & { projectId?: string }> {
+  if (!projectId) {
+    return getProjectScope(actor);
   }
-  return getProjectScope(actor);
+  await getReadableProject(stores, actor, projectId);
+  return { projectId };
 }
 
 export function assertProjectOpen(project: Project): void {
