@@ -35,10 +35,12 @@ export async function loadLatestPhotos(
       .filter(attachment => attachment.kind === 'photo')
       .map(attachment => ({ attachment, update })),
   );
-  return Promise.all(
+  const loadedPhotos = await Promise.allSettled(
     photos.slice(0, MAX_PHOTO_COUNT).map(async photo => ({
       ...photo,
       jpeg: await readPrintImage(mediaStorage.getFilePath(photo.attachment.remoteKey)),
     })),
   );
+  // A missing or damaged file costs the report only that photo.
+  return loadedPhotos.flatMap(result => (result.status === 'fulfilled' ? [result.value] : []));
 }

@@ -13,7 +13,7 @@ const CAPTURE_TIME = '2026-12-20T11:00:00+05:30';
 
 describe.each(PERSISTENCE_KINDS)('GET /projects/:id/report on %s', kind => {
   const createDivision = setUpTestDivisions(kind);
-  let admin, officer, project;
+  let admin, officer, project, mediaStorage;
 
   beforeEach(async () => {
     const { server, ...division } = await createDivision();
@@ -21,6 +21,7 @@ describe.each(PERSISTENCE_KINDS)('GET /projects/:id/report on %s', kind => {
     admin = await server.signIn(division.admin);
     officer = await server.signIn(division.officer);
     project = division.project;
+    mediaStorage = server.context.mediaStorage;
   });
 
   function approveUpdate(overrides) {
@@ -95,6 +96,16 @@ describe.each(PERSISTENCE_KINDS)('GET /projects/:id/report on %s', kind => {
     expect(await downloadProjectText(officer, project)).toContain(
       'No approved update has photos yet.',
     );
+  });
+
+  test('omits a photo whose file is missing and keeps the others', async () => {
+    const { attachments } = await approveUpdate({ physicalPct: 30 });
+    await approveUpdate({ physicalPct: 40 });
+    await mediaStorage.removeFile(attachments[0].remoteKey);
+
+    const text = await downloadProjectText(officer, project);
+
+    expect(text.match(/\d+(?=% on )/g)).toEqual(['40']);
   });
 
   test('keeps the ten newest photos and no document', async () => {
