@@ -1,13 +1,5 @@
-import { getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { mapValues } from 'es-toolkit';
-
-/** The `values` of a prepared insert, whose `execute` then takes a complete row. */
-export function createRowPlaceholders<Table extends PgTable>(
-  table: Table,
-): Record<keyof Table['_']['columns'], Placeholder> {
-  return mapValues(getTableColumns(table), (_column, field) => sql.placeholder(String(field)));
-}
+import { sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 
 /** A placeholder for the `set` of a prepared update, which accepts only SQL. */
 export function createSetPlaceholder(name: string): SQL {

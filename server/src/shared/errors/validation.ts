@@ -1,5 +1,6 @@
 import { ApiError, isValidationRule, VALIDATION_RULES, type RuleViolation } from '@kosmark/domain';
-import { get, truncate } from 'es-toolkit/compat';
+import get from 'es-toolkit/compat/get';
+import truncate from 'es-toolkit/compat/truncate';
 import type { z } from 'zod';
 
 const SECRET_FIELD_PATTERN = /password|token/i;

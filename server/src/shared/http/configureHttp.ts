@@ -2,9 +2,8 @@ import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import { ApiError } from '@kosmark/domain';
 import type { FastifyInstance, onRequestHookHandler } from 'fastify';
-import { serializerCompiler } from 'fastify-type-provider-zod';
 import { constants as zlibConstants } from 'node:zlib';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { handleError } from '../errors/handleError';
 import { parseInput } from '../errors/validation';
 
@@ -29,12 +28,18 @@ const ignoreEmptyBody: onRequestHookHandler = ({ raw: { headers } }, _reply, don
   done();
 };
 
+/** Parsing drops the fields that `schema` does not name, so no stored secret reaches a response. */
+function createSerializer(schema: z.ZodType): (response: unknown) => string {
+  const compiledSchema = z.compile(schema);
+  return response => JSON.stringify(compiledSchema.parse(response));
+}
+
 /** Sets the validation, errors, headers and compression that all routes share. */
 export function configureHttp(server: FastifyInstance): void {
   server.setValidatorCompiler<z.ZodType>(({ schema }) => input => ({
     value: parseInput(schema, input ?? {}),
   }));
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler<z.ZodType>(({ schema }) => createSerializer(schema));
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(request => {
     throw new ApiError('not_found', `No route matches ${request.method} ${request.url}`);

@@ -14,18 +14,16 @@ function throwDecodeError(): never {
 }
 
 async function encodeThumbnail(photoPath: string, sidePx: number): Promise<Buffer> {
-  const thumbnail = await sharp(photoPath, { autoOrient: true })
+  const thumbnail = await sharp(photoPath, { autoOrient: true, limitInputPixels: MAX_PHOTO_PIXELS })
     .resize(sidePx, sidePx, { fit: 'inside', withoutEnlargement: true })
     .jpeg({ quality: THUMBNAIL_QUALITY })
-    .toBuffer()
-    .catch(throwDecodeError);
+    .toBuffer();
   return thumbnail.length < MAX_THUMBNAIL_BYTES
     ? thumbnail
     : encodeThumbnail(photoPath, Math.round(sidePx * SIDE_REDUCTION_FACTOR));
 }
 
-/** Also validates the photo: its size from the header, and its data by decoding all of it. */
-export async function createThumbnail(photoPath: string): Promise<Buffer> {
+async function throwPhotoError(photoPath: string): Promise<never> {
   const { width, height } = await sharp(photoPath, { limitInputPixels: false })
     .metadata()
     .catch(throwDecodeError);
@@ -33,5 +31,10 @@ export async function createThumbnail(photoPath: string): Promise<Buffer> {
     const message = `file has ${width}x${height} pixels, more than ${MAX_PHOTO_PIXELS}`;
     throw new ApiError('file_too_large', message);
   }
-  return encodeThumbnail(photoPath, MAX_THUMBNAIL_SIDE_PX);
+  throwDecodeError();
+}
+
+/** Also validates the photo: its size from the header, and its data by decoding all of it. */
+export function createThumbnail(photoPath: string): Promise<Buffer> {
+  return encodeThumbnail(photoPath, MAX_THUMBNAIL_SIDE_PX).catch(() => throwPhotoError(photoPath));
 }

@@ -1,12 +1,8 @@
 import { and, eq, getTableColumns, isNull, lt, not, sql } from 'drizzle-orm';
 import type { Database } from '../../../shared/database/connection';
 import { createKeyset } from '../../../shared/database/keyset';
-import {
-  createRowPlaceholders,
-  createSetPlaceholder,
-  matchAnyValue,
-  selectUserName,
-} from '../../../shared/database/queryFragments';
+import { prepareRowsInsert, prepareRowUpdate } from '../../../shared/database/preparedWrites';
+import { matchAnyValue, selectUserName } from '../../../shared/database/queryFragments';
 import { attachments, progressUpdates, projects } from '../../../shared/database/schema';
 import type { AttachmentStore } from '../application/AttachmentStore';
 
@@ -53,21 +49,12 @@ export function createPostgresAttachmentStore(database: Database): AttachmentSto
     .orderBy(attachments.createdAt)
     .limit(1)
     .prepare('select_first_photo_use');
-  const insertRow = database
-    .insert(attachments)
-    .values(createRowPlaceholders(attachments))
-    .prepare('insert_attachment');
-  const updateLink = database
-    .update(attachments)
-    .set({
-      projectId: createSetPlaceholder('projectId'),
-      lat: createSetPlaceholder('lat'),
-      lng: createSetPlaceholder('lng'),
-      accuracyM: createSetPlaceholder('accuracyM'),
-      distanceM: createSetPlaceholder('distanceM'),
-    })
-    .where(eq(attachments.id, sql.placeholder('id')))
-    .prepare('link_attachment');
+  const lockByDigests = database
+    .select({ lock: sql`pg_advisory_xact_lock(hashtextextended(digest, 0))` })
+    .from(sql`unnest(${sql.placeholder('digests')}::text[]) as digest`)
+    .prepare('lock_digests');
+  const insertRows = prepareRowsInsert(database, attachments);
+  const updateRow = prepareRowUpdate(database, attachments);
 
   return {
     async findAttachmentByKey(remoteKey) {
@@ -81,9 +68,7 @@ export function createPostgresAttachmentStore(database: Database): AttachmentSto
 
     async lockDigests(sha256Digests) {
       // A fixed lock order prevents a deadlock between updates that share several photos.
-      await database.execute(sql`
-        select pg_advisory_xact_lock(hashtextextended(digest, 0))
-        from unnest(${sql.param([...sha256Digests].sort())}::text[]) as digest`);
+      await lockByDigests.execute({ digests: sha256Digests.toSorted() });
     },
 
     async findFirstUse(sha256, excludedUpdateIds) {
@@ -107,17 +92,11 @@ export function createPostgresAttachmentStore(database: Database): AttachmentSto
         .limit(KEYSET.limit)
         .execute(KEYSET.getParameters(range)),
 
-    async insertAttachment(attachment) {
-      await insertRow.execute(attachment);
-    },
+    insertAttachment: attachment => insertRows([attachment]),
 
-    async linkAttachment(id, link) {
-      await updateLink.execute({ ...link, id });
-    },
+    linkAttachment: updateRow,
 
-    async markAttachmentDeleted(id, deletedAt) {
-      await database.update(attachments).set({ deletedAt }).where(eq(attachments.id, id));
-    },
+    markAttachmentDeleted: (id, deletedAt) => updateRow(id, { deletedAt }),
 
     deleteUnlinkedAttachments: createdBefore =>
       database

@@ -1,22 +1,24 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Database } from '../../../shared/database/connection';
 import { createKeyset } from '../../../shared/database/keyset';
-import { auditLog, users } from '../../../shared/database/schema';
+import { prepareRowsInsert } from '../../../shared/database/preparedWrites';
+import { selectUserName } from '../../../shared/database/queryFragments';
+import { auditLog } from '../../../shared/database/schema';
 import type { AuditStore } from '../application/AuditStore';
 
+const ENTRY_COLUMNS = { ...getTableColumns(auditLog), userName: selectUserName(auditLog.userId) };
 const KEYSET = createKeyset(auditLog.at, auditLog.id, 'descending');
 
 export function createPostgresAuditStore(database: Database): AuditStore {
+  const insertRows = prepareRowsInsert(database, auditLog);
+
   return {
-    async insertEntry(entry) {
-      await database.insert(auditLog).values(entry);
-    },
+    insertEntry: entry => insertRows([entry]),
 
     listEntries: ({ entity, entityId, userId, projectId }, range) =>
       database
-        .select({ ...getTableColumns(auditLog), userName: users.name })
+        .select(ENTRY_COLUMNS)
         .from(auditLog)
-        .innerJoin(users, eq(users.id, auditLog.userId))
         .where(
           and(
             KEYSET.condition,

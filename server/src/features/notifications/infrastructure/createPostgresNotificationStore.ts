@@ -2,6 +2,7 @@ import { and, count, eq, getTableColumns, inArray, isNull, or, sql, type SQL } f
 import { omit } from 'es-toolkit';
 import type { Database } from '../../../shared/database/connection';
 import { createKeyset } from '../../../shared/database/keyset';
+import { prepareRowsInsert } from '../../../shared/database/preparedWrites';
 import {
   createSetPlaceholder,
   matchAnyValue,
@@ -71,9 +72,7 @@ export function createPostgresNotificationStore(database: Database): Notificatio
       return row?.unreadCount ?? 0;
     },
 
-    async insertNotifications(newNotifications) {
-      await database.insert(notifications).values(newNotifications);
-    },
+    insertNotifications: prepareRowsInsert(database, notifications),
 
     markReadByRecipient: (recipientId, ids, readAt) =>
       database

@@ -4,6 +4,7 @@ import { omit } from 'es-toolkit';
 import { DatabaseError } from 'pg';
 import type { Database } from '../../../shared/database/connection';
 import { createKeyset } from '../../../shared/database/keyset';
+import { prepareRowsInsert, prepareRowUpdate } from '../../../shared/database/preparedWrites';
 import { matchAnyValue } from '../../../shared/database/queryFragments';
 import { projects, statusChanges } from '../../../shared/database/schema';
 import { getScopeCondition, OFFICER_CONDITION } from '../../../shared/database/scopeConditions';
@@ -65,6 +66,9 @@ export function createPostgresProjectStore(database: Database): ProjectStore {
     OFFICER_CONDITION,
     IDS_CONDITION,
   ]);
+  const insertRows = prepareRowsInsert(database, projects);
+  const updateRow = prepareRowUpdate(database, projects);
+  const insertStatusChanges = prepareRowsInsert(database, statusChanges);
 
   return {
     async findProject(id) {
@@ -94,22 +98,19 @@ export function createPostgresProjectStore(database: Database): ProjectStore {
         .execute({ officerId: scope.officerId }),
 
     async insertProject(project) {
-      await database
-        .insert(projects)
-        .values({ ...project, normalizedCode: normalizeProjectCode(project.code) })
-        .catch((error: unknown) => throwCodeWriteError(error, project.code));
+      const normalizedCode = normalizeProjectCode(project.code);
+      await insertRows([{ ...project, normalizedCode }]).catch((error: unknown) =>
+        throwCodeWriteError(error, project.code),
+      );
     },
 
     async updateProject(id, changes) {
-      await database
-        .update(projects)
-        .set({ ...changes, normalizedCode: changes.code && normalizeProjectCode(changes.code) })
-        .where(eq(projects.id, id))
-        .catch((error: unknown) => throwCodeWriteError(error, changes.code ?? ''));
+      const normalizedCode = changes.code && normalizeProjectCode(changes.code);
+      await updateRow(id, { ...changes, normalizedCode }).catch((error: unknown) =>
+        throwCodeWriteError(error, changes.code ?? ''),
+      );
     },
 
-    async insertStatusChange(change) {
-      await database.insert(statusChanges).values(change);
-    },
+    insertStatusChange: change => insertStatusChanges([change]),
   };
 }

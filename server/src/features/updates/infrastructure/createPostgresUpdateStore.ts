@@ -1,7 +1,8 @@
 import { and, eq, getTableColumns, max, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../shared/database/connection';
 import { createKeyset } from '../../../shared/database/keyset';
-import { createRowPlaceholders, selectUserName } from '../../../shared/database/queryFragments';
+import { prepareRowsInsert, prepareRowUpdate } from '../../../shared/database/preparedWrites';
+import { selectUserName } from '../../../shared/database/queryFragments';
 import { progressUpdates } from '../../../shared/database/schema';
 import { getRecordScopeCondition } from '../../../shared/database/scopeConditions';
 import type { UpdateFilter, UpdateStore } from '../application/UpdateStore';
@@ -48,10 +49,7 @@ export function createPostgresUpdateStore(database: Database): UpdateStore {
     .from(progressUpdates)
     .where(APPROVALS_CONDITION)
     .prepare('select_last_approval_time');
-  const insertRow = database
-    .insert(progressUpdates)
-    .values(createRowPlaceholders(progressUpdates))
-    .prepare('insert_update');
+  const insertRows = prepareRowsInsert(database, progressUpdates);
 
   return {
     async findUpdate(id) {
@@ -77,12 +75,8 @@ export function createPostgresUpdateStore(database: Database): UpdateStore {
       return row?.reviewedAt ?? null;
     },
 
-    async insertUpdate(update) {
-      await insertRow.execute(update);
-    },
+    insertUpdate: update => insertRows([update]),
 
-    async saveUpdateChanges(id, changes) {
-      await database.update(progressUpdates).set(changes).where(eq(progressUpdates.id, id));
-    },
+    saveUpdateChanges: prepareRowUpdate(database, progressUpdates),
   };
 }

@@ -2,16 +2,20 @@ import type { Role } from '@kosmark/domain';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from './columnTypes';
 
-export const users = pgTable('users', {
-  id: uuid().primaryKey(),
-  name: text().notNull(),
-  email: text().notNull().unique(),
-  role: text().$type<Role>().notNull(),
-  active: boolean().notNull(),
-  passwordHash: text().notNull(),
-  hasTemporaryPassword: boolean().notNull(),
-  createdAt: isoTimestamp().notNull(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey(),
+    name: text().notNull(),
+    email: text().notNull().unique(),
+    role: text().$type<Role>().notNull(),
+    active: boolean().notNull(),
+    passwordHash: text().notNull(),
+    hasTemporaryPassword: boolean().notNull(),
+    createdAt: isoTimestamp().notNull(),
+  },
+  table => [index('users_created_at_index').on(table.createdAt, table.id)],
+);
 
 export const sessions = pgTable(
   'sessions',

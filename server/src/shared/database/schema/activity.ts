@@ -25,6 +25,7 @@ export const auditLog = pgTable(
   },
   table => [
     index('audit_log_at_index').on(table.at, table.id),
+    index('audit_log_entity_index').on(table.entity, table.at, table.id),
     index('audit_log_entity_id_index').on(table.entityId, table.at, table.id),
     index('audit_log_project_index').on(table.projectId, table.at, table.id),
     index('audit_log_user_index').on(table.userId, table.at, table.id),
