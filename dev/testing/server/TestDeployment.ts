@@ -9,7 +9,7 @@ import { TestClient } from './TestClient';
 import { createEmptyDatabase, type TestDatabase } from './testDatabase';
 
 const SERVER_DIRECTORY = path.join(__dirname, '../../../server');
-const HEAP_LIMIT_OPTION = '--max-old-space-size=512';
+export const HEAP_LIMIT_OPTION = '--max-old-space-size=512';
 
 type Environment = Record<string, string>;
 
@@ -26,6 +26,10 @@ class CommandProcess {
       });
     }
     this.exitCode = new Promise(resolve => child.once('close', resolve));
+  }
+
+  get processId(): number | undefined {
+    return this.child.pid;
   }
 
   async waitForOutput(pattern: RegExp): Promise<string> {
@@ -49,6 +53,7 @@ class CommandProcess {
 /** The production build in child processes, with a 512 MB heap, a database and a media directory. */
 export class TestDeployment {
   readonly distDirectory: string;
+  readonly mediaDirectory: string;
   readonly environment: Environment;
   private readonly processes: CommandProcess[] = [];
 
@@ -57,10 +62,11 @@ export class TestDeployment {
     readonly database: TestDatabase,
   ) {
     this.distDirectory = path.join(directory, 'dist');
+    this.mediaDirectory = path.join(directory, 'media');
     this.environment = {
       DATABASE_URL: database.url,
       TOKEN_SECRET: randomUUID(),
-      MEDIA_DIRECTORY: path.join(directory, 'media'),
+      MEDIA_DIRECTORY: this.mediaDirectory,
       HOST: '127.0.0.1',
       PORT: '0',
     };
