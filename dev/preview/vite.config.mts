@@ -54,8 +54,6 @@ export default defineConfig({
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
       checks: { moduleLevelDirective: false },
-      // Without this, a dynamic import can run before Vite's preload helper is initialised.
-      output: { strictExecutionOrder: true },
       input: ['index.html', 'phone.html'].map(page => path.join(import.meta.dirname, page)),
       moduleTypes: { '.js': 'jsx' },
     },

@@ -1,4 +1,5 @@
-import { build, createServer, preview, type CommonServerOptions } from 'vite';
+import { execSync } from 'node:child_process';
+import { createServer, preview, type CommonServerOptions } from 'vite';
 
 const CONFIG_FILE = 'dev/preview/vite.config.mts';
 
@@ -15,8 +16,9 @@ export async function startPreview({ apiUrl, port, isBundled }: PreviewOptions):
     proxy: { '/api': { target: apiUrl, ws: true, rewrite: path => path.replace(/^\/api/, '') } },
   };
   if (isBundled) {
-    await build({ configFile: CONFIG_FILE });
-    await preview({ configFile: CONFIG_FILE, preview: serverOptions });
+    // In this process, tsx would rewrite the helper functions that Vite copies into the bundle.
+    execSync(`npx vite build --config ${CONFIG_FILE}`, { stdio: 'inherit' });
+    await preview({ configFile: CONFIG_FILE, preview: serverOptions, logLevel: 'silent' });
   } else {
     const server = await createServer({ configFile: CONFIG_FILE, server: serverOptions });
     await server.listen();
