@@ -5,6 +5,7 @@ import { calculateFinancialPct, sumAmounts } from '../money/arithmetic';
 import { calculateProjectTotals, type ProjectTotals } from '../portfolio/projectTotals';
 import type { ProjectStatus } from '../projects/project';
 import { getOriginalTerm, getTermOnDate } from '../projects/revisions';
+import { isProjectFinished } from '../projects/status';
 import {
   calculatePhysicalProgress,
   calculateSpending,
@@ -114,7 +115,7 @@ function buildRow(project: ProjectHistory, serial: number, period: ReportPeriod)
     status: statusOnDate.status,
     remarks: [
       ...listStallRemarks(statusOnDate),
-      ...listHindranceRemarks(project.hindrances, endDate),
+      ...(isProjectFinished(statusOnDate) ? [] : listHindranceRemarks(project.hindrances, endDate)),
       ...listBudgetRemarks(spending.spentInAll, revisedCost),
       ...listOrderRemarks(project.revisions, endDate),
     ],

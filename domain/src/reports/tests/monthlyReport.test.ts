@@ -71,6 +71,16 @@ describe('buildMonthlyReport remarks', () => {
     expect(row.remarks).toEqual([]);
   });
 
+  test.each(['completed', 'closed'])('omit an open hindrance of a %s project', status => {
+    const row = buildFirstRow('2026-05', {
+      hindrances: [buildHindrance('2026-05-01', null)],
+      statusChanges: [buildStatusChange('2026-05-20', status)],
+      approvals: [buildApproval('2026-05-20', 100)],
+    });
+
+    expect(row.remarks).toEqual([]);
+  });
+
   test('give the reason for a stall', () => {
     const statusChanges = [buildStatusChange('2026-05-02', 'stalled', 'No funds.')];
 
