@@ -1,7 +1,6 @@
 import { normalizeProjectCode } from '@kosmark/domain';
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
-import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../../../shared/database/connection';
+import { prepareRowsInsert, selectJsonRows } from '../../../shared/database/preparedWrites';
 import {
   auditLog,
   financialEntries,
@@ -11,23 +10,7 @@ import {
 } from '../../../shared/database/schema';
 import type { ImportStore } from '../application/ImportStore';
 
-/** Binds `rows` as one JSON parameter, whereas `values` would build a parameter for every cell. */
-function selectJsonRows<Table extends PgTable>(table: Table, rows: Table['$inferSelect'][]): SQL {
-  const columnDefinitions = Object.entries(getTableColumns<PgTable>(table)).map(
-    ([field, column]) => sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`,
-  );
-  return sql`select * from json_to_recordset(${JSON.stringify(rows)})
-    as json_rows(${sql.join(columnDefinitions, sql`, `)})`;
-}
-
 export function createPostgresImportStore(database: Database): ImportStore {
-  async function insertRows<Table extends PgTable>(
-    table: Table,
-    rows: Table['$inferSelect'][],
-  ): Promise<void> {
-    await database.insert(table).select(selectJsonRows(table, rows));
-  }
-
   return {
     async listNormalizedCodes() {
       const rows = await database.select({ code: projects.normalizedCode }).from(projects);
@@ -41,17 +24,18 @@ export function createPostgresImportStore(database: Database): ImportStore {
       }));
       const insertedRows = await database
         .insert(projects)
-        .select(selectJsonRows(projects, rows))
+        .select(selectJsonRows(projects))
         .onConflictDoNothing({ target: projects.normalizedCode })
-        .returning({ id: projects.id });
+        .returning({ id: projects.id })
+        .execute({ rowsJson: JSON.stringify(rows) });
       return insertedRows.map(row => row.id);
     },
 
     async insertOpeningRecords(records) {
-      await insertRows(progressUpdates, records.updates);
-      await insertRows(statusChanges, records.statusChanges);
-      await insertRows(financialEntries, records.entries);
-      await insertRows(auditLog, records.auditEntries);
+      await prepareRowsInsert(database, progressUpdates)(records.updates);
+      await prepareRowsInsert(database, statusChanges)(records.statusChanges);
+      await prepareRowsInsert(database, financialEntries)(records.entries);
+      await prepareRowsInsert(database, auditLog)(records.auditEntries);
     },
   };
 }
