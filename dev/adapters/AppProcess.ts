@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '../../src/shared/application/ports';
 
 /**
- * One launch of the app. A killed app's objects stay in the host's memory, so this cuts them off
+ * One launch of the app. A killed app's objects stay in the host's memory, so this disconnects them
  * from the device: their timers and listeners are removed, and their calls never settle.
  */
 export class AppProcess {

@@ -8,7 +8,7 @@ interface Timer {
   dueUptimeMs: number;
 }
 
-/** Stands still until `advanceTime` or `startTicking` is called. */
+/** Does not advance until `advanceTime` or `startTicking` is called. */
 export class FakeClock implements Clock {
   private uptimeMs = 0;
   private readonly timers = new Set<Timer>();

@@ -20,7 +20,7 @@ export interface ServerOptions {
   persistence: Persistence;
   mediaStorage: MediaStorage;
   tokenSecret: string;
-  /** The addresses whose `X-Forwarded-For` header is believed. Defaults to loopback. */
+  /** The addresses whose `X-Forwarded-For` header is trusted. Defaults to loopback. */
   trustedProxies?: string[];
   getTime?: () => number;
   /** Registers plugins that must load before the routes, such as one that documents them. */

@@ -19,7 +19,7 @@ export function isProjectInScope(
   return !officerId || assignedOfficerIds.includes(officerId);
 }
 
-export function listProjectRows(tables: Tables, scope: ProjectScope): Row<'projects'>[] {
+function listProjectRows(tables: Tables, scope: ProjectScope): Row<'projects'>[] {
   return [...tables.projects.values()].filter(row => isProjectInScope(tables, scope, row.id));
 }
 

@@ -3,7 +3,7 @@ import { entitySchema } from '../api/events';
 import { pageQuerySchema } from '../api/pagination';
 import { idSchema, timestampSchema } from '../validation/fields';
 
-export const auditActionSchema = z.enum([
+const auditActionSchema = z.enum([
   'create',
   'edit',
   'delete',
@@ -21,7 +21,7 @@ export const auditActionSchema = z.enum([
 ]);
 export type AuditAction = z.infer<typeof auditActionSchema>;
 
-export const auditedEntitySchema = entitySchema.exclude(['notification']);
+const auditedEntitySchema = entitySchema.exclude(['notification']);
 export type AuditedEntity = z.infer<typeof auditedEntitySchema>;
 
 const auditValuesSchema = z.record(z.string(), z.unknown());

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createPageSchema, MAX_PAGE_SIZE } from '../api/pagination';
 import { idListSchema, timestampSchema } from '../validation/fields';
 
-export const notificationKindSchema = z.enum([
+const notificationKindSchema = z.enum([
   'update_submitted',
   'update_approved',
   'update_returned',

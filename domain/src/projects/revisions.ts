@@ -9,7 +9,7 @@ export const orderSchema = z.object({
   orderDate: calendarDateSchema,
   reason: remarksSchema,
 });
-export type Order = z.infer<typeof orderSchema>;
+type Order = z.infer<typeof orderSchema>;
 
 /** The values are target dates for a time extension, and amounts for a revised sanction. */
 export const revisionSchema = orderSchema.extend({

@@ -3,7 +3,7 @@ import type { CalendarDate } from '../dates/calendar';
 import { formatDate } from '../dates/dateFormats';
 import { calendarMonthSchema, formatMonth } from './reportPeriod';
 
-export const reportFormatSchema = z.enum(['pdf', 'xlsx']);
+const reportFormatSchema = z.enum(['pdf', 'xlsx']);
 export type ReportFormat = z.infer<typeof reportFormatSchema>;
 
 export const MIME_BY_REPORT_FORMAT: Record<ReportFormat, string> = {

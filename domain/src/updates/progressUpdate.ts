@@ -24,7 +24,7 @@ export const MAX_PHOTO_COUNT = 10;
 export const MAX_DOCUMENT_COUNT = 5;
 
 /** The states on the server. The outbox adds draft, queued, uploading and failed. */
-export const reviewStateSchema = z.enum(['submitted', 'approved', 'returned']);
+const reviewStateSchema = z.enum(['submitted', 'approved', 'returned']);
 export type ReviewState = z.infer<typeof reviewStateSchema>;
 
 const duplicatePhotoSchema = z.object({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema, idListSchema, idSchema, timestampSchema } from '../validation/fields';
 
-export const roleSchema = z.enum(['field', 'reviewer', 'admin', 'viewer']);
+const roleSchema = z.enum(['field', 'reviewer', 'admin', 'viewer']);
 export type Role = z.infer<typeof roleSchema>;
 
 export const ROLE_LABELS: Record<Role, string> = {

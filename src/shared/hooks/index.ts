@@ -14,6 +14,7 @@ export { isFreshFix, useLocationFix, watchFreshFixes } from './useLocationFix';
 export { useMediaFile } from './useMediaFile';
 export { isPermissionGranted, usePermission } from './usePermission';
 export { useRecordMutation, type RecordMutation } from './useRecordMutation';
+export { useRequestedPermission } from './useRequestedPermission';
 export { ContainerContext, useService } from './useService';
 export { useSync } from './useSync';
 export { useToday } from './useToday';

@@ -17,12 +17,12 @@ import { changeProjectStatus } from './application/changeProjectStatus';
 import { createProject } from './application/createProject';
 import { editProject } from './application/editProject';
 import { getProgressHistory } from './application/getProgressHistory';
-import { getFlaggedProject, listProjects, listProjectVersions } from './application/readProjects';
+import { readFlaggedProject, listProjects, listProjectVersions } from './application/readProjects';
 import { transferProjects } from './application/transferProjects';
 
 const PROJECT_BY_ID = { params: idParamsSchema, response: { 200: flaggedProjectSchema } };
 
-// A plugin of its own, so that only this route pays for hashing its response.
+// A plugin of its own, so that only this route hashes its response.
 async function registerVersionsRoute(router: Router): Promise<void> {
   await router.register(etag, { algorithm: 'sha1', weak: true });
   router.get(
@@ -56,7 +56,7 @@ export function registerProjectRoutes(router: Router): void {
     '/projects/:id',
     { schema: { summary: 'Read a project', ...PROJECT_BY_ID } },
     ({ callerContext, params }) =>
-      getFlaggedProject(callerContext.stores, callerContext, params.id),
+      readFlaggedProject(callerContext.stores, callerContext, params.id),
   );
 
   router.get(

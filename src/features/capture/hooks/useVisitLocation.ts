@@ -5,8 +5,8 @@ import {
   isPermissionGranted,
   useCurrentTime,
   useLocationFix,
+  useRequestedPermission,
 } from '../../../shared/hooks';
-import { useRequestedPermission } from '../../../shared/hooks/useRequestedPermission';
 import { useProject } from '../../projects';
 import { describeLocation, type LocationSummary } from '../application/describeLocation';
 import type { DraftEditor } from '../application/DraftEditor';

@@ -1,7 +1,11 @@
 import type { Coordinates } from '@kosmark/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { isPermissionGranted, useLocationFix, useService } from '../../../shared/hooks';
-import { useRequestedPermission } from '../../../shared/hooks/useRequestedPermission';
+import {
+  isPermissionGranted,
+  useLocationFix,
+  useRequestedPermission,
+  useService,
+} from '../../../shared/hooks';
 import { DEVICE_ADAPTERS } from '../../../shared/infrastructure';
 import { useToast } from '../../../shared/ui';
 

@@ -1,6 +1,6 @@
 import type { Timestamp, User } from '@kosmark/domain';
 
-export interface Session {
+interface Session {
   id: string;
   userId: string;
   createdAt: Timestamp;

@@ -9,7 +9,7 @@ import type { RequestContext } from '../../../Context';
 import { assertPermitted } from '../../../shared/errors/assertions';
 import { diffFields, recordAudit } from '../../audit';
 import { lockReadableProject } from './projectAccess';
-import { getFlaggedProject } from './readProjects';
+import { readFlaggedProject } from './readProjects';
 import { recordStatusChange, saveProjectChanges } from './saveProjectChanges';
 
 export function changeProjectStatus(
@@ -44,6 +44,6 @@ export function changeProjectStatus(
       projectId,
       ...diffFields(project, changes),
     });
-    return getFlaggedProject(transaction, context, projectId);
+    return readFlaggedProject(transaction, context, projectId);
   });
 }

@@ -16,7 +16,7 @@ import type { Creation } from '../../../shared/idempotency/claimRecordId';
 import { createRecordOnce } from '../../../shared/idempotency/createRecordOnce';
 import type { Transaction } from '../../../Stores';
 import { recordAudit } from '../../audit';
-import { assignOfficers } from './assignOfficers';
+import { validateAndNotifyOfficers } from './validateAndNotifyOfficers';
 import type { NewProject } from './ProjectStore';
 import { publishProjectEvent } from './saveProjectChanges';
 
@@ -48,7 +48,7 @@ async function addProject(
   input: CreateProjectInput,
 ): Promise<void> {
   await transaction.projects.insertProject(buildNewProject(input, caller.now));
-  await assignOfficers(transaction, caller, input.id, input.assignedOfficerIds);
+  await validateAndNotifyOfficers(transaction, caller, input.id, input.assignedOfficerIds);
   await recordAudit(transaction, caller, {
     action: 'create',
     entity: 'project',

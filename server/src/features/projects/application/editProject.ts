@@ -18,9 +18,9 @@ import type { RequestContext } from '../../../Context';
 import { assertPermitted } from '../../../shared/errors/assertions';
 import { assertNoViolations } from '../../../shared/errors/validation';
 import { diffFields, recordAudit } from '../../audit';
-import { assignOfficers } from './assignOfficers';
+import { validateAndNotifyOfficers } from './validateAndNotifyOfficers';
 import { assertProjectOpen, lockReadableProject } from './projectAccess';
-import { getFlaggedProject } from './readProjects';
+import { readFlaggedProject } from './readProjects';
 import { saveProjectChanges } from './saveProjectChanges';
 
 function applyTermChanges(
@@ -74,7 +74,7 @@ export function editProject(
         project.assignedOfficerIds,
       );
       await saveProjectChanges(transaction, project, { ...changes, updatedAt: now });
-      await assignOfficers(transaction, context, projectId, addedOfficerIds);
+      await validateAndNotifyOfficers(transaction, context, projectId, addedOfficerIds);
       await recordAudit(transaction, context, {
         action: 'edit',
         entity: 'project',
@@ -84,6 +84,6 @@ export function editProject(
         ...diff,
       });
     }
-    return getFlaggedProject(transaction, context, projectId);
+    return readFlaggedProject(transaction, context, projectId);
   });
 }

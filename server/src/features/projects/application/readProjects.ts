@@ -12,7 +12,7 @@ import { getProjectScope } from '../../../shared/projectScope';
 import type { Stores } from '../../../Stores';
 import { getReadableProject } from './projectAccess';
 
-export async function getFlaggedProject(
+export async function readFlaggedProject(
   stores: Stores,
   { actor, now }: Caller,
   projectId: string,

@@ -18,7 +18,7 @@ export interface ReportOrigin {
   createdAt: Timestamp;
 }
 
-export interface MonthlyReportTask extends ReportOrigin {
+interface MonthlyReportTask extends ReportOrigin {
   kind: 'monthly';
   format: ReportFormat;
   period: ReportPeriod;

@@ -6,12 +6,12 @@ import type { ProjectScope } from '../../../shared/projectScope';
 export type StoredUpdate = Omit<ProgressUpdate, 'attachments'>;
 export type NewUpdate = Omit<StoredUpdate, 'authorName' | 'reviewerName'>;
 
-export type Review = Pick<
+export type ReviewFields = Pick<
   NewUpdate,
   'state' | 'reviewerId' | 'reviewedAt' | 'returnReason' | 'previousPhysicalPct'
 >;
 export type UpdateChanges = Partial<
-  Review & Pick<NewUpdate, 'replacedByUpdateId' | 'commentCount'>
+  ReviewFields & Pick<NewUpdate, 'replacedByUpdateId' | 'commentCount'>
 >;
 
 export type UpdateFilter = ProjectScope & Omit<UpdateListQuery, 'cursor' | 'limit'>;

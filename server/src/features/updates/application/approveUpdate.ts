@@ -10,7 +10,7 @@ import type { Transaction } from '../../../Stores';
 import { diffFields, recordAudit } from '../../audit';
 import { assertProjectOpen, recordStatusChange, saveProjectChanges } from '../../projects';
 import { presentUpdate } from './presentUpdates';
-import { checkDecision, saveReview } from './reviewDecision';
+import { validateDecision, saveReview } from './reviewDecision';
 import { formatUpdateLabel, lockReadableUpdate, type LockedUpdate } from './updateAccess';
 import type { StoredUpdate } from './UpdateStore';
 
@@ -75,7 +75,7 @@ export function approveUpdate(
   const { actor } = context;
   return context.runInTransaction(async transaction => {
     const { project, update } = await lockReadableUpdate(transaction, actor, updateId);
-    if (checkDecision(actor, update, APPROVAL).isReplay) {
+    if (validateDecision(actor, update, APPROVAL).isReplay) {
       return presentUpdate(transaction, actor, update);
     }
     assertProjectOpen(project);

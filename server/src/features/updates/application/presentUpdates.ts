@@ -59,7 +59,7 @@ function buildProgressUpdate(
   };
 }
 
-/** Embeds the attachments, and hides earlier uses of a photo in projects closed to `reader`. */
+/** Embeds the attachments, and hides photo uses in projects that `reader` may not read. */
 export async function presentUpdates(
   stores: Stores,
   reader: Actor,

@@ -3,7 +3,7 @@ import type { RequestContext } from '../../../Context';
 import { diffFields, recordAudit } from '../../audit';
 import { saveProjectChanges } from '../../projects';
 import { presentUpdate } from './presentUpdates';
-import { checkDecision, saveReview } from './reviewDecision';
+import { validateDecision, saveReview } from './reviewDecision';
 import { formatUpdateLabel, lockReadableUpdate } from './updateAccess';
 
 /** The only write that a closed project accepts, so that its pending updates can leave the queue. */
@@ -16,7 +16,7 @@ export function returnUpdate(
   const decision = { state: 'returned', returnReason } as const;
   return context.runInTransaction(async transaction => {
     const { project, update } = await lockReadableUpdate(transaction, actor, updateId);
-    if (checkDecision(actor, update, decision).isReplay) {
+    if (validateDecision(actor, update, decision).isReplay) {
       return presentUpdate(transaction, actor, update);
     }
 

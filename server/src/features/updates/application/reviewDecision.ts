@@ -5,15 +5,15 @@ import type { Transaction } from '../../../Stores';
 import { markReviewRequestsRead, notifyProjectReaders } from '../../notifications';
 import { publishProjectEvent } from '../../projects';
 import type { LockedUpdate } from './updateAccess';
-import type { Review, StoredUpdate } from './UpdateStore';
+import type { ReviewFields, StoredUpdate } from './UpdateStore';
 
-type Decision = Pick<Review, 'state' | 'returnReason'>;
+type Decision = Pick<ReviewFields, 'state' | 'returnReason'>;
 
 /**
- * The first decision on an update stands. A replay repeats it with the same reviewer and reason;
+ * The first decision on an update is final. A replay repeats it with the same reviewer and reason;
  * any other decision throws `already_reviewed`.
  */
-export function checkDecision(
+export function validateDecision(
   actor: Actor,
   update: StoredUpdate,
   decision: Decision,
@@ -36,7 +36,7 @@ export async function saveReview(
   transaction: Transaction,
   caller: Caller,
   { project, update }: LockedUpdate,
-  fields: Omit<Review, 'reviewerId'> & { reviewedAt: Timestamp },
+  fields: Omit<ReviewFields, 'reviewerId'> & { reviewedAt: Timestamp },
 ): Promise<StoredUpdate> {
   const review = { ...fields, reviewerId: caller.actor.id };
   await transaction.updates.saveUpdateChanges(update.id, review);

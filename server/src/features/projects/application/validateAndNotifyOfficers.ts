@@ -6,7 +6,7 @@ import type { Transaction } from '../../../Stores';
 import { notifyUsers } from '../../notifications';
 
 /** Checks that the newly added officers can be assigned, and notifies them. */
-export async function assignOfficers(
+export async function validateAndNotifyOfficers(
   transaction: Transaction,
   caller: Caller,
   projectId: string,
