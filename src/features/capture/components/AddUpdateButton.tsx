@@ -1,6 +1,6 @@
 import type { Project } from '@kosmark/domain';
 import { sortBy } from 'es-toolkit/array';
-import Plus from 'lucide-react-native/icons/plus';
+import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -35,7 +35,7 @@ export function AddUpdateButton({ project }: { project: Project }): ReactElement
       ) : null}
       <Button
         label="Add update"
-        icon={Plus}
+        icon={Camera}
         onPress={() => navigation.navigate('UpdateForm', { projectId })}
         className="grow"
       />
