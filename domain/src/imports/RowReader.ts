@@ -1,11 +1,23 @@
 import type { ColumnMapping, ImportField } from './importSettings';
-import type { CellResult, RowIssue } from './importSummary';
-import { getCell, getCellExcerpt, type Cell, type SheetRow } from './sheet';
+import type { CellParser, CellResult, RowCause, RowIssue } from './importSummary';
+import { getCell, getCellExcerpt, getFormattedText, type Cell, type SheetRow } from './sheet';
+import { isExactInteger } from './textCells';
 
-export type CellParser<Value> = (cell: Cell) => CellResult<Value>;
+const TEXT_FIELDS: ImportField[] = ['code', 'name', 'scheme', 'contractor'];
+const DATE_FIELDS: ImportField[] = ['startDate', 'targetDate'];
 
 /** `#REF!`, `#DIV/0!`, `#NAME?` or `#N/A` */
 const FORMULA_ERROR = /^#([A-Z/0]+[!?]|N\/A)$/;
+const DITTO_MARK =
+  /^[-–—. ]*(do|ditto|(same )?as above|["“”〃]|''|,,|वरील ?प्रमाणे|उपरोक्त|तदैव)[-–—. ]*$/i;
+
+/** Returns the cause when `text` only stands for a value, which no default may replace. */
+export function findPlaceholderCause(text: string): RowCause | null {
+  if (FORMULA_ERROR.test(text)) {
+    return 'formula_error';
+  }
+  return DITTO_MARK.test(text) ? 'ditto_mark' : null;
+}
 
 /** Reads the fields of one row and collects their issues. An invalid field reads as undefined. */
 export class RowReader {
@@ -17,8 +29,16 @@ export class RowReader {
     private readonly columns: ColumnMapping,
   ) {}
 
+  /** Applies the cell's format where it is part of the value, as in the code `007`. */
   getFieldCell(field: ImportField): Cell {
-    return getCell(this.row, this.columns[field]);
+    const cell = getCell(this.row, this.columns[field]);
+    const isIdentifier = TEXT_FIELDS.includes(field) && isExactInteger(cell);
+    const isDate = DATE_FIELDS.includes(field) && typeof cell === 'object';
+    return isIdentifier || isDate ? (this.getFormattedText(field) ?? cell) : cell;
+  }
+
+  getFormattedText(field: ImportField): string | undefined {
+    return getFormattedText(this.row, this.columns[field]);
   }
 
   readOptionalField<Value>(field: ImportField, parseCell: CellParser<Value>): Value | undefined {
@@ -27,9 +47,8 @@ export class RowReader {
       return undefined;
     }
     const text = getCellExcerpt(cell);
-    const result: CellResult<Value> = FORMULA_ERROR.test(text)
-      ? { cause: 'formula_error' }
-      : parseCell(cell);
+    const cause = findPlaceholderCause(text);
+    const result: CellResult<Value> = cause ? { cause } : parseCell(cell);
     if ('cause' in result) {
       this.issues.push({ ...result, field, text });
       return undefined;

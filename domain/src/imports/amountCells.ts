@@ -17,6 +17,17 @@ const LAKH_SUFFIX = /(lakhs?|lacs?|l|लाख|लक्ष)\.?$/i;
 const CRORE_SUFFIX = /(crores?|crs?|कोटी|करोड़?)\.?$/i;
 const DECIMAL_NUMBER = /^-?(\d{1,20}(\.\d{1,30})?|\.\d{1,30})$/;
 const DOT_GROUPED_THOUSANDS = /^[1-9]\d{0,2}\.\d{3}$/;
+/** In lakh or crore, `120 135` may be an original and a revised amount on two lines of one cell. */
+const AMOUNT_PAIR = /^\D*\d{2,3} \d{3}(\.\d+)?\D*$/;
+const SCIENTIFIC_NOTATION = /^\d\.(\d{1,20})e\+?(\d{1,2})$/i;
+/** Rounding for display changes a number by a factor of at most 2. */
+const MAX_ROUNDING_FACTOR = 2;
+
+/** True for `5.5526000E+07`, and false for `5.55E+07`, whose last digits are lost. */
+function isCompleteScientificNumber(text: string): boolean {
+  const [, decimals, exponent] = text.match(SCIENTIFIC_NOTATION) ?? [];
+  return decimals !== undefined && decimals.length >= Number(exponent);
+}
 
 function convertToRupees(number: string | number, unit: AmountUnit): Amount {
   // Rounding before `toFixed` keeps a tiny negative residue from printing as `-0.00`.
@@ -37,10 +48,27 @@ export function parseAmountCell(cell: Cell, columnUnit: AmountUnit): CellResult<
   }
   const [figures, unit] = splitUnit(getCellText(cell), columnUnit);
   const number = normalizeTypedAmount(figures.replace(/(\d) (?=\d)/g, '$1,'));
-  const isAmbiguous = unit === 'rupees' && DOT_GROUPED_THOUSANDS.test(number);
-  return DECIMAL_NUMBER.test(number) && !isAmbiguous
+  if (unit !== 'rupees' && getCellText(cell).endsWith('/-')) {
+    return { cause: 'amount_in_rupees' };
+  }
+  const isNumber =
+    DECIMAL_NUMBER.test(number) || (unit === 'rupees' && isCompleteScientificNumber(number));
+  const isAmbiguous =
+    unit === 'rupees' ? DOT_GROUPED_THOUSANDS.test(number) : AMOUNT_PAIR.test(figures);
+  return isNumber && !isAmbiguous
     ? { value: convertToRupees(number, unit) }
     : { cause: 'amount_format' };
+}
+
+/** True when a number format changes the unit, as by displaying 1250000 as `12.50`. */
+export function isScaledByFormat(cell: Cell, formattedText: string, unit: AmountUnit): boolean {
+  const stored = parseAmountCell(cell, unit);
+  const displayed = parseAmountCell(formattedText, unit);
+  if ('cause' in stored || 'cause' in displayed || displayed.value === ZERO_AMOUNT) {
+    return false;
+  }
+  const factor = Number(stored.value) / Number(displayed.value);
+  return Math.max(factor, 1 / factor) > MAX_ROUNDING_FACTOR;
 }
 
 export function parseCostCell(cell: Cell, columnUnit: AmountUnit): CellResult<Amount> {

@@ -1,7 +1,7 @@
 import type { SheetTable } from './header';
 import type { ColumnMapping } from './importSettings';
 import type { RowCause } from './importSummary';
-import { getCell, getCellExcerpt, listFilledTexts, type SheetRow } from './sheet';
+import { getCell, getCellExcerpt, isInheritedCell, listFilledTexts, type SheetRow } from './sheet';
 
 const TOTAL_WORD = /\b(sub)?totals?\b|(^| )(एकूण|कुल|योग)( |:|$)/i;
 /** Matches `Total for NABARD` and `NABARD total`, but not `Total station survey`. */
@@ -25,7 +25,7 @@ function isSubtotal(row: SheetRow, texts: string[], columns: ColumnMapping): boo
   }
   const code = getCellExcerpt(getCell(row, columns.code));
   const name = getCellExcerpt(getCell(row, columns.name));
-  if (code && name) {
+  if (code && name && !isInheritedCell(row, columns.code)) {
     return TOTAL_LABEL.test(code) || TOTAL_LABEL.test(name);
   }
   const isUnlabelledSum = !code && !name && texts.every(text => FIGURES.test(text));
@@ -44,6 +44,10 @@ export function findIgnoreCause(
   }
   if (isSubtotal(row, texts, columns)) {
     return 'subtotal_row';
+  }
+  const filledIndexes = Object.values(columns).filter(index => getCell(row, index) !== '');
+  if (filledIndexes.some(index => isInheritedCell(row, index))) {
+    return filledIndexes.every(index => isInheritedCell(row, index)) ? 'continuation_row' : null;
   }
   return texts.length === 1 ? 'heading_row' : null;
 }

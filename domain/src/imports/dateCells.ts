@@ -23,6 +23,10 @@ const TIME_SUFFIX = /(,? |t)\d{1,2}:\d{2}(:\d{2}(\.\d+)?)?( ?[ap]\.?m\.?)?$/;
 const YEAR_FIRST = /^(\d{4}) (\d{1,2}) (\d{1,2})$/;
 const MONTH_NAME_FIRST = /^([a-z]+) (\d{1,2}) (\d{4})$/;
 const DAY_FIRST = /^(\d{1,2}) (\d{1,2}|[a-z]+) (\d{2}|\d{4})$/;
+/** Days since 1900 or 1904, depending on the workbook, or a date without separators. */
+const SERIAL_NUMBER = /^\d{5}(\.\d+)?$/;
+/** The form that Excel converts to a date cell as it is typed. */
+const CONVERTIBLE_DATE = /^\d{1,2}[/-]\d{1,2}[/-]\d{2,4}\b/;
 
 interface DateParts {
   day: number;
@@ -73,6 +77,24 @@ export function isMonthFirstDate(cell: Cell): boolean {
   return parts !== null && hasMonthFirst(parts);
 }
 
+function hasDayAbove12(cell: Cell): boolean {
+  return (splitDate(cell)?.day ?? 0) > 12;
+}
+
+/**
+ * Excel in a month-first locale stores a typed `7/6/22` as 6 July and leaves `25/6/22` as text.
+ * Returns such a text if all of `cells` fit that pattern.
+ */
+export function findUnconvertedDate(cells: Cell[]): Cell | undefined {
+  const texts = cells.filter(cell => typeof cell === 'string' && CONVERTIBLE_DATE.test(cell));
+  const dates = cells.filter(cell => typeof cell === 'object');
+  return texts.every(hasDayAbove12) && !dates.some(hasDayAbove12) ? texts[0] : undefined;
+}
+
+export function canSwapDayAndMonth(cell: Cell): boolean {
+  return typeof cell === 'object' && cell.getUTCDate() !== cell.getUTCMonth() + 1;
+}
+
 function validateDate(date: string): CellResult<CalendarDate> {
   return calendarDateSchema.safeParse(date).success
     ? { value: date }
@@ -81,6 +103,9 @@ function validateDate(date: string): CellResult<CalendarDate> {
 
 /** With `monthFirstRowNumber`, the sheet has a month-first date, so `7/6/22` is ambiguous. */
 export function parseDateCell(cell: Cell, monthFirstRowNumber?: number): CellResult<CalendarDate> {
+  if (SERIAL_NUMBER.test(getCellExcerpt(cell))) {
+    return { cause: 'date_serial' };
+  }
   const parts = splitDate(cell);
   if (!parts) {
     const { data: timestamp } = timestampInputSchema.safeParse(cell);

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { projectSchema } from '../projects/project';
 import { importFieldSchema } from './importSettings';
+import type { Cell } from './sheet';
 
 const rowCauseSchema = z.enum([
   // Rejected
   'value_missing',
   'formula_error',
+  'ditto_mark',
   'text_too_long',
   'text_corrupted',
   'code_converted',
@@ -14,21 +16,29 @@ const rowCauseSchema = z.enum([
   'amount_format',
   'amount_not_positive',
   'amount_too_large',
+  'amount_in_rupees',
+  'amount_scaled',
+  'amount_merged',
   'date_format',
   'date_impossible',
   'date_month_first',
   'date_ambiguous',
+  'date_swapped',
+  'date_serial',
   'target_before_start',
   'percentage_format',
   'percentage_ambiguous',
   'location_invalid',
   'extra_cells',
+  'missing_cells',
+  'hidden_row',
   // Skipped
   'code_exists',
   // Ignored
   'subtotal_row',
   'heading_row',
   'header_row',
+  'continuation_row',
 ]);
 export type RowCause = z.infer<typeof rowCauseSchema>;
 
@@ -37,12 +47,13 @@ const rowIssueSchema = z.object({
   field: importFieldSchema.optional(),
   /** An excerpt of the cell. */
   text: z.string().optional(),
-  /** `code_repeated`: the first row with the code. `date_ambiguous`: a row with a month-first date. */
+  /** `code_repeated`: the first row with the code. Otherwise, the row that makes a date ambiguous. */
   relatedRowNumber: z.number().optional(),
 });
 export type RowIssue = z.infer<typeof rowIssueSchema>;
 
 export type CellResult<Value> = { value: Value } | Pick<RowIssue, 'cause' | 'relatedRowNumber'>;
+export type CellParser<Value> = (cell: Cell) => CellResult<Value>;
 
 /** A `skipped` row has a code that already exists. An `ignored` row describes no project. */
 export const rowOutcomeSchema = z.enum(['imported', 'rejected', 'skipped', 'ignored']);

@@ -11,7 +11,7 @@ const DECIMAL_PLACES = 6;
 
 /** A column holds fractions when its largest number is above 0 and at most 1. */
 export function inferPercentageScale(cells: Cell[]): PercentageScale {
-  const numbers = cells.map(Number).filter(number => number > 0);
+  const numbers = cells.map(cell => parseFloat(getCellExcerpt(cell))).filter(number => number > 0);
   return numbers.length > 0 && numbers.every(number => number <= 1) ? 'fraction' : 'percent';
 }
 
@@ -24,7 +24,7 @@ export function parsePercentageCell(
   const [, figures, percentSign] =
     convertDevanagariDigits(getCellExcerpt(cell)).match(PERCENTAGE) ?? [];
   const number = Number(figures);
-  // A workbook stores a cell that shows 100% as the number 1, and the parser omits the format.
+  // A workbook stores 100% as the number 1, which remains when the cell loses its format.
   const canBeFraction = typeof cell === 'number' || inferredScale === 'fraction';
   if (!percentSign && scale === 'percent' && canBeFraction && number > 0 && number <= 1) {
     return { cause: 'percentage_ambiguous' };

@@ -3,19 +3,26 @@ import type { Amount } from '../money/amount';
 import { sumAmounts } from '../money/arithmetic';
 import { findScheduleViolations } from '../projects/plan';
 import type { WorkType } from '../projects/project';
-import { parseAmountCell, parseCostCell, parseExpenditureCell, ZERO_AMOUNT } from './amountCells';
+import {
+  isScaledByFormat,
+  parseAmountCell,
+  parseCostCell,
+  parseExpenditureCell,
+  ZERO_AMOUNT,
+} from './amountCells';
 import type { CodeAllocator } from './CodeAllocator';
-import { parseDateCell } from './dateCells';
+import { canSwapDayAndMonth, parseDateCell } from './dateCells';
 import type {
   ImportAmountField,
   ImportField,
   ImportSettings,
   PercentageScale,
 } from './importSettings';
-import type { OmittedRow, SampleRow } from './importSummary';
+import type { CellParser, OmittedRow, SampleRow } from './importSummary';
 import { parsePercentageCell } from './percentageCells';
-import { RowReader, type CellParser } from './RowReader';
-import { getCellExcerpt, type SheetRow } from './sheet';
+import type { AlignmentCheck, MergedAmountCheck } from './rowLayout';
+import { findPlaceholderCause, RowReader } from './RowReader';
+import { getCellExcerpt, isInheritedCell, type SheetRow } from './sheet';
 import { parseLocationCells, parseTextCell, parseWorkTypeCell } from './textCells';
 
 interface OpeningFigures {
@@ -37,13 +44,18 @@ export interface SheetContext extends ImportSettings {
   parseScheme: CellParser<string>;
   parseContractor: CellParser<string>;
   monthFirstRowNumber: number | undefined;
+  unconvertedDateRowNumber: number | undefined;
   inferredScale: PercentageScale;
-  hasExtraCells: (row: SheetRow) => boolean;
+  findMisalignment: AlignmentCheck;
+  listMergedAmountIssues: MergedAmountCheck;
 }
 
 /** The default also replaces a value that names no single type, such as `Civil Works`. */
 function readWorkType(reader: RowReader, { defaults }: SheetContext): WorkType | undefined {
-  return defaults.workType && 'cause' in parseWorkTypeCell(reader.getFieldCell('workType'))
+  const cell = reader.getFieldCell('workType');
+  const isUnknown =
+    'cause' in parseWorkTypeCell(cell) && !findPlaceholderCause(getCellExcerpt(cell));
+  return defaults.workType && isUnknown
     ? reader.applyDefault('workType', defaults.workType)
     : reader.readRequiredField('workType', parseWorkTypeCell);
 }
@@ -61,12 +73,15 @@ function readDescription(
 
 function readSchedule(
   reader: RowReader,
-  { defaults, monthFirstRowNumber }: SheetContext,
+  { defaults, monthFirstRowNumber, unconvertedDateRowNumber }: SheetContext,
 ): Pick<SampleRow, 'startDate' | 'targetDate'> | null {
   const [startDate, targetDate] = (['startDate', 'targetDate'] as const).map(field =>
     reader.readRequiredField(
       field,
-      cell => parseDateCell(cell, monthFirstRowNumber),
+      cell =>
+        unconvertedDateRowNumber && canSwapDayAndMonth(cell)
+          ? { cause: 'date_swapped', relatedRowNumber: unconvertedDateRowNumber }
+          : parseDateCell(cell, monthFirstRowNumber),
       defaults[field],
     ),
   );
@@ -90,11 +105,24 @@ function readLocation(reader: RowReader): OptionalCoordinates | null {
   return result.value;
 }
 
+function createAmountParser(
+  reader: RowReader,
+  field: ImportAmountField,
+  { units }: SheetContext,
+): CellParser<Amount> {
+  const unit = units[field] ?? 'rupees';
+  const parseCell = field === 'sanctionedCost' ? parseCostCell : parseExpenditureCell;
+  const formattedText = reader.getFormattedText(field);
+  return cell =>
+    formattedText && isScaledByFormat(cell, formattedText, unit)
+      ? { cause: 'amount_scaled' }
+      : parseCell(cell, unit);
+}
+
 function readOpeningFigures(reader: RowReader, context: SheetContext): OpeningFigures {
-  const { units, percentageScale, inferredScale } = context;
+  const { percentageScale, inferredScale } = context;
   const readExpenditure = (field: ImportAmountField): Amount =>
-    reader.readOptionalField(field, cell => parseExpenditureCell(cell, units[field] ?? 'rupees')) ??
-    ZERO_AMOUNT;
+    reader.readOptionalField(field, createAmountParser(reader, field, context)) ?? ZERO_AMOUNT;
   const physicalPct = reader.readOptionalField('physicalPct', cell =>
     parsePercentageCell(cell, percentageScale, inferredScale),
   );
@@ -109,14 +137,14 @@ function readValues(
   rowNumber: number,
   context: SheetContext,
 ): ImportedValues | null {
-  const { codeAllocator, units, defaults } = context;
+  const { codeAllocator, defaults } = context;
   const code = reader.readRequiredField('code', cell =>
     codeAllocator.allocateCode(cell, rowNumber),
   );
   const description = readDescription(reader, context);
   const sanctionedCost = reader.readRequiredField(
     'sanctionedCost',
-    cell => parseCostCell(cell, units.sanctionedCost ?? 'rupees'),
+    createAmountParser(reader, 'sanctionedCost', context),
     defaults.sanctionedCost,
   );
   const schedule = readSchedule(reader, context);
@@ -130,19 +158,24 @@ function readValues(
 export function readProjectRow(row: SheetRow, context: SheetContext): RegisterRow {
   const reader = new RowReader(row, context.columns);
   const values = readValues(reader, row.rowNumber, context);
-  const isMisaligned = context.hasExtraCells(row);
-  if (values && reader.issues.length === 0 && !isMisaligned) {
+  reader.issues.push(...context.listMergedAmountIssues(row));
+  if (row.isHidden) {
+    reader.issues.push({ cause: 'hidden_row' });
+  }
+  const misalignment = context.findMisalignment(row);
+  if (values && reader.issues.length === 0 && !misalignment) {
     return { outcome: 'imported', values, defaultedFields: reader.defaultedFields };
   }
   const costUnit = context.units.sanctionedCost ?? 'rupees';
   const cost = parseAmountCell(reader.getFieldCell('sanctionedCost'), costUnit);
+  // A misaligned row has another value in the column, and a merged cost counts in its top row.
+  const hasOwnCost = !misalignment && !isInheritedCell(row, context.columns.sanctionedCost);
   return {
     outcome: 'rejected',
     rowNumber: row.rowNumber,
     code: getCellExcerpt(reader.getFieldCell('code')),
     excerpt: getCellExcerpt(reader.getFieldCell('name')),
-    // The cells of a misaligned row are in the wrong columns, so their values mean nothing.
-    amount: 'value' in cost && !isMisaligned ? cost.value : null,
-    issues: isMisaligned ? [{ cause: 'extra_cells' }] : reader.issues,
+    amount: 'value' in cost && hasOwnCost ? cost.value : null,
+    issues: misalignment ? [{ cause: misalignment }] : reader.issues,
   };
 }

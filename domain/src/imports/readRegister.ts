@@ -1,45 +1,42 @@
-import { groupBy, maxBy } from 'es-toolkit/array';
 import { findIgnoreCause } from './classifyRow';
 import { CodeAllocator } from './CodeAllocator';
-import { isMonthFirstDate } from './dateCells';
+import { findUnconvertedDate, isMonthFirstDate } from './dateCells';
 import { createFileRefusal } from './fileRefusals';
 import { splitTable, type SheetTable } from './header';
 import type { ImportSettings } from './importSettings';
 import type { OmittedRow, RowCause } from './importSummary';
 import { readProjectRow, type RegisterRow, type SheetContext } from './readProjectRow';
+import { createAlignmentCheck, createMergedAmountCheck } from './rowLayout';
 import {
   getCell,
   getCellExcerpt,
   listFilledTexts,
   MAX_IMPORT_ROW_COUNT,
+  type Cell,
   type SheetRow,
 } from './sheet';
 import { suggestPercentageScale } from './suggestUnits';
 import { createGroupNameParser } from './textCells';
 
-/** An unquoted delimiter makes a CSV row longer than the others, even if its last cells are blank. */
-function createExtraCellCheck({ titles, bodyRows }: SheetTable): SheetContext['hasExtraCells'] {
-  const rowsByLength = Object.values(groupBy(bodyRows, row => row.cells.length));
-  const modalLength = maxBy(rowsByLength, rows => rows.length)?.[0]?.cells.length ?? 0;
-  const maxLength = Math.max(titles.length, modalLength);
-  return ({ cells }) =>
-    cells.length > maxLength || cells.slice(titles.length).some(cell => cell !== '');
-}
-
 function createSheetContext(table: SheetTable, settings: ImportSettings): SheetContext {
   const { columns, repeatedCodePolicy } = settings;
   const codeCells = table.bodyRows.map(row => getCell(row, columns.code));
-  const monthFirstRow = table.bodyRows.find(row =>
-    [columns.startDate, columns.targetDate].some(index => isMonthFirstDate(getCell(row, index))),
-  );
+  const projectRows = table.bodyRows.filter(row => !findIgnoreCause(row, table, columns));
+  const listDateCells = (row: SheetRow): Cell[] =>
+    [columns.startDate, columns.targetDate].map(index => getCell(row, index));
+  const findRowNumber = (isMatch: (dateCell: Cell) => boolean): number | undefined =>
+    projectRows.find(row => listDateCells(row).some(isMatch))?.rowNumber;
+  const unconvertedDate = findUnconvertedDate(projectRows.flatMap(listDateCells));
   return {
     ...settings,
     codeAllocator: new CodeAllocator(codeCells, repeatedCodePolicy),
     parseScheme: createGroupNameParser('scheme'),
     parseContractor: createGroupNameParser('contractor'),
-    monthFirstRowNumber: monthFirstRow?.rowNumber,
+    monthFirstRowNumber: findRowNumber(isMonthFirstDate),
+    unconvertedDateRowNumber: findRowNumber(cell => cell === unconvertedDate),
     inferredScale: suggestPercentageScale(table, columns.physicalPct),
-    hasExtraCells: createExtraCellCheck(table),
+    findMisalignment: createAlignmentCheck(table.titles, projectRows),
+    listMergedAmountIssues: createMergedAmountCheck(columns, projectRows),
   };
 }
 

@@ -6,6 +6,7 @@ export const MAX_IMPORT_SHEET_COUNT = 50;
 /** The header must be among this many non-blank rows at the top of a sheet. */
 export const LEADING_ROW_COUNT = 30;
 const MAX_EXCERPT_LENGTH = 160;
+const UNMAPPED_COLUMN_INDEX = -1;
 
 /** Only a workbook has numbers and dates. A blank cell is the empty string. */
 export type Cell = string | number | Date;
@@ -14,6 +15,11 @@ export interface SheetRow {
   /** As a spreadsheet shows it: 1-based, counting blank rows. */
   rowNumber: number;
   cells: Cell[];
+  /** By column index, the text of a number with a custom format, or of a date that shows no day. */
+  formattedTexts?: Record<number, string>;
+  /** By column index, the top cell of a merged range that extends down into this row. */
+  inheritedCells?: Record<number, { rowNumber: number; value: Cell }>;
+  isHidden?: boolean;
 }
 
 /** `rows` omits blank rows. */
@@ -56,10 +62,29 @@ export function listFilledTexts({ cells }: SheetRow): string[] {
 
 const BLANK_MARKER = /^([-–—.]+|nil|null|none|n[./]?a\.?|निरंक)$/i;
 
-/** Returns the empty string for an unmapped column, and for a marker such as `-` or `NA`. */
-export function getCell({ cells }: SheetRow, columnIndex: number | undefined): Cell {
-  const cell = columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
+/** Resolves a merged cell. An unmapped column, or a marker such as `NA`, gives the empty string. */
+export function getCell(row: SheetRow, columnIndex: number = UNMAPPED_COLUMN_INDEX): Cell {
+  const cell = row.inheritedCells?.[columnIndex]?.value ?? row.cells[columnIndex] ?? '';
   return typeof cell === 'string' && BLANK_MARKER.test(cell) ? '' : cell;
+}
+
+export function getFormattedText(
+  row: SheetRow,
+  columnIndex: number = UNMAPPED_COLUMN_INDEX,
+): string | undefined {
+  return row.formattedTexts?.[columnIndex];
+}
+
+/** Returns the number of the row that stores the cell, which is the top row of a merged range. */
+export function getSourceRowNumber(
+  row: SheetRow,
+  columnIndex: number = UNMAPPED_COLUMN_INDEX,
+): number {
+  return row.inheritedCells?.[columnIndex]?.rowNumber ?? row.rowNumber;
+}
+
+export function isInheritedCell(row: SheetRow, columnIndex: number | undefined): boolean {
+  return getSourceRowNumber(row, columnIndex) !== row.rowNumber;
 }
 
 /** 0 gives `A`, and 26 gives `AA`. */

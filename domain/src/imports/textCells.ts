@@ -3,8 +3,7 @@ import type { Coordinates, OptionalCoordinates } from '../geography/coordinates'
 import { parseTypedCoordinates } from '../geography/typedCoordinates';
 import { workTypeSchema, type WorkType } from '../projects/project';
 import { projectFieldsSchema } from '../projects/projectInputs';
-import type { CellResult } from './importSummary';
-import type { CellParser } from './RowReader';
+import type { CellParser, CellResult } from './importSummary';
 import { getCellExcerpt, getCellText, type Cell } from './sheet';
 
 type TextField = 'code' | 'name' | 'scheme' | 'contractor';
@@ -12,6 +11,9 @@ type TextField = 'code' | 'name' | 'scheme' | 'contractor';
 // Saving Devanagari in a legacy encoding turns each letter into a question mark.
 const LOST_CHARACTERS = /\?{3}|\uFFFD/;
 const SCIENTIFIC_NOTATION = /^\d(\.\d+)?e\+\d+$/i;
+const MONTH_ABBREVIATION = '(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
+/** Excel writes a typed `3/2022` to CSV as `Mar-22`, and `4/3` as `04-Mar`. */
+const PARTIAL_DATE = new RegExp(`^(${MONTH_ABBREVIATION}-\\d{2}|\\d{1,2}-${MONTH_ABBREVIATION})$`);
 /** A spreadsheet keeps 15 significant digits and drops trailing decimal zeros. */
 const EXACT_INTEGER = /^\d{1,15}$/;
 
@@ -34,19 +36,23 @@ export function parseTextCell(cell: Cell, field: TextField): CellResult<string> 
   return issue || LOST_CHARACTERS.test(text) ? { cause: 'text_corrupted' } : { value: text };
 }
 
-/** Reports group by exact text, so a value takes the letter case of its first occurrence. */
+/** Reports group by exact text, so a value takes the case and final period of its first occurrence. */
 export function createGroupNameParser(field: TextField): CellParser<string> {
   return memoize((cell: Cell) => parseTextCell(cell, field), {
-    getCacheKey: cell => getCellText(cell).toLowerCase(),
+    getCacheKey: cell => getCellText(cell).toLowerCase().replace(/\.$/, ''),
   });
+}
+
+export function isExactInteger(cell: Cell): boolean {
+  return EXACT_INTEGER.test(getCellText(cell));
 }
 
 /** Rejects a code that a spreadsheet has converted to a date or a rounded number. */
 export function parseCodeCell(cell: Cell): CellResult<string> {
   const isConverted =
     typeof cell === 'string'
-      ? SCIENTIFIC_NOTATION.test(cell)
-      : !EXACT_INTEGER.test(getCellText(cell));
+      ? SCIENTIFIC_NOTATION.test(cell) || PARTIAL_DATE.test(cell)
+      : !isExactInteger(cell);
   return isConverted ? { cause: 'code_converted' } : parseTextCell(cell, 'code');
 }
 

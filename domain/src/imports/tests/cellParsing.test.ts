@@ -22,6 +22,9 @@ describe('parseAmountCell', () => {
     ['1.234', 'rupees', 'amount_format'],
     ['5.55E+07', 'rupees', 'amount_format'],
     ['120.50 135.00', 'lakh', 'amount_format'],
+    ['120 135', 'lakh', 'amount_format'],
+    ['5.55260005E+07', 'rupees', '55526000.50'],
+    ['Rs. 50,000/-', 'lakh', 'amount_in_rupees'],
     ['3 million', 'rupees', 'amount_format'],
   ])('%p in %s gives %s', (cell, unit, expected) => {
     expect(getOutcome(parseAmountCell(cell, unit))).toBe(expected);
@@ -58,7 +61,7 @@ describe('parseDateCell', () => {
     ['7/6/2202', 'date_impossible'],
     ['6/25/2022', 'date_month_first'],
     ['Jun-22', 'date_format'],
-    [44719, 'date_format'],
+    [44719, 'date_serial'],
   ])('%p gives %s', (cell, expected) => {
     expect(getOutcome(parseDateCell(cell))).toBe(expected);
   });
@@ -100,6 +103,8 @@ test.each([
   [2026014, '2026014'],
   [1.1, 'code_converted'],
   [1234567890123450000, 'code_converted'],
+  ['Mar-22', 'code_converted'],
+  ['04-Mar', 'code_converted'],
   ['1.23457E+11', 'code_converted'],
   [new Date('2022-03-01'), 'code_converted'],
   ['c'.repeat(65), 'text_too_long'],

@@ -72,6 +72,7 @@ test.each([
 test.each([
   [['0.45', '1', '0'], 'fraction'],
   [['45', '1', '0'], 'percent'],
+  [['45%', '1'], 'percent'],
 ])('suggestPercentageScale of %p gives %s', (cells, expected) => {
   const table = splitTable(buildRows('%', ...cells), { headerRowNumber: 1, headerRowCount: 1 });
 

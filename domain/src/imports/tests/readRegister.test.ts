@@ -17,13 +17,20 @@ const SETTINGS = {
   asOfDate: '2026-12-31',
 };
 
+/** Appends the blank cells that `line` lacks for the columns of `HEADER`. */
+function padLine(line) {
+  const missingCount = HEADER.split('|').length - line.split('|').length;
+  return line + '|'.repeat(Math.max(missingCount, 0));
+}
+
 /** The code `STORED` belongs to an existing project. */
-function summarizeLines(lines, overrides = {}) {
+function summarizeRows(rows, overrides = {}) {
   const settings = importSettingsSchema.parse({ ...SETTINGS, ...overrides });
-  return summarizeImport(
-    readRegister(buildRows(HEADER, ...lines), settings),
-    code => code === 'STORED',
-  );
+  return summarizeImport(readRegister(rows, settings), code => code === 'STORED');
+}
+
+function summarizeLines(lines, overrides) {
+  return summarizeRows(buildRows(HEADER, ...lines.map(padLine)), overrides);
 }
 
 function listSuffixedCodes(lines) {
@@ -90,18 +97,44 @@ describe('readRegister', () => {
     expect(summarizeLines(['A|Road|500|N.A.']).sampleRows[0].startDate).toBe('2022-04-01');
   });
 
-  test('gives a scheme the letter case of its first occurrence', () => {
-    const columns = { code: 0, name: 1, sanctionedCost: 2, scheme: 3 };
+  test.each(['Pmgsy', 'PMGSY.'])(
+    'gives the scheme %s the spelling of its first occurrence',
+    scheme => {
+      const columns = { code: 0, name: 1, sanctionedCost: 2, scheme: 3 };
 
-    const { sampleRows } = summarizeLines(['A|Road|5|PMGSY', 'B|Road|5|Pmgsy'], { columns });
+      const { sampleRows } = summarizeLines(['A|Road|5|PMGSY', `B|Road|5|${scheme}`], { columns });
 
-    expect(sampleRows.map(row => row.scheme)).toEqual(['PMGSY', 'PMGSY']);
-  });
+      expect(sampleRows.map(row => row.scheme)).toEqual(['PMGSY', 'PMGSY']);
+    },
+  );
 
   test('rejects a formula error instead of applying the default', () => {
     expect(summarizeLines(['A|Road|5|#REF!']).omittedRows[0].issues).toEqual([
       { cause: 'formula_error', field: 'startDate', text: '#REF!' },
     ]);
+  });
+
+  test('rejects a formula error in the work type despite a default', () => {
+    expect(summarizeLines(['A|Road|5|||#REF!']).omittedRows).toMatchObject([
+      { issues: [{ cause: 'formula_error', field: 'workType' }] },
+    ]);
+  });
+
+  test.each(['-do-', '"', '--"--', 'Same as above', 'वरीलप्रमाणे'])(
+    'rejects the ditto mark %s',
+    text => {
+      expect(summarizeLines([`A|${text}|5`]).omittedRows).toMatchObject([
+        { issues: [{ cause: 'ditto_mark', field: 'name' }] },
+      ]);
+    },
+  );
+
+  test('rejects a hidden row', () => {
+    const [header, row] = buildRows(HEADER, 'A|Road|5|||');
+
+    const { omittedRows } = summarizeRows([header, { ...row, isHidden: true }]);
+
+    expect(omittedRows).toMatchObject([{ outcome: 'rejected', issues: [{ cause: 'hidden_row' }] }]);
   });
 
   test('rejects a code that repeats in another case', () => {

@@ -65,6 +65,7 @@ const ISSUE_FORMATTERS: Record<RowCause, IssueFormatter> = {
       ? `${subject} is blank. Fill it in.`
       : `${subject} is blank. Fill it in, or set a default.`,
   formula_error: subject => `${subject} is a formula error. Correct the formula.`,
+  ditto_mark: subject => `${subject} refers to another row. Write the value in full.`,
   text_too_long: subject => `${subject} is too long. Shorten it.`,
   text_corrupted: subject =>
     `${subject} has lost some letters. Save the original workbook as .xlsx or CSV UTF-8.`,
@@ -77,7 +78,17 @@ const ISSUE_FORMATTERS: Record<RowCause, IssueFormatter> = {
   amount_format: subject => `${subject} is not a clear amount. Write it like 5,55,26,000.50.`,
   amount_not_positive: subject => `${subject} is not above zero. Correct the amount.`,
   amount_too_large: subject => `${subject} comes to ₹1,00,000 crore or more. Check the unit.`,
-  date_format: subject => `${subject} is not a complete date. Write it like 25/05/2026.`,
+  amount_in_rupees: subject =>
+    `${subject} looks like rupees, but the column is not. Write it in the column’s unit, without “/-”.`,
+  amount_scaled: subject =>
+    `${subject} is shown in another unit by Excel. Format the column as Number, and check its unit.`,
+  amount_merged: subject =>
+    `${subject} is merged across several rows. Unmerge it, and give each work one row with its own amount.`,
+  date_format: subject =>
+    `${subject} is not a complete date. Make the cell show it like 25/05/2026.`,
+  date_serial: subject => `${subject} is a number, not a date. Format the column as Date in Excel.`,
+  date_swapped: (subject, { relatedRowNumber }) =>
+    `${subject} may have its day and month swapped, because Excel did not recognise the day-first date in row ${relatedRowNumber}. Type every date again like 7 June 2026.`,
   date_impossible: subject => `${subject} is not a real date from 1950 to 2099. Correct it.`,
   date_month_first: subject => `${subject} has the month first. Write the day first.`,
   date_ambiguous: (subject, { relatedRowNumber }) =>
@@ -92,9 +103,13 @@ const ISSUE_FORMATTERS: Record<RowCause, IssueFormatter> = {
     `Location “${text}” is not a latitude and longitude in India. Write them like 17.9012 and 73.9481, or leave both blank.`,
   extra_cells: () =>
     'This row has more cells than the headings. Put quotation marks around any value that contains a comma or a semicolon.',
+  missing_cells: () =>
+    'This row has too few cells, so its values may be under the wrong headings. Check it in Excel, and save the file as Excel Workbook (.xlsx).',
+  hidden_row: () => 'This row is hidden or filtered out in Excel. Show it if you want it imported.',
   code_exists: () => 'A project with this code already exists. It is left unchanged.',
   subtotal_row: () => 'This is a total.',
   heading_row: () => 'Only one cell is filled, as in a section heading or a note.',
+  continuation_row: () => 'This row is merged with the one above and has nothing more to import.',
   header_row: () => 'This repeats or numbers the column headings.',
 };
 

@@ -5,9 +5,12 @@ import {
   type Sheet,
   type SheetRow,
 } from '@kosmark/domain';
+import { invariant } from 'es-toolkit';
 import readWorkbook from 'read-excel-file/universal';
+import { applyFormatting } from './applyFormatting';
 import { parseCsv } from './parseCsv';
-import { prepareWorkbook } from './prepareWorkbook';
+import { prepareWorkbook, unzipXmlParts } from './prepareWorkbook';
+import { readSheetFormatting } from './readSheetFormatting';
 import { appendRow } from './sheetRows';
 
 const ZIP_SIGNATURE = '504b0304';
@@ -16,10 +19,15 @@ const LEGACY_SIGNATURE = /^(d0cf11e0|(efbbbf)?3c)/;
 
 async function parseWorkbook(content: Uint8Array): Promise<Sheet[]> {
   try {
-    const sheets = await readWorkbook(prepareWorkbook(content));
+    const parts = unzipXmlParts(content);
+    const sheets = await readWorkbook(prepareWorkbook(parts));
+    const formattingByName = readSheetFormatting(parts);
     return sheets.map(({ sheet, data }) => {
       const rows: SheetRow[] = [];
       data.forEach((cells, index) => appendRow(rows, index + 1, cells));
+      const formatting = formattingByName.get(sheet);
+      invariant(formatting, `xl/workbook.xml has no sheet named ${sheet}`);
+      applyFormatting(rows, formatting);
       return { name: sheet, rows };
     });
   } catch (error) {

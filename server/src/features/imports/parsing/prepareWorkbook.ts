@@ -13,7 +13,7 @@ const CACHED_VALUE = /<(\w+:)?v>[^<]| t="(str|inlineStr)"/;
 const ERROR_CELL_TYPE = /(<(?:\w+:)?c\s[^<>]*?\bt=)"e"/g;
 
 /** fflate allocates only the declared size of a part, so the limit holds before any inflation. */
-function unzipXmlParts(content: Uint8Array): Unzipped {
+export function unzipXmlParts(content: Uint8Array): Unzipped {
   let expandedBytes = 0;
   return unzipSync(content, {
     filter({ name, size, originalSize }) {
@@ -27,7 +27,7 @@ function unzipXmlParts(content: Uint8Array): Unzipped {
   });
 }
 
-function parseColumnLetters(letters: string): number {
+export function parseColumnLetters(letters: string): number {
   return [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
 }
 
@@ -45,9 +45,9 @@ function prepareWorksheet(xml: string): string {
  * Guards read-excel-file, which inflates without a limit, pads every row to the farthest cell, and
  * reads errors and uncalculated formulas as blanks. In the result, an error such as `#REF!` is text.
  */
-export function prepareWorkbook(content: Uint8Array): Uint8Array {
-  const parts = mapValues(unzipXmlParts(content), (part, name) =>
+export function prepareWorkbook(parts: Unzipped): Uint8Array {
+  const preparedParts = mapValues(parts, (part, name) =>
     String(name).includes('worksheets/') ? strToU8(prepareWorksheet(strFromU8(part))) : part,
   );
-  return zipSync(parts, { level: 0 });
+  return zipSync(preparedParts, { level: 0 });
 }

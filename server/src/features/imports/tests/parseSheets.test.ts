@@ -1,16 +1,11 @@
 import { zipSync } from 'fflate';
-import writeWorkbook from 'write-excel-file/universal';
 import { buildRawWorkbook } from '../../../../../dev/testing/server/importBuilders';
 import { parseSheets } from '../parsing/parseSheets';
+import { buildWorkbook } from './buildWorkbook';
 
 async function parseRows(content) {
   const [sheet] = await parseSheets(Buffer.from(content));
   return sheet.rows;
-}
-
-async function buildWorkbook(sheets) {
-  const blob = await writeWorkbook(sheets).toBlob();
-  return Buffer.from(await blob.arrayBuffer());
 }
 
 describe('parseSheets of a CSV file', () => {
@@ -44,11 +39,21 @@ describe('parseSheets of a CSV file', () => {
 describe('parseSheets of a workbook', () => {
   test('keeps numbers and dates typed', async () => {
     const date = { value: new Date('2022-06-07'), type: Date, format: 'mm/dd/yyyy' };
-    const workbook = await buildWorkbook([
-      { data: [[2026014, date, { value: 0.45, format: '0%' }]] },
-    ]);
+    const workbook = await buildWorkbook([{ data: [[2026014, date, 0.45]] }]);
 
     expect((await parseRows(workbook))[0].cells).toEqual([2026014, new Date('2022-06-07'), 0.45]);
+  });
+
+  test('reads a percentage cell as unrounded text', async () => {
+    const workbook = await buildWorkbook([{ data: [[{ value: 0.996, format: '0%' }]] }]);
+
+    expect((await parseRows(workbook))[0].cells).toEqual(['99.6%']);
+  });
+
+  test('marks a hidden row', async () => {
+    const workbook = buildRawWorkbook('<row r="1" hidden="1"><c r="A1"><v>7</v></c></row>');
+
+    expect(await parseRows(workbook)).toEqual([{ rowNumber: 1, cells: [7], isHidden: true }]);
   });
 
   test('omits empty sheets', async () => {
