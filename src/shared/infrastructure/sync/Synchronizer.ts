@@ -11,6 +11,7 @@ import type { LiveConnection } from './LiveConnection';
 
 const LAST_SYNC_TIME_KEY = 'last-sync-time';
 const RETRY_DELAY_MS = 15_000;
+const SOCKET_WAIT_MS = 3_000;
 /** Bounds the staleness on a network that blocks WebSockets. */
 const POLL_INTERVAL_MS = 5 * MINUTE_MS;
 
@@ -47,14 +48,13 @@ export class Synchronizer {
 
   startSync(): void {
     const { appLifecycle, connectivity, liveConnection, session } = this.dependencies;
-    const requestFullSync = (): void => void this.runFullSync();
     session.onEnd(
       liveConnection.onMessage(message => this.handleMessage(message)),
-      connectivity.onChange(requestFullSync),
-      appLifecycle.onForeground(requestFullSync),
+      connectivity.onChange(() => this.handleReconnect()),
+      appLifecycle.onForeground(() => this.handleReconnect()),
       () => this.cancelTimer(),
     );
-    requestFullSync();
+    void this.runFullSync();
   }
 
   /** Never rejects; `store` holds the outcome. */
@@ -70,6 +70,22 @@ export class Synchronizer {
     return this.syncTask.requestRun();
   }
 
+  /** The reopened WebSocket starts the sync. The timer does so only if the socket fails to open. */
+  private handleReconnect(): void {
+    if (this.dependencies.connectivity.isOnline()) {
+      this.store.setState({ isSyncing: true, hasFailed: false });
+      this.scheduleFullSync(SOCKET_WAIT_MS);
+    }
+  }
+
+  private scheduleFullSync(delayMs: number): void {
+    const { clock, session } = this.dependencies;
+    this.cancelTimer();
+    if (!session.signal.aborted) {
+      this.cancelTimer = clock.startTimer(() => void this.runFullSync(), delayMs);
+    }
+  }
+
   private handleMessage(message: ServerMessage): void {
     if (message.type === 'record.changed') {
       void this.applyChanges([message]);
@@ -79,7 +95,7 @@ export class Synchronizer {
   }
 
   private async runSync(): Promise<void> {
-    const { clock, connectivity, session } = this.dependencies;
+    const { connectivity } = this.dependencies;
     if (!this.isStoredStateLoaded) {
       this.isStoredStateLoaded = true;
       // An unreadable cache is filled again from the server.
@@ -88,14 +104,7 @@ export class Synchronizer {
     const hasSucceeded = connectivity.isOnline() && (await this.updateCaches());
     const hasPendingWork = this.isFullSyncPending || this.pendingChanges.length > 0;
     this.store.setState({ hasFailed: !hasSucceeded, isSyncing: hasSucceeded && hasPendingWork });
-
-    this.cancelTimer();
-    if (!session.signal.aborted) {
-      this.cancelTimer = clock.startTimer(
-        () => void this.runFullSync(),
-        hasSucceeded ? POLL_INTERVAL_MS : RETRY_DELAY_MS,
-      );
-    }
+    this.scheduleFullSync(hasSucceeded ? POLL_INTERVAL_MS : RETRY_DELAY_MS);
   }
 
   private async loadStoredState(): Promise<void> {
