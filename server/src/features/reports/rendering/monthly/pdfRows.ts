@@ -8,9 +8,11 @@ const COLUMNS = PDF_COLUMN_GROUPS.flatMap(group => group.columns);
 const TABLE_STYLE = { fontSize: 6.5, paddingX: 3, paddingY: 2.5, hasBorders: true };
 
 function buildHeaderRow(headers: { title: string; width: number }[]): Row {
-  const cells = headers.map(
-    ({ title, width }): Cell => ({ width, paragraphs: [{ text: title }], alignment: 'center' }),
-  );
+  const cells = headers.map(({ title, width }): Cell => ({
+    width,
+    paragraphs: [{ text: title }],
+    alignment: 'center',
+  }));
   return { ...TABLE_STYLE, cells, isBold: true, fillColor: COLORS.headerFill };
 }
 
