@@ -9,6 +9,11 @@ const pageTexts = [];
 for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
   const page = await pdf.getPage(pageNumber);
   const { items } = await page.getTextContent();
-  pageTexts.push(items.map(item => item.str).join(' ').replace(/\s+/g, ' '));
+  pageTexts.push(
+    items
+      .map(item => item.str)
+      .join(' ')
+      .replace(/\s+/g, ' '),
+  );
 }
 process.stdout.write(JSON.stringify(pageTexts));
