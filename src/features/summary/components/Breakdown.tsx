@@ -1,8 +1,6 @@
 import { formatCompactRupees, type BreakdownDimension, type BreakdownGroup } from '@kosmark/domain';
-import FileDown from 'lucide-react-native/icons/file-down';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAppNavigation } from '../../../shared/navigation';
 import {
   Card,
   createOptions,
@@ -28,18 +26,10 @@ interface BreakdownHeaderProps {
 }
 
 export function BreakdownHeader({ dimension, onSelect }: BreakdownHeaderProps): ReactElement {
-  const navigation = useAppNavigation();
   return (
     <View>
-      <SectionHeader
-        title={`By ${DIMENSION_LABELS[dimension].toLowerCase()}`}
-        action={{
-          label: 'Monthly report',
-          icon: FileDown,
-          onPress: () => navigation.navigate('MonthlyReport'),
-        }}
-      />
-      <View className="-mx-4 -mb-3 mt-1.5">
+      <SectionHeader title={`By ${DIMENSION_LABELS[dimension].toLowerCase()}`} />
+      <View className="-mx-4 -mb-3">
         <FilterBar>
           {createOptions(DIMENSION_LABELS).map(({ value, label }) => (
             <FilterChip

@@ -9,6 +9,7 @@ import { Card, Skeleton } from '../../../shared/ui';
 import { HINDRANCE_CAUSE_ICONS } from '../../hindrances';
 import { ATTENTION_FLAG_STYLES } from '../../projects';
 import { CountTiles, type CountTileProps } from './CountTiles';
+import { MonthlyReportRow } from './MonthlyReportRow';
 import { TotalsCard } from './TotalsCard';
 
 export function SummaryFigures({ summary }: { summary: PortfolioSummary }): ReactElement {
@@ -32,6 +33,7 @@ export function SummaryFigures({ summary }: { summary: PortfolioSummary }): Reac
   return (
     <>
       <TotalsCard summary={summary} />
+      <MonthlyReportRow />
       <CountTiles title="Needs attention" tiles={attentionTiles} />
       {hindranceTiles.length > 0 && (
         <CountTiles title="Works with open hindrances" tiles={hindranceTiles} />
