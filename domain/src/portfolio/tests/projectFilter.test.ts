@@ -19,6 +19,12 @@ test.each<[ProjectFilter, Partial<FlaggedProject>]>([
   expect(listIds(filterProjects(projects, filter))).toEqual(['expected']);
 });
 
+test('filterProjects ignores the open hindrances of a finished project', () => {
+  const projects = [buildProject({ status: 'closed', openHindranceCauses: ['land'] })];
+
+  expect(filterProjects(projects, { hindranceCauses: ['land'] })).toEqual([]);
+});
+
 test('filterProjects requires every criterion', () => {
   const projects = [
     buildProject({ status: 'stalled' }),

@@ -40,6 +40,18 @@ async function openExhaustedUpdate() {
 }
 
 describe('OutboxScreen', () => {
+  test('stays available to an officer who became a viewer with an unsent update', async () => {
+    const { admin, device, officer, queueUpdate } = await openOutbox();
+    device.connectivity.setOnline(false);
+    await queueUpdate();
+    await admin.api.patch(`/users/${officer.id}`, { role: 'viewer' });
+
+    device.connectivity.setOnline(true);
+    await screen.findByText('1 project in the division', { includeHiddenElements: true });
+
+    expect(await screen.findByText('Failed')).toBeVisible();
+  });
+
   test('offers no Delete for a queued update', async () => {
     const { device, queueUpdate } = await openOutbox();
     device.connectivity.setOnline(false);

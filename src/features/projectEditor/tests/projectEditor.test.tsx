@@ -11,6 +11,7 @@ import {
 } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
 import { createTestHindrance } from '../../../../dev/testing/server/hindranceBuilders';
+import { buildRegisterCsv, sendImport } from '../../../../dev/testing/server/importBuilders';
 import { listItems } from '../../../../dev/testing/server/recordReaders';
 
 async function startAdminApp() {
@@ -116,6 +117,17 @@ describe('the editor of a new project', () => {
 });
 
 describe('the editor of an existing project', () => {
+  test('saves an imported project whose location is not set', async () => {
+    const { admin, saveProject } = await startAdminApp();
+    await sendImport(admin, buildRegisterCsv(1, 'IM'));
+    await openProject('IM/1');
+    await pressButton('Edit project');
+
+    await enterText('Name of work', 'Renamed work');
+
+    expect(await saveProject()).toMatchObject({ name: 'Renamed work', lat: null });
+  });
+
   test('refuses a changed cost until it is classified', async () => {
     await startAdminApp();
     await openEditor();
