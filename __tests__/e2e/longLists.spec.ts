@@ -6,12 +6,12 @@ import { createTestProject } from '../../dev/testing/server/projectBuilders';
 import { requireSuccess } from '../../dev/testing/server/TestClient';
 import { submitTestUpdate } from '../../dev/testing/server/updateBuilders';
 
-test('a list of 500 projects mounts fewer than 20 cards', async ({ openPhone, server }) => {
+test('a list of 5,000 projects mounts fewer than 20 cards', async ({ openPhone, server }) => {
   const admin = await server.createUser('admin');
-  await requireSuccess(sendImport(admin, buildRegisterCsv(500, 'RD')));
+  await requireSuccess(sendImport(admin, buildRegisterCsv(5000, 'RD')));
 
   const { page } = await openPhone({ user: admin });
-  await waitForText(page, /^500 /);
+  await waitForText(page, /^5,?000 /);
   await waitForText(page, /^RD\/\d+/);
 
   expect(await page.getByText(/^RD\/\d+/).count()).toBeLessThan(20);
