@@ -179,7 +179,7 @@ describe('Near me', () => {
 
   test('does not request a blocked permission again on return to the foreground', async () => {
     const device = createTestDevice();
-    device.permissions.setStatus('location', 'blocked');
+    device.permissions.setStatus('location', 'denied', 'blocked');
     device.clock.stopTicking();
     const requestPermission = jest.spyOn(device.permissions, 'requestPermission');
     await openMap({ device });
