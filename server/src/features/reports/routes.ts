@@ -14,19 +14,27 @@ function sendReport(reply: FastifyReply, { fileName, format, content }: ReportFi
     .send(content);
 }
 
-export function registerReportRoutes(router: Router): void {
+/** Rendering stops when the client of the request disconnects. */
+function createRendererFactory(
+  router: Router,
+  workerName: string,
+): (request: FastifyRequest) => ReportRenderer {
   const workerPool = new WorkerPool<ReportTask, Uint8Array>({
-    modulePath: path.join(__dirname, 'renderReport.worker'),
+    modulePath: path.join(__dirname, workerName),
     threadCount: 2,
     maxTaskCount: 200,
     maxHeapMb: 512,
   });
   router.addHook('onClose', () => workerPool.stopThreads());
+  return request => loadTask => workerPool.runTask(loadTask, request.signal);
+}
 
-  /** Rendering stops when the client of `request` disconnects. */
-  function createRenderer(request: FastifyRequest): ReportRenderer {
-    return loadTask => workerPool.runTask(loadTask, request.signal);
-  }
+export function registerReportRoutes(router: Router): void {
+  // With a pool of its own, a workbook neither waits for PDFs nor loads their libraries.
+  const rendererFactories = {
+    pdf: createRendererFactory(router, 'renderPdfReport.worker'),
+    xlsx: createRendererFactory(router, 'renderWorkbook.worker'),
+  };
 
   router.get(
     '/reports/monthly',
@@ -39,7 +47,11 @@ export function registerReportRoutes(router: Router): void {
     async (request, reply) =>
       sendReport(
         reply,
-        await createMonthlyReport(request.callerContext, createRenderer(request), request.query),
+        await createMonthlyReport(
+          request.callerContext,
+          rendererFactories[request.query.format](request),
+          request.query,
+        ),
       ),
   );
 
@@ -51,7 +63,7 @@ export function registerReportRoutes(router: Router): void {
         reply,
         await createProjectReport(
           request.callerContext,
-          createRenderer(request),
+          rendererFactories.pdf(request),
           request.params.id,
         ),
       ),

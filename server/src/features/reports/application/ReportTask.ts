@@ -18,7 +18,7 @@ export interface ReportOrigin {
   createdAt: Timestamp;
 }
 
-interface MonthlyReportTask extends ReportOrigin {
+export interface MonthlyReportTask extends ReportOrigin {
   kind: 'monthly';
   format: ReportFormat;
   period: ReportPeriod;

@@ -38,8 +38,9 @@ describe('the monthly workbook', () => {
   });
 
   test('prints in landscape, one page wide', async () => {
+    // `fitToWidth` is omitted because its default is 1.
     expect(await readWorkbookPart('xl/worksheets/sheet1.xml')).toMatch(
-      /fitToPage="1".*orientation="landscape" fitToWidth="1" fitToHeight="0"/,
+      /fitToPage="1".*<pageSetup paperSize="9" fitToHeight="0" orientation="landscape"/,
     );
   });
 

@@ -6,24 +6,22 @@ import {
   type ReportFigures,
   type ReportRow,
 } from '@kosmark/domain';
-import type { CellObject } from 'write-excel-file/node';
+import type { CellKind } from './workbookFormats';
 
-// Excel's own grouping follows the computer's locale, so the format spells out the Indian one.
-const LAKH_FORMAT = String.raw`[>=10000000]##\,##\,##\,##0.00;[>=100000]##\,##\,##0.00;#,##0.00`;
-// LibreOffice drops the minus sign under a format with conditions.
-const NEGATIVE_LAKH_FORMAT = '#,##0.00';
+/** Excel's limit. */
+const MAX_CELL_LENGTH = 32_767;
+
+export interface TableCell {
+  kind: CellKind;
+  value?: string | number | Date;
+}
 
 interface WorkbookColumn {
   title: string;
   /** In characters. */
   width: number;
-  buildCell: (row: ReportRow) => CellObject;
-  buildTotalCell?: (figures: ReportFigures, label: string) => CellObject;
-}
-
-/** The text format keeps a value such as `=1+1` from becoming a formula, even when it is edited. */
-export function buildTextCell(value: string): CellObject {
-  return { type: String, value, format: '@' };
+  buildCell: (row: ReportRow) => TableCell;
+  buildTotalCell?: (figures: ReportFigures, label: string) => TableCell;
 }
 
 function defineTextColumn(
@@ -31,16 +29,20 @@ function defineTextColumn(
   width: number,
   getText: (row: ReportRow) => string,
 ): WorkbookColumn {
-  return { title, width, buildCell: row => ({ wrap: true, ...buildTextCell(getText(row)) }) };
+  return {
+    title,
+    width,
+    buildCell: row => ({ kind: 'text', value: getText(row).slice(0, MAX_CELL_LENGTH) }),
+  };
 }
 
 function defineDateColumn(
   title: string,
   getDate: (row: ReportRow) => CalendarDate | null,
 ): WorkbookColumn {
-  const buildCell = (row: ReportRow): CellObject => {
+  const buildCell = (row: ReportRow): TableCell => {
     const date = getDate(row);
-    return date ? { type: Date, value: new Date(date), format: 'd mmm yyyy' } : {};
+    return { kind: 'date', value: date ? new Date(date) : undefined };
   };
   return { title, width: 11, buildCell };
 }
@@ -49,31 +51,31 @@ function defineAmountColumn(
   title: string,
   getAmount: (figures: ReportFigures) => Amount,
 ): WorkbookColumn {
-  const buildCell = (figures: ReportFigures): CellObject => {
+  const buildCell = (figures: ReportFigures): TableCell => {
     const value = convertToLakh(getAmount(figures));
-    return { value, format: value < 0 ? NEGATIVE_LAKH_FORMAT : LAKH_FORMAT };
+    return { kind: value < 0 ? 'negativeLakh' : 'lakh', value };
   };
   return { title: `${title} (₹ lakh)`, width: 12.5, buildCell, buildTotalCell: buildCell };
 }
 
 function definePctColumn(
   title: string,
-  format: string,
+  kind: 'wholePct' | 'decimalPct',
   getPct: (figures: ReportFigures) => number,
 ): WorkbookColumn {
-  const buildCell = (figures: ReportFigures): CellObject => ({
+  const buildCell = (figures: ReportFigures): TableCell => ({
+    kind,
     value: Math.min(getPct(figures), 100),
-    format,
   });
   return { title, width: 9, buildCell, buildTotalCell: buildCell };
 }
 
 export const WORKBOOK_COLUMNS: WorkbookColumn[] = [
-  { title: 'Sr. no.', width: 5, buildCell: row => ({ value: row.serial, align: 'center' }) },
+  { title: 'Sr. no.', width: 5, buildCell: row => ({ value: row.serial, kind: 'centered' }) },
   defineTextColumn('Code', 14, row => row.code),
   {
     ...defineTextColumn('Name of work', 38, row => row.name),
-    buildTotalCell: (_figures, label) => buildTextCell(label),
+    buildTotalCell: (_figures, label) => ({ kind: 'text', value: label }),
   },
   defineTextColumn('Contractor', 15, row => row.contractor ?? ''),
   defineTextColumn('Officers', 13, row => row.officerNames.join(', ')),
@@ -82,17 +84,17 @@ export const WORKBOOK_COLUMNS: WorkbookColumn[] = [
   defineDateColumn('Start', row => row.startDate),
   defineDateColumn('Original target', row => row.originalTargetDate),
   defineDateColumn('Extended target', row => row.extendedTargetDate),
-  definePctColumn('Physical % last month', '0', figures => figures.physicalPctLastMonth),
-  definePctColumn('Physical % this month', '0', figures => figures.physicalPctThisMonth),
+  definePctColumn('Physical % last month', 'wholePct', figures => figures.physicalPctLastMonth),
+  definePctColumn('Physical % this month', 'wholePct', figures => figures.physicalPctThisMonth),
   defineAmountColumn('Spent up to last March', figures => figures.spentUpToLastMarch),
   defineAmountColumn('Spent this year', figures => figures.spentThisYear),
   defineAmountColumn('Spent this month', figures => figures.spentThisMonth),
   defineAmountColumn('Spent in all', figures => figures.spentInAll),
-  definePctColumn('Financial %', '0.00', figures => figures.financialPct),
+  definePctColumn('Financial %', 'decimalPct', figures => figures.financialPct),
   {
     title: 'Status',
     width: 11,
-    buildCell: row => ({ value: PROJECT_STATUS_LABELS[row.status], align: 'center' }),
+    buildCell: row => ({ value: PROJECT_STATUS_LABELS[row.status], kind: 'centered' }),
   },
   defineTextColumn('Remarks', 30, row => row.remarks.join('\n')),
 ];
