@@ -8,10 +8,10 @@ type TimelineEntry<Item, Update> = ({ unsentItem: Item } | { update: Update }) &
   isFirstOfDay: boolean;
 };
 
-/** Puts `outboxItems`, dated by when they were saved, above `updates`, which keep their order. */
+/** Puts `outboxItems`, dated by when they were saved, above `updates`. Both are newest first. */
 export function buildTimeline<
   Item extends Pick<OutboxItem, 'updateId' | 'editedAt'>,
-  Update extends Pick<ProgressUpdate, 'id' | 'effectiveAt'>,
+  Update extends Pick<ProgressUpdate, 'id' | 'effectiveAt' | 'receivedAt'>,
 >(outboxItems: Item[], updates: Update[]): TimelineEntry<Item, Update>[] {
   // After a lost response, an update is both in the outbox and on the server.
   const unsentItems = outboxItems.filter(item => !updates.some(({ id }) => id === item.updateId));
@@ -21,7 +21,8 @@ export function buildTimeline<
       id: unsentItem.updateId,
       date: getCalendarDate(unsentItem.editedAt),
     })),
-    ...updates.map(update => ({
+    // A correction keeps the visit time of the update that it replaces.
+    ...orderBy(updates, ['effectiveAt', 'receivedAt'], ['desc', 'desc']).map(update => ({
       update,
       id: update.id,
       date: getCalendarDate(update.effectiveAt),

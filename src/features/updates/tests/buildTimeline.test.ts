@@ -14,6 +14,15 @@ describe('buildTimeline', () => {
     expect(entries.map(entry => entry.id)).toEqual(['newer', 'older', 'stored']);
   });
 
+  test('lists a correction above the returned update of the same visit', () => {
+    const updates = [
+      { ...STORED_UPDATE, id: 'returned', receivedAt: '2027-01-09T06:00:00.000Z' },
+      { ...STORED_UPDATE, id: 'correction', receivedAt: '2027-01-10T06:00:00.000Z' },
+    ];
+
+    expect(buildTimeline([], updates).map(entry => entry.id)).toEqual(['correction', 'returned']);
+  });
+
   test('omits an outbox item that the server has stored', () => {
     const outboxItem = { updateId: 'stored', editedAt: '2027-01-09T05:00:00.000Z' };
 
