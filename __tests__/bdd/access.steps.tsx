@@ -2,13 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { defineFeature, loadFeature } from 'jest-cucumber';
 import { renderApp } from '../../dev/testing/app/renderApp';
 import { openProject, pressTab } from '../../dev/testing/app/screenActions';
-import { startAppDivision } from '../../dev/testing/app/startAppDivision';
-import { startAppServer } from '../../dev/testing/app/startAppServer';
+import { startAppDivision, type AppDivision } from '../../dev/testing/app/startAppDivision';
+import { startAppServer, type AppServer } from '../../dev/testing/app/startAppServer';
 import { buildEntryInput } from '../../dev/testing/server/financeBuilders';
+import type { TestUser } from '../../dev/testing/server/startTestServer';
 
 defineFeature(loadFeature('__tests__/bdd/access.feature'), test => {
   test('1. Self-registration blocked', ({ given, when, then }) => {
-    let server;
+    let server: AppServer;
 
     given('no account exists', async () => {
       server = await startAppServer('postgres');
@@ -27,8 +28,8 @@ defineFeature(loadFeature('__tests__/bdd/access.feature'), test => {
   });
 
   test('12. Viewer read-only', ({ given, when, then, and }) => {
-    let division;
-    let viewer;
+    let division: AppDivision;
+    let viewer: TestUser;
 
     given('a project exists', async () => {
       division = await startAppDivision('postgres');

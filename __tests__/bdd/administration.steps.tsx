@@ -12,12 +12,12 @@ import {
   selectOption,
   submitSignIn,
 } from '../../dev/testing/app/screenActions';
-import { startAppDivision } from '../../dev/testing/app/startAppDivision';
+import { startAppDivision, type AppDivision } from '../../dev/testing/app/startAppDivision';
 import { editTestProject } from '../../dev/testing/server/projectBuilders';
 import { createApprovedUpdate } from '../../dev/testing/server/updateBuilders';
 
 defineFeature(loadFeature('__tests__/bdd/administration.feature'), test => {
-  let division;
+  let division: AppDivision;
 
   async function signInAdmin() {
     division = await startAppDivision('postgres');
@@ -25,7 +25,7 @@ defineFeature(loadFeature('__tests__/bdd/administration.feature'), test => {
   }
 
   test('2. Admin creates a field officer', ({ given, when, then }) => {
-    let issuedPassword;
+    let issuedPassword: string;
 
     given('an admin is signed in', signInAdmin);
 
@@ -72,7 +72,7 @@ defineFeature(loadFeature('__tests__/bdd/administration.feature'), test => {
 
     and("the project appears on the field officer's map", async () => {
       await pressTab('Map');
-      expect(await screen.findByLabelText(/RD\/2027\/001/)).toBeVisible();
+      expect(await screen.findByRole('button', { name: 'RD/2027/001, Not started' })).toBeVisible();
     });
   });
 

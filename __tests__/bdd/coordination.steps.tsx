@@ -1,12 +1,7 @@
 import { autoBindSteps, loadFeature, type StepDefinitions } from 'jest-cucumber';
 import { renderTwoApps } from '../../dev/testing/app/renderApp';
 import { openOldestUpdate } from '../../dev/testing/app/reviewActions';
-import {
-  enterText,
-  pressButton,
-  pressText,
-  type AppQueries,
-} from '../../dev/testing/app/screenActions';
+import { enterText, pressButton, type AppQueries } from '../../dev/testing/app/screenActions';
 import { startAppDivision } from '../../dev/testing/app/startAppDivision';
 import { submitTestUpdate } from '../../dev/testing/server/updateBuilders';
 
@@ -55,7 +50,7 @@ const defineSteps: StepDefinitions = ({ given, when, then }) => {
     async (participant: Participant, text) => {
       const view = views[participant];
       await pressButton('Notifications, 1 unread', view);
-      await pressText(text, view);
+      await pressButton(text, view);
       await view.findByRole('heading', { name: 'Progress update' });
 
       expect(await view.findByText(text, { exact: false })).toBeVisible();

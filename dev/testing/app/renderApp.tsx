@@ -15,6 +15,7 @@ import { createTestDevice } from './createTestDevice';
 import type { AppQueries } from './screenActions';
 import type { AppServer } from './startAppServer';
 import { switchUser } from './switchUser';
+import { waitForLaunchSync } from './waitForLaunchSync';
 
 const SCREEN_METRICS: Metrics = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -91,6 +92,16 @@ export async function renderApp(
       return renderApp(server, { device, mapCondition: options.mapCondition });
     },
   };
+}
+
+/** For a test of a live event or a Retry button, which the launch's own sync would also satisfy. */
+export async function renderSyncedApp(
+  server: ServerAddress,
+  options: RenderOptions & { user: TestUser },
+): Promise<RunningApp> {
+  const app = await renderApp(server, options);
+  await waitForLaunchSync(app.container);
+  return app;
 }
 
 /** Runs two phones in one tree, because Testing Library sends events only to the latest tree. */

@@ -5,8 +5,8 @@ import { pressTab, type AppQueries } from './screenActions';
 /** Starts on any tab, and resolves when the review screen shows the first update of the queue. */
 export async function openOldestUpdate(view: AppQueries = screen): Promise<void> {
   await pressTab(/^Review/, view);
-  const [progressChange] = await view.findAllByLabelText(/^From \d+% to \d+%$/);
-  invariant(progressChange, 'Expected an update in the review queue');
-  fireEvent.press(progressChange);
+  const [card] = await view.findAllByRole('button', { name: /^From \d+% to \d+%$/ });
+  invariant(card, 'Expected an update in the review queue');
+  fireEvent.press(card);
   await view.findByText('Physical progress');
 }

@@ -47,7 +47,7 @@ export async function selectDate(fieldLabel: string, date: string): Promise<void
 
 /** Starts on the project list. */
 export async function openProject(code: string, tabName = 'Overview'): Promise<void> {
-  await pressText(code);
+  await pressButton(code);
   await pressTab(tabName);
 }
 

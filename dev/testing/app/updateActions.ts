@@ -8,9 +8,9 @@ export const TEST_REMARKS = 'Sub-base laid up to chainage 2+400.';
 
 /** Starts on the update form. */
 export async function addPhoto(source: 'Camera' | 'Gallery' = 'Camera'): Promise<void> {
-  const photoCount = screen.queryAllByLabelText(/^Remove photo/).length;
+  const photoCount = screen.queryAllByRole('button', { name: /^Remove photo/ }).length;
   await pressButton(source);
-  await screen.findByLabelText(`Remove photo ${photoCount + 1}`);
+  await screen.findByRole('button', { name: `Remove photo ${photoCount + 1}` });
 }
 
 /** Enters 40%, remarks and one camera photo. */

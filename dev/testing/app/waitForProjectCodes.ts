@@ -10,7 +10,7 @@ function getRowIndex({ props, parent }: TestElement): number {
   return props.index ?? (parent ? getRowIndex(parent) : 0);
 }
 
-/** Fails unless the list comes to show exactly `expectedCodes`, in that order. */
+/** Waits until the list shows exactly `expectedCodes`, in that order. */
 export function waitForProjectCodes(expectedCodes: string[]): Promise<void> {
   return waitFor(() => {
     const codeElements = sortBy(screen.queryAllByText(PROJECT_CODE), [getRowIndex]);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTestProject } from '../../server/projectBuilders';
 import { renderApp, renderTwoApps } from '../renderApp';
-import { pressText } from '../screenActions';
+import { pressButton } from '../screenActions';
 import { startAppServer } from '../startAppServer';
 
 describe('renderApp', () => {
@@ -42,7 +42,7 @@ describe('renderTwoApps', () => {
       await server.createUser('viewer'),
     );
 
-    await pressText('RD/1', firstApp);
+    await pressButton('RD/1', firstApp);
 
     expect(await firstApp.findByText('Sanctioned cost')).toBeVisible();
     expect(secondApp.queryByText('Sanctioned cost')).toBeNull();

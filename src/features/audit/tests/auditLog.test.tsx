@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../dev/testing/app/renderApp';
 import { openProject, pressButton } from '../../../../dev/testing/app/screenActions';
-import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
+import { startAppDivision, type AppDivision } from '../../../../dev/testing/app/startAppDivision';
 import { createTestProject, editTestProject } from '../../../../dev/testing/server/projectBuilders';
 
-async function openAuditLog({ server, admin }) {
+async function openAuditLog({ server, admin }: AppDivision) {
   await renderApp(server, { user: admin });
   await pressButton('Profile');
   await pressButton(/^Audit log/);
@@ -33,7 +33,9 @@ describe('the audit log', () => {
   test('names the device of an entry', async () => {
     await openAuditLog(await startAppDivision());
 
-    const [newestSignIn] = await screen.findAllByText('Sanjay Deshmukh signed in');
+    const [newestSignIn] = await screen.findAllByRole('button', {
+      name: 'Sanjay Deshmukh signed in',
+    });
     fireEvent.press(newestSignIn);
 
     expect(
@@ -52,6 +54,7 @@ describe('the audit log', () => {
 
     await pressButton(/^Audit log/);
 
-    expect(await screen.findAllByText(/created project/)).toHaveLength(1);
+    await screen.findByText('Sanjay Deshmukh created project RD/2026/014');
+    expect(screen.getAllByText(/created project/)).toHaveLength(1);
   });
 });

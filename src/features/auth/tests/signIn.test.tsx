@@ -1,6 +1,6 @@
 import { DAY_MS } from '@kosmark/domain';
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../../../../dev/testing/app/renderApp';
+import { renderApp, renderSyncedApp } from '../../../../dev/testing/app/renderApp';
 import { submitSignIn } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
 import { failSignIn } from '../../../../dev/testing/server/accountRequests';
@@ -67,23 +67,30 @@ describe('Sign-in', () => {
 
   test('replaces the open screens when an admin disables the user', async () => {
     const { server, admin, officer } = await startAppDivision();
-    await renderApp(server, { user: officer });
-    await screen.findByText('RD/2026/014');
+    await renderSyncedApp(server, { user: officer });
 
     await admin.api.patch(`/users/${officer.id}`, { active: false });
 
     expect(await screen.findByText('Account disabled')).toBeVisible();
   });
 
-  test('asks for the password again after the refresh token expires', async () => {
-    const { server, officer } = await startAppDivision();
-    const { device } = await renderApp(server, { user: officer });
-    await screen.findByText('RD/2026/014');
+  describe('after the refresh token expires', () => {
+    let email: string;
 
-    await server.advanceTime(31 * DAY_MS);
-    device.appLifecycle.enterForeground();
+    beforeEach(async () => {
+      const { server, officer } = await startAppDivision();
+      const { device } = await renderSyncedApp(server, { user: officer });
+      email = officer.email;
+      await server.advanceTime(31 * DAY_MS);
+      device.appLifecycle.enterForeground();
+    });
 
-    expect(await screen.findByText('Your session has expired')).toBeVisible();
-    expect(screen.getByLabelText('Official email')).toHaveDisplayValue(officer.email);
+    test('says that the session has expired', async () => {
+      expect(await screen.findByText('Your session has expired')).toBeVisible();
+    });
+
+    test('fills in the email of the previous user', async () => {
+      expect(await screen.findByLabelText('Official email')).toHaveDisplayValue(email);
+    });
   });
 });

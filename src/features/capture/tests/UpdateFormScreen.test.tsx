@@ -1,3 +1,4 @@
+import type { ProgressUpdate } from '@kosmark/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { enterText, pressButton } from '../../../../dev/testing/app/screenActions';
 import {
@@ -42,17 +43,29 @@ describe('the fields', () => {
 
     expect(await screen.findByText(expectedMessage)).toBeVisible();
   });
+});
 
-  test('accept a percentage below the approved one after a warning', async () => {
+describe('a percentage below the approved one', () => {
+  async function enterLowerPercentage() {
     const app = await openUpdateForm(({ officer, reviewer, project }) =>
       createApprovedUpdate(officer, reviewer, project, { physicalPct: 55 }),
     );
     await fillUpdateForm();
+    return app;
+  }
+
+  test('shows a warning', async () => {
+    await enterLowerPercentage();
+
     expect(screen.getByText(/^This is lower than the approved 55%/)).toBeVisible();
+  });
+
+  test('can be submitted', async () => {
+    const { reviewer } = await enterLowerPercentage();
 
     await pressButton('Save update');
 
-    expect((await waitForSubmittedUpdate(app.reviewer)).physicalPct).toBe(40);
+    expect((await waitForSubmittedUpdate(reviewer)).physicalPct).toBe(40);
   });
 });
 
@@ -66,7 +79,16 @@ describe('Save', () => {
     expect(await screen.findByText('Add at least one photo.')).toBeVisible();
   });
 
-  test('tapped twice queues one update and returns to the detail', async () => {
+  test('returns to the Progress tab of the project', async () => {
+    await openUpdateForm();
+    await fillUpdateForm();
+
+    await pressButton('Save update');
+
+    expect(await screen.findByRole('tab', { name: 'Progress', selected: true })).toBeVisible();
+  });
+
+  test('tapped twice queues one update', async () => {
     const { device } = await openUpdateForm();
     device.connectivity.setOnline(false);
     await fillUpdateForm();
@@ -75,11 +97,11 @@ describe('Save', () => {
     fireEvent.press(button);
     fireEvent.press(button);
 
-    expect(await screen.findByRole('tab', { name: 'Progress', selected: true })).toBeVisible();
+    await screen.findByRole('tab', { name: 'Progress', selected: true });
     expect(await device.outboxStorage.getKeys()).toHaveLength(1);
   });
 
-  test('keeps the input on a full disk, and succeeds once space is free', async () => {
+  test('submits the input typed on a full disk once space is free', async () => {
     const { device, reviewer } = await openUpdateForm();
     await fillUpdateForm();
     device.outboxStorage.failingWriteCount = Infinity;
@@ -145,7 +167,7 @@ describe('a draft', () => {
 
 describe('Correct and resend', () => {
   async function openCorrection() {
-    let original;
+    let original: ProgressUpdate;
     const app = await openUpdateForm(async ({ officer, reviewer, project }) => {
       original = await returnTestUpdate(reviewer, await submitTestUpdate(officer, project));
     }, 'Correct and resend');

@@ -5,9 +5,9 @@ import { renderApp } from '../../../../dev/testing/app/renderApp';
 import { openProject, pressButton } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision, type AppDivision } from '../../../../dev/testing/app/startAppDivision';
 
-/** The phone is 42 m from the pin. `arrange` runs before the app starts. */
+/** The phone is 42 m from the pin. `prepareLaunch` runs before the app starts. */
 export async function openUpdateForm(
-  arrange?: (context: AppDivision & { device: FakeDevice }) => unknown,
+  prepareLaunch?: (context: AppDivision & { device: FakeDevice }) => unknown,
   buttonName = 'Add update',
 ) {
   const division = await startAppDivision('memory', {
@@ -15,7 +15,7 @@ export async function openUpdateForm(
   });
   const device = createTestDevice();
   device.locationProvider.setPosition({ lat: 17.9012, lng: 73.9485 });
-  await arrange?.({ ...division, device });
+  await prepareLaunch?.({ ...division, device });
   const app = await renderApp(division.server, { user: division.officer, device });
   await openProject(division.project.code, 'Progress');
   await pressButton(buttonName);

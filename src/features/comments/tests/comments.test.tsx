@@ -1,7 +1,7 @@
 import type { ProgressUpdate, UpdateComment } from '@kosmark/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createRecordingDevice } from '../../../../dev/testing/app/createRecordingDevice';
-import { renderApp } from '../../../../dev/testing/app/renderApp';
+import { renderSyncedApp } from '../../../../dev/testing/app/renderApp';
 import { enterText, openProject, pressButton } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision, type AppDivision } from '../../../../dev/testing/app/startAppDivision';
 import { listItems } from '../../../../dev/testing/server/recordReaders';
@@ -21,7 +21,7 @@ beforeEach(async () => {
 
 async function openUpdate(user = division.officer) {
   const recordingDevice = createRecordingDevice();
-  await renderApp(division.server, { user, device: recordingDevice.device });
+  await renderSyncedApp(division.server, { user, device: recordingDevice.device });
   await openProject('RD/2026/014', 'Progress');
   await pressButton(/^Open the 40% update/);
   await screen.findByRole('heading', { name: 'Comments' });
@@ -52,13 +52,12 @@ describe('CommentThread', () => {
     expect(await screen.findByText('Send the density report.')).toBeVisible();
   });
 
-  test('a viewer reads comments and has no composer', async () => {
+  test('a viewer reads comments', async () => {
     await createTestComment(division.reviewer, update, 'Send the density report.');
 
     await openUpdate(await division.server.createUser('viewer'));
 
     expect(await screen.findByText('Send the density report.')).toBeVisible();
-    expect(screen.queryByLabelText('Comment')).toBeNull();
   });
 });
 
@@ -70,6 +69,12 @@ describe('CommentComposer', () => {
 
     expect(await screen.findByText('Report follows on Monday.')).toBeVisible();
     await waitForEmptyComposer();
+  });
+
+  test('for a viewer, is absent', async () => {
+    await openUpdate(await division.server.createUser('viewer'));
+
+    expect(screen.queryByLabelText('Comment')).toBeNull();
   });
 
   test('on a closed project, is absent', async () => {

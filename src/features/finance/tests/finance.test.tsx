@@ -1,3 +1,4 @@
+import type { CreateFinancialEntryInput } from '@kosmark/domain';
 import { screen } from '@testing-library/react-native';
 import { createRecordingDevice } from '../../../../dev/testing/app/createRecordingDevice';
 import { renderApp } from '../../../../dev/testing/app/renderApp';
@@ -11,7 +12,7 @@ import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
 import { createTestEntry } from '../../../../dev/testing/server/financeBuilders';
 import { listItems } from '../../../../dev/testing/server/recordReaders';
 
-async function openFinanceTab(entryOverrides = []) {
+async function openFinanceTab(entryOverrides: Partial<CreateFinancialEntryInput>[] = []) {
   const { server, admin, reviewer, project } = await startAppDivision();
   const entries = await Promise.all(
     entryOverrides.map(overrides => createTestEntry(reviewer, project, overrides)),
@@ -23,7 +24,7 @@ async function openFinanceTab(entryOverrides = []) {
   return { admin, device, dropNextResponse, entries, listStoredEntries };
 }
 
-async function fillNewEntry(amount, refNo = 'RA-2') {
+async function fillNewEntry(amount: string, refNo = 'RA-2') {
   await pressButton('Add financial entry');
   await enterText('Amount', amount);
   await enterText('Reference number', refNo);
@@ -105,13 +106,22 @@ describe('the entry form', () => {
     expect(await screen.findByText(/making the amount spent −₹500/)).toBeVisible();
   });
 
-  test('keeps its input and states the reason while offline', async () => {
+  test('says that saving needs a connection while offline', async () => {
     const { device } = await openFinanceTab();
     await fillNewEntry('500');
 
     device.connectivity.setOnline(false);
 
     expect(await screen.findByText(/You are offline. Connect to save/)).toBeVisible();
+  });
+
+  test('keeps its input while offline', async () => {
+    const { device } = await openFinanceTab();
+    await fillNewEntry('500');
+
+    device.connectivity.setOnline(false);
+
+    await screen.findByText(/You are offline. Connect to save/);
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('500');
   });
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../../../../dev/testing/app/renderApp';
+import { renderApp, renderSyncedApp } from '../../../../dev/testing/app/renderApp';
 import {
   enterText,
   openProject,
@@ -8,9 +8,11 @@ import {
   selectOption,
 } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
+import type { AppServer } from '../../../../dev/testing/app/startAppServer';
 import { createTestHindrance } from '../../../../dev/testing/server/hindranceBuilders';
+import type { TestUser } from '../../../../dev/testing/server/startTestServer';
 
-async function openRegister(server, user) {
+async function openRegister(server: AppServer, user: TestUser) {
   await renderApp(server, { user });
   await openProject('RD/2026/014');
   await pressButton(/Hindrance register/);
@@ -83,7 +85,7 @@ describe('the hindrance register', () => {
 
 test('the Overview shows a new hindrance without a manual refresh', async () => {
   const { server, officer, reviewer, project } = await startAppDivision();
-  await renderApp(server, { user: reviewer });
+  await renderSyncedApp(server, { user: reviewer });
   await openProject(project.code);
   await screen.findByText('Nothing recorded');
 

@@ -1,6 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../dev/testing/app/renderApp';
-import { enterText, pressButton, selectOption } from '../../../../dev/testing/app/screenActions';
+import {
+  enterText,
+  pressButton,
+  pressRadio,
+  selectOption,
+} from '../../../../dev/testing/app/screenActions';
 import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
 
 const REGISTER = `Register of works
@@ -118,7 +123,7 @@ describe('the import screen', () => {
   test('suggests the columns again for another header row', async () => {
     await chooseFile(new TextEncoder().encode('Code,Name,Cost\nName,Work code,Remarks\nRoad,A,'));
 
-    fireEvent.press(await screen.findByRole('radio', { name: /Work code/ }));
+    await pressRadio(/Work code/);
     await pressButton('Continue');
 
     expect(await screen.findByRole('button', { name: 'Code: B · Work code' })).toBeVisible();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../../../../dev/testing/app/renderApp';
-import { pressButton, pressText } from '../../../../dev/testing/app/screenActions';
+import { renderApp, renderSyncedApp } from '../../../../dev/testing/app/renderApp';
+import { pressButton } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision, type AppDivision } from '../../../../dev/testing/app/startAppDivision';
 import { createTestHindrance } from '../../../../dev/testing/server/hindranceBuilders';
 import type { TestUser } from '../../../../dev/testing/server/startTestServer';
@@ -22,13 +22,12 @@ async function openNotifications(user: TestUser) {
 
 async function openNotification(user: TestUser, title: string) {
   await openNotifications(user);
-  await pressText(title);
+  await pressButton(title);
 }
 
 describe('NotificationBell', () => {
   test('counts a new notification without a refresh', async () => {
-    await renderApp(division.server, { user: division.reviewer });
-    await screen.findByText('RD/2026/014');
+    await renderSyncedApp(division.server, { user: division.reviewer });
 
     await submitTestUpdate(division.officer, division.project);
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getSessionService } from '../../../../dev/testing/app/getSessionService';
 import { queueTestUpdate } from '../../../../dev/testing/app/queueTestUpdate';
-import { renderApp } from '../../../../dev/testing/app/renderApp';
+import { renderSyncedApp } from '../../../../dev/testing/app/renderApp';
 import { pressButton, pressTab } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
 import { editTestProject } from '../../../../dev/testing/server/projectBuilders';
@@ -9,8 +9,7 @@ import { Outbox } from '../application/Outbox';
 
 async function openOutbox() {
   const division = await startAppDivision();
-  const app = await renderApp(division.server, { user: division.officer });
-  await screen.findByText('RD/2026/014');
+  const app = await renderSyncedApp(division.server, { user: division.officer });
   await pressTab('Outbox');
   const outbox = getSessionService(app.container, Outbox);
   const queueUpdate = () => queueTestUpdate(app.device, outbox, division.project);
@@ -52,13 +51,22 @@ describe('OutboxScreen', () => {
     expect(await screen.findByText('Failed')).toBeVisible();
   });
 
-  test('offers no Delete for a queued update', async () => {
+  test('says that an update queued offline is sent on reconnection', async () => {
     const { device, queueUpdate } = await openOutbox();
     device.connectivity.setOnline(false);
 
     await queueUpdate();
 
     expect(await screen.findByText('Will be sent when you are back online')).toBeVisible();
+  });
+
+  test('offers no Delete for a queued update', async () => {
+    const { device, queueUpdate } = await openOutbox();
+    device.connectivity.setOnline(false);
+
+    await queueUpdate();
+
+    await screen.findByText('Queued');
     expect(screen.queryByRole('button', { name: /^Delete/ })).toBeNull();
   });
 

@@ -15,7 +15,9 @@ beforeEach(async () => {
 describe('Outbox', () => {
   test('uploads only the remaining 4 photos after a restart at 3 of 7', async () => {
     await app.queueUpdate({ files: createPhotos(7) });
-    app.interceptPosts((_path, send) => (app.postedPaths.length > 3 ? stallRequest() : send()));
+    app.interceptPosts((_path, sendRequest) =>
+      app.postedPaths.length > 3 ? stallRequest() : sendRequest(),
+    );
     app.device.connectivity.setOnline(true);
     await waitFor(() => expect(app.postedPaths).toHaveLength(4));
 
@@ -73,14 +75,16 @@ describe('Outbox', () => {
   });
 
   test('delivers the other updates when one row is corrupt', async () => {
-    const corrupted = await app.queueUpdate();
-    const intact = await app.queueUpdate();
-    await app.device.outboxStorage.setItems({ [`${app.officer.id}:${corrupted.id}`]: '{"vers' });
+    const corruptRecord = await app.queueUpdate();
+    const intactRecord = await app.queueUpdate();
+    await app.device.outboxStorage.setItems({
+      [`${app.officer.id}:${corruptRecord.id}`]: '{"vers',
+    });
 
     await app.restartApp();
     app.device.connectivity.setOnline(true);
 
-    expect((await waitForSubmittedUpdate(app.reviewer)).id).toBe(intact.updateId);
+    expect((await waitForSubmittedUpdate(app.reviewer)).id).toBe(intactRecord.updateId);
   });
 
   test('keeps a corrupt row and its files at launch', async () => {

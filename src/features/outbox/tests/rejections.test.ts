@@ -1,7 +1,9 @@
+import type { ProgressUpdate } from '@kosmark/domain';
 import { createSamplePdf } from '../../../../dev/adapters/sampleFiles';
 import { waitForSubmittedUpdate } from '../../../../dev/testing/app/updateActions';
 import { editTestProject } from '../../../../dev/testing/server/projectBuilders';
 import { closeTestProject } from '../../../../dev/testing/server/updateBuilders';
+import type { OutboxRecord } from '../application/outboxRecord';
 import { createPhotos, startOutboxTest, type OutboxTest } from './startOutboxTest';
 
 let app: OutboxTest;
@@ -15,7 +17,7 @@ function assignOfficers(assignedOfficerIds: string[]) {
   return editTestProject(app.admin, app.project, { assignedOfficerIds });
 }
 
-function reconnectUntilRejected() {
+function reconnectAndWaitForRejection() {
   app.device.connectivity.setOnline(true);
   return app.waitForRejection();
 }
@@ -24,7 +26,7 @@ function reconnectUntilRejected() {
 async function queueRejectedUpdate() {
   const record = await app.queueUpdate();
   await assignOfficers([]);
-  await reconnectUntilRejected();
+  await reconnectAndWaitForRejection();
   await assignOfficers([app.officer.id]);
   return record;
 }
@@ -34,34 +36,34 @@ describe('a queued update', () => {
     await app.queueUpdate();
     await assignOfficers([]);
 
-    expect(await reconnectUntilRejected()).toBe('not_found');
+    expect(await reconnectAndWaitForRejection()).toBe('not_found');
   });
 
   test('fails with project_closed after the project is closed', async () => {
     await app.queueUpdate();
     await closeTestProject(app.officer, app.admin, app.project);
 
-    expect(await reconnectUntilRejected()).toBe('project_closed');
+    expect(await reconnectAndWaitForRejection()).toBe('project_closed');
   });
 
   test('fails with unsupported_file_type when a photo is not a JPEG', async () => {
     await app.queueUpdate({ files: [{ kind: 'photo', bytes: createSamplePdf('Report') }] });
 
-    expect(await reconnectUntilRejected()).toBe('unsupported_file_type');
+    expect(await reconnectAndWaitForRejection()).toBe('unsupported_file_type');
   });
 
   test('fails with local_file_missing when its file is absent', async () => {
     await app.queueUpdate();
     await app.device.fileSystem.removePath(app.listLocalFiles()[0]);
 
-    expect(await reconnectUntilRejected()).toBe('local_file_missing');
+    expect(await reconnectAndWaitForRejection()).toBe('local_file_missing');
   });
 
   test('fails with local_file_missing when the content of its file has changed', async () => {
     await app.queueUpdate();
     await app.device.fileSystem.writeFile(app.listLocalFiles()[0], createPhotos(1)[0].bytes);
 
-    expect(await reconnectUntilRejected()).toBe('local_file_missing');
+    expect(await reconnectAndWaitForRejection()).toBe('local_file_missing');
   });
 });
 
@@ -84,7 +86,8 @@ describe('a rejected update', () => {
   });
 
   describe('that is queued again after moveToDrafts', () => {
-    let rejectedRecord, update;
+    let rejectedRecord: OutboxRecord;
+    let update: ProgressUpdate;
 
     beforeEach(async () => {
       rejectedRecord = await queueRejectedUpdate();
@@ -109,7 +112,7 @@ describe('a rejected update', () => {
   test('keeps only its intact files after moveToDrafts', async () => {
     const { id, attachments } = await app.queueUpdate({ files: createPhotos(2) });
     await app.device.fileSystem.removePath(app.listLocalFiles()[0]);
-    await reconnectUntilRejected();
+    await reconnectAndWaitForRejection();
 
     await app.getOutbox().moveToDrafts(id);
 

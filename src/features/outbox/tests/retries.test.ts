@@ -28,14 +28,14 @@ async function exhaustAttemptsDuringOutage() {
 describe('OutboxSender', () => {
   test('uploads the attachments before the update', async () => {
     await app.queueUpdate({ files: createPhotos(2) });
-    await app.waitUntilEmpty();
+    await app.waitForEmptyOutbox();
 
     expect(app.postedPaths).toEqual(['/attachments', '/attachments', '/updates']);
   });
 
   test('removes the row and the files of a submitted update', async () => {
     await app.queueUpdate();
-    await app.waitUntilEmpty();
+    await app.waitForEmptyOutbox();
 
     expect(await app.device.outboxStorage.getKeys()).toEqual([]);
     expect(app.listLocalFiles()).toEqual([]);
@@ -52,9 +52,9 @@ describe('OutboxSender', () => {
     ['a 403 page from a proxy', 403, '<h1>Forbidden</h1>'],
     ['a 200 HTML page', 200, '<h1>Sign in to the Wi-Fi</h1>'],
     ['a 200 JSON body that is not the update', 200, '{}'],
-  ])('keeps the update queued after %s', async (_name, status, body) => {
-    app.interceptPosts(async (path, send) =>
-      path === '/updates' ? new Response(body, { status }) : send(),
+  ])('keeps the update queued after %s', async (_condition, status, body) => {
+    app.interceptPosts(async (path, sendRequest) =>
+      path === '/updates' ? new Response(body, { status }) : sendRequest(),
     );
     const { id } = await app.queueUpdate();
 
@@ -65,8 +65,8 @@ describe('OutboxSender', () => {
   });
 
   test('submits an update once when the response to it is dropped', async () => {
-    app.interceptPosts(async (path, send) => {
-      const response = await send();
+    app.interceptPosts(async (path, sendRequest) => {
+      const response = await sendRequest();
       return path === '/updates' ? Promise.reject(new TypeError('Failed to fetch')) : response;
     });
     const { id, updateId } = await app.queueUpdate();
@@ -74,15 +74,15 @@ describe('OutboxSender', () => {
 
     app.interceptPosts(null);
     app.device.clock.advanceTime(30_000);
-    await app.waitUntilEmpty();
+    await app.waitForEmptyOutbox();
 
     expect(await listSubmittedUpdates(app.reviewer)).toMatchObject([{ id: updateId }]);
   });
 
   test('uses no attempt when the phone goes offline during an upload', async () => {
-    app.interceptPosts((_path, send) => {
+    app.interceptPosts((_path, sendRequest) => {
       app.device.connectivity.setOnline(false);
-      return send();
+      return sendRequest();
     });
     const { id } = await app.queueUpdate();
 
@@ -163,7 +163,7 @@ describe('OutboxSender', () => {
     app.device.killApp();
     app.device.connectivity.setOnline(true);
 
-    await runBackgroundSync(app.launchProcess(), new AbortController().signal);
+    await runBackgroundSync(app.launchContainer(), new AbortController().signal);
 
     expect(await listSubmittedUpdates(app.reviewer)).toMatchObject([{ id: updateId }]);
   });
@@ -174,7 +174,7 @@ describe('OutboxSender', () => {
     await app.getOutbox().markUploaded(id, attachments[0].id, 'expired-key');
 
     app.device.connectivity.setOnline(true);
-    await app.waitUntilEmpty();
+    await app.waitForEmptyOutbox();
 
     expect(app.postedPaths).toEqual(['/attachments', '/updates', '/attachments', '/updates']);
   });

@@ -9,13 +9,13 @@ import { getSessionService } from '../../../../dev/testing/app/getSessionService
 import { queueTestUpdate, type UpdateContent } from '../../../../dev/testing/app/queueTestUpdate';
 import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
 import { switchUser } from '../../../../dev/testing/app/switchUser';
+import { waitForLaunchSync } from '../../../../dev/testing/app/waitForLaunchSync';
 import { AppRuntime } from '../../../app/bootstrap/AppRuntime';
 import { createContainer } from '../../../app/bootstrap/createContainer';
-import { LiveConnection } from '../../../shared/infrastructure';
 import { Outbox } from '../application/Outbox';
 import { OutboxSender } from '../application/OutboxSender';
 
-type Interceptor = (path: string, send: () => Promise<Response>) => Promise<Response>;
+type Interceptor = (path: string, sendRequest: () => Promise<Response>) => Promise<Response>;
 
 export function createPhotos(count: number) {
   return range(count).map(() => ({ kind: 'photo' as const, bytes: createSampleJpeg() }));
@@ -25,7 +25,7 @@ export function stallRequest(): Promise<Response> {
   return new Promise(() => {});
 }
 
-/** Runs the officer's services without screens, on a clock that moves only when the test says. */
+/** Runs the officer's services without screens, on a clock that only `advanceTime` moves. */
 export async function startOutboxTest() {
   const division = await startAppDivision();
   /** The paths of the uploads and submissions that the phone has started. */
@@ -37,23 +37,23 @@ export async function startOutboxTest() {
     fetch(input, init) {
       const { url, method } = input instanceof Request ? input : { ...init, url: input };
       const { pathname } = new URL(url);
-      const send = () => NODE_TRANSPORT.fetch(input, init);
+      const sendRequest = () => NODE_TRANSPORT.fetch(input, init);
       if (method !== 'POST' || pathname.startsWith('/auth')) {
-        return send();
+        return sendRequest();
       }
       postedPaths.push(pathname);
-      return interceptor?.(pathname, send) ?? send();
+      return interceptor?.(pathname, sendRequest) ?? sendRequest();
     },
   };
   const device = createTestDevice({ transport, clock: new FakeClock() });
   const views = { DatePicker: () => null, MapView: null, PdfView: () => null };
-  const launchProcess = () =>
+  const launchContainer = () =>
     createContainer({ ...device.launchApp(), ...views }, { apiUrl: division.server.url });
 
-  let container = launchProcess();
+  let container = launchContainer();
   await switchUser(container, division.officer);
   // The opening WebSocket requests a drain, which would otherwise reset a test's backoff.
-  await new Promise(resolve => getSessionService(container, LiveConnection).onMessage(resolve));
+  await waitForLaunchSync(container);
 
   const getOutbox = () => getSessionService(container, Outbox);
   const getSender = () => getSessionService(container, OutboxSender);
@@ -68,7 +68,7 @@ export async function startOutboxTest() {
     ...division,
     device,
     postedPaths,
-    launchProcess,
+    launchContainer,
     getOutbox,
     getSender,
     getRecords,
@@ -83,11 +83,11 @@ export async function startOutboxTest() {
       interceptor = nextInterceptor;
     },
     async restartApp() {
-      container = launchProcess();
+      container = launchContainer();
       await container.resolve(AppRuntime).startApp();
       await getOutbox().loadRecords();
     },
-    waitUntilEmpty: () => waitFor(() => expect(getRecords()).toEqual([])),
+    waitForEmptyOutbox: () => waitFor(() => expect(getRecords()).toEqual([])),
     async waitForRejection() {
       await waitFor(() => expect(getRecords()).toMatchObject([{ state: 'failed' }]));
       return getRecords()[0].rejection;

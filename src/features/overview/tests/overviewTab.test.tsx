@@ -1,6 +1,6 @@
 import { addDays, getCalendarDate, type CreateProjectInput } from '@kosmark/domain';
 import { screen, waitFor } from '@testing-library/react-native';
-import { renderApp } from '../../../../dev/testing/app/renderApp';
+import { renderApp, renderSyncedApp } from '../../../../dev/testing/app/renderApp';
 import { openProject, pressButton } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
 import { createTestEntry } from '../../../../dev/testing/server/financeBuilders';
@@ -14,7 +14,7 @@ const CHART = { name: /^Progress from/ };
 
 async function openOverview(projectOverrides?: Partial<CreateProjectInput>) {
   const division = await startAppDivision('memory', projectOverrides);
-  const { device } = await renderApp(division.server, { user: division.officer });
+  const { device } = await renderSyncedApp(division.server, { user: division.officer });
   await openProject(division.project.code);
   return { ...division, device };
 }
@@ -53,7 +53,7 @@ describe('the progress card', () => {
   test('after a failed request, Retry draws the chart', async () => {
     const { server, reviewer, project } = await startAppDivision();
     await server.setFaults({ status: 503, pathPrefix: `/projects/${project.id}/progress-history` });
-    await renderApp(server, { user: reviewer });
+    await renderSyncedApp(server, { user: reviewer });
     await openProject(project.code);
     await screen.findByText('Could not load the chart.');
 

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../dev/testing/app/renderApp';
 import { enterText, openProject, pressButton } from '../../../../dev/testing/app/screenActions';
-import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
+import { startAppDivision, type AppDivision } from '../../../../dev/testing/app/startAppDivision';
 import { readTestProject } from '../../../../dev/testing/server/recordReaders';
 import {
   createApprovedUpdate,
   submitTestUpdate,
 } from '../../../../dev/testing/server/updateBuilders';
 
-let division;
+let division: AppDivision;
 
 beforeEach(async () => {
   division = await startAppDivision();
@@ -16,7 +16,7 @@ beforeEach(async () => {
   await screen.findByText('RD/2026/014');
 });
 
-async function selectProjectAction(name) {
+async function selectProjectAction(name: RegExp) {
   await openProject('RD/2026/014');
   await pressButton('Project actions');
   await pressButton(name);
@@ -51,6 +51,7 @@ describe('ProjectAdminActions', () => {
     await createApprovedUpdate(officer, reviewer, project, { physicalPct: 100 });
     await submitTestUpdate(officer, project, { physicalPct: 95 });
     await screen.findByText('Completed');
+
     await selectProjectAction(/^Close project/);
 
     expect(await screen.findByText(/95% by Anil Patil/)).toBeVisible();

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit/function';
 import { NODE_TRANSPORT } from '../../../../dev/adapters/nodeTransport';
 import { createTestDevice } from '../../../../dev/testing/app/createTestDevice';
-import { renderApp } from '../../../../dev/testing/app/renderApp';
+import { renderApp, renderSyncedApp } from '../../../../dev/testing/app/renderApp';
 import { openOldestUpdate } from '../../../../dev/testing/app/reviewActions';
 import { enterText, pressButton } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision, type AppDivision } from '../../../../dev/testing/app/startAppDivision';
@@ -29,13 +29,13 @@ function approveProgress(physicalPct: number) {
   return createApprovedUpdate(division.officer, division.admin, division.project, { physicalPct });
 }
 
-async function openReview(device = createTestDevice()) {
-  await renderApp(division.server, { user: division.reviewer, device });
+async function openReview() {
+  const { device } = await renderSyncedApp(division.server, { user: division.reviewer });
   await openOldestUpdate();
   return device;
 }
 
-async function fetchState(update: ProgressUpdate) {
+async function fetchUpdateState(update: ProgressUpdate) {
   return (await division.admin.api.get<ProgressUpdate>(`/updates/${update.id}`)).body.state;
 }
 
@@ -97,7 +97,7 @@ describe('ReviewUpdateScreen decisions', () => {
     await pressButton('Override and approve');
 
     await screen.findByText('RD/2026/014 approved at 35%');
-    expect(await fetchState(update)).toBe('approved');
+    expect(await fetchUpdateState(update)).toBe('approved');
   });
 
   test('a lower percentage stays submitted when the override is cancelled', async () => {
@@ -109,10 +109,10 @@ describe('ReviewUpdateScreen decisions', () => {
     await pressButton('Cancel');
 
     expect(await screen.findByText('Lower than approved')).toBeVisible();
-    expect(await fetchState(update)).toBe('submitted');
+    expect(await fetchUpdateState(update)).toBe('submitted');
   });
 
-  test('the return reason survives closing its sheet', async () => {
+  test('the return reason is kept when its sheet closes', async () => {
     await submitUpdate();
     await openReview();
     await pressButton('Return');
@@ -124,7 +124,7 @@ describe('ReviewUpdateScreen decisions', () => {
     expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('Wrong chainage');
   });
 
-  test('the return reason survives opening the comment composer', async () => {
+  test('the return reason is kept when the comment composer opens', async () => {
     await submitUpdate();
     await openReview();
     await pressButton('Return');
@@ -172,7 +172,9 @@ describe('ReviewUpdateScreen decisions', () => {
   test('without live events, a second decision shows the name of the first reviewer', async () => {
     const update = await submitUpdate();
     const openWebSocket = () => ({ addEventListener: noop, send: noop, close: noop });
-    await openReview(createTestDevice({ transport: { ...NODE_TRANSPORT, openWebSocket } }));
+    const device = createTestDevice({ transport: { ...NODE_TRANSPORT, openWebSocket } });
+    await renderApp(division.server, { user: division.reviewer, device });
+    await openOldestUpdate();
     await approveTestUpdate(division.admin, update);
 
     await pressButton('Approve');

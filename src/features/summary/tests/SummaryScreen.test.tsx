@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../../../../dev/testing/app/renderApp';
+import { renderSyncedApp } from '../../../../dev/testing/app/renderApp';
 import { pressButton, pressTab } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision, type AppDivision } from '../../../../dev/testing/app/startAppDivision';
 import { waitForProjectCodes } from '../../../../dev/testing/app/waitForProjectCodes';
@@ -29,7 +29,7 @@ beforeEach(async () => {
 });
 
 async function openSummary(user = division.reviewer) {
-  const app = await renderApp(division.server, { user });
+  const app = await renderSyncedApp(division.server, { user });
   await pressTab('Summary');
   return app;
 }

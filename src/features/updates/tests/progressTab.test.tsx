@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 import { createRecordingDevice } from '../../../../dev/testing/app/createRecordingDevice';
-import { renderApp } from '../../../../dev/testing/app/renderApp';
+import { renderApp, renderSyncedApp } from '../../../../dev/testing/app/renderApp';
 import { openProject, pressButton } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision, type AppDivision } from '../../../../dev/testing/app/startAppDivision';
 import { buildRegisterCsv, sendImport } from '../../../../dev/testing/server/importBuilders';
@@ -9,7 +9,6 @@ import { editTestProject } from '../../../../dev/testing/server/projectBuilders'
 import {
   approveTestUpdate,
   createApprovedUpdate,
-  createTestComment,
   returnTestUpdate,
   submitTestUpdate,
 } from '../../../../dev/testing/server/updateBuilders';
@@ -22,7 +21,7 @@ beforeEach(async () => {
 
 async function openProgressTab(user = division.officer) {
   const { device, requests } = createRecordingDevice();
-  await renderApp(division.server, { user, device });
+  await renderSyncedApp(division.server, { user, device });
   await openProject('RD/2026/014', 'Progress');
   return { device, requests };
 }
@@ -137,37 +136,5 @@ describe('Progress tab', () => {
     await editTestProject(admin, project, { assignedOfficerIds: [] });
 
     expect(await screen.findByText('This project is no longer available')).toBeVisible();
-  });
-});
-
-describe('prefetchUpdates', () => {
-  test('an assigned project that was never opened has its updates and comments offline', async () => {
-    const { server, officer, reviewer, project } = division;
-    await createTestComment(reviewer, await submitTestUpdate(officer, project), 'Good camber.');
-    const { device, restartApp } = await renderApp(server, { user: officer });
-    await waitFor(async () =>
-      expect(await device.cacheStorage.getKeys()).toContainEqual(
-        expect.stringContaining('prefetched-version'),
-      ),
-    );
-    device.connectivity.setOnline(false);
-    await restartApp();
-
-    await openProject('RD/2026/014', 'Progress');
-    await pressButton(/^Open the 40% update/);
-
-    expect(await screen.findByText('Good camber.')).toBeVisible();
-  });
-
-  test('stores the thumbnails of an assigned project that was never opened', async () => {
-    await submitTestUpdate(division.officer, division.project);
-
-    const { fileSystem } = (await renderApp(division.server, { user: division.officer })).device;
-
-    await waitFor(async () =>
-      expect(await fileSystem.listFiles(`${fileSystem.cacheDirectory}/media`)).toMatchObject([
-        { path: expect.stringMatching(/\.thumbnail\.jpg$/) },
-      ]),
-    );
   });
 });

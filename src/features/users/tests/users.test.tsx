@@ -1,3 +1,4 @@
+import type { Project } from '@kosmark/domain';
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../dev/testing/app/renderApp';
 import {
@@ -6,12 +7,12 @@ import {
   pressCheckbox,
   selectOption,
 } from '../../../../dev/testing/app/screenActions';
-import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
+import { startAppDivision, type AppDivision } from '../../../../dev/testing/app/startAppDivision';
 import { requestSignIn } from '../../../../dev/testing/server/accountRequests';
 import { createTestProject } from '../../../../dev/testing/server/projectBuilders';
 import { readTestProject } from '../../../../dev/testing/server/recordReaders';
 
-let division;
+let division: AppDivision;
 
 beforeEach(async () => {
   division = await startAppDivision();
@@ -21,7 +22,7 @@ beforeEach(async () => {
   await screen.findByText('Anil Patil');
 });
 
-async function getOfficerNames(project) {
+async function fetchOfficerNames(project: Project) {
   const { assignedOfficers } = await readTestProject(division.admin, project);
   return assignedOfficers.map(officer => officer.name);
 }
@@ -89,7 +90,7 @@ describe('the user detail', () => {
     await pressButton('Transfer 1 project');
     await screen.findByText('1 project transferred');
 
-    expect(await getOfficerNames(division.project)).toEqual(['Meera Kulkarni']);
+    expect(await fetchOfficerNames(division.project)).toEqual(['Meera Kulkarni']);
   });
 
   test('leaves a deselected project with its officer', async () => {
@@ -106,7 +107,7 @@ describe('the user detail', () => {
     await pressButton('Transfer 1 project');
     await screen.findByText('1 project transferred');
 
-    expect(await getOfficerNames(keptProject)).toEqual(['Anil Patil']);
+    expect(await fetchOfficerNames(keptProject)).toEqual(['Anil Patil']);
   });
 
   test('enables a disabled account', async () => {

@@ -7,23 +7,13 @@ import {
   pressRadio,
 } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
-import { requestSignIn } from '../../../../dev/testing/server/accountRequests';
 
 async function startOfficerApp() {
   const { server, officer } = await startAppDivision();
-  return { officer, ...(await renderApp(server, { user: officer })) };
+  return renderApp(server, { user: officer });
 }
 
-async function submitPasswords(currentPassword, newPassword, repeatedPassword = newPassword) {
-  await pressButton('Profile');
-  await pressButton(/^Change password/);
-  await enterText('Current password', currentPassword);
-  await enterText('New password', newPassword);
-  await enterText('Repeat new password', repeatedPassword);
-  await pressButton('Save password');
-}
-
-describe('Profile', () => {
+describe('ProfileScreen', () => {
   test('hides Administration from a field officer', async () => {
     await startOfficerApp();
 
@@ -70,33 +60,5 @@ describe('Profile', () => {
     expect(await screen.findByRole('heading', { name: 'Projects' })).toHaveStyle({
       color: '#F8FAFC',
     });
-  });
-});
-
-describe('Change password', () => {
-  test('sets a password that signs in', async () => {
-    const { officer } = await startOfficerApp();
-
-    await submitPasswords(officer.password, 'three plain words');
-    await screen.findByText('Password changed');
-
-    const credentials = { email: officer.email, password: 'three plain words' };
-    expect((await requestSignIn(officer.api, credentials)).status).toBe(200);
-  });
-
-  test('reports a wrong current password', async () => {
-    await startOfficerApp();
-
-    await submitPasswords('incorrect', 'three plain words');
-
-    expect(await screen.findByText('Your current password is not correct.')).toBeVisible();
-  });
-
-  test('reports a repetition that differs', async () => {
-    const { officer } = await startOfficerApp();
-
-    await submitPasswords(officer.password, 'three plain words', 'three plain word');
-
-    expect(await screen.findByText('The two passwords do not match.')).toBeVisible();
   });
 });
