@@ -8,7 +8,7 @@ import type {
 } from '../../../server/src/features/finance';
 import type { PageRange } from '../../../server/src/shared/pagination';
 import { isProjectInScope } from './InMemoryProjectStore';
-import { getUserName, updateRow, type Row, type Tables } from './tables';
+import { assertIdUnused, getUserName, updateRow, type Row, type Tables } from './tables';
 
 export class InMemoryFinancialEntryStore implements FinancialEntryStore {
   constructor(private readonly tables: Tables) {}
@@ -33,6 +33,7 @@ export class InMemoryFinancialEntryStore implements FinancialEntryStore {
   }
 
   async insertEntry(entry: Row<'financialEntries'>): Promise<void> {
+    assertIdUnused(this.tables.financialEntries, entry.id);
     this.tables.financialEntries.set(entry.id, entry);
   }
 

@@ -8,7 +8,7 @@ import {
 } from '../../../server/src/features/projects';
 import type { PageRange } from '../../../server/src/shared/pagination';
 import type { ProjectScope } from '../../../server/src/shared/projectScope';
-import { getUserName, selectPage, type Row, type Tables } from './tables';
+import { assertIdUnused, getUserName, selectPage, type Row, type Tables } from './tables';
 
 export function isProjectInScope(
   tables: Tables,
@@ -51,6 +51,7 @@ export class InMemoryProjectStore implements ProjectStore {
   }
 
   async insertProject(project: NewProject): Promise<void> {
+    assertIdUnused(this.tables.projects, project.id);
     this.writeRow(project);
   }
 

@@ -9,7 +9,15 @@ import type {
 } from '../../../server/src/features/updates';
 import type { PageRange, SortDirection } from '../../../server/src/shared/pagination';
 import { isProjectInScope } from './InMemoryProjectStore';
-import { addAuthorName, getUserName, selectPage, updateRow, type Row, type Tables } from './tables';
+import {
+  addAuthorName,
+  assertIdUnused,
+  getUserName,
+  selectPage,
+  updateRow,
+  type Row,
+  type Tables,
+} from './tables';
 
 export class InMemoryUpdateStore implements UpdateStore {
   constructor(private readonly tables: Tables) {}
@@ -38,6 +46,7 @@ export class InMemoryUpdateStore implements UpdateStore {
   }
 
   async insertUpdate(update: NewUpdate): Promise<void> {
+    assertIdUnused(this.tables.progressUpdates, update.id);
     this.tables.progressUpdates.set(update.id, update);
   }
 

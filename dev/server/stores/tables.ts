@@ -1,5 +1,6 @@
 import { orderBy } from 'es-toolkit';
 import type * as schema from '../../../server/src/shared/database/schema';
+import { createIdConflictError } from '../../../server/src/shared/errors/assertions';
 import type { PageRange, SortDirection } from '../../../server/src/shared/pagination';
 
 type Schema = typeof schema;
@@ -26,6 +27,12 @@ export function createTables(source?: Tables): Tables {
     statusChanges: new Map(source?.statusChanges),
     users: new Map(source?.users),
   };
+}
+
+export function assertIdUnused(table: Map<string, unknown>, id: string): void {
+  if (table.has(id)) {
+    throw createIdConflictError(id);
+  }
 }
 
 export function updateRow<TableRow>(

@@ -2,6 +2,7 @@ import { eq, getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { isUndefined, memoize, omitBy } from 'es-toolkit';
 import { hash } from 'node:crypto';
+import { createIdConflictError } from '../errors/assertions';
 import type { Database } from './connection';
 
 /** Selects rows of `table` from the placeholder `rowsJson`, a JSON array of complete rows. */
@@ -24,6 +25,24 @@ export function prepareRowsInsert<Table extends PgTable>(
     .prepare(`insert_${getTableName(table)}`);
   return async rows => {
     await statement.execute({ rowsJson: JSON.stringify(rows) });
+  };
+}
+
+/** Rejects with `id_conflict` for the id of an imported row, which has no idempotency key. */
+export function prepareRecordInsert<Table extends PgTable & { id: PgColumn }>(
+  database: Database,
+  table: Table,
+): (row: Table['$inferSelect'] & { id: string }) => Promise<void> {
+  const statement = database
+    .insert<PgTable>(table)
+    .select(selectJsonRows(table))
+    .onConflictDoNothing({ target: table.id })
+    .prepare(`insert_${getTableName(table)}_record`);
+  return async row => {
+    const { rowCount } = await statement.execute({ rowsJson: JSON.stringify([row]) });
+    if (rowCount === 0) {
+      throw createIdConflictError(row.id);
+    }
   };
 }
 

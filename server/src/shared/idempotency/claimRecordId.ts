@@ -1,5 +1,6 @@
-import { ApiError, type Actor, type Entity } from '@kosmark/domain';
+import type { Actor, Entity } from '@kosmark/domain';
 import { hash } from 'node:crypto';
+import { createIdConflictError } from '../errors/assertions';
 import type { IdempotencyStore } from './IdempotencyStore';
 
 export interface Creation<CreatedRecord> {
@@ -10,6 +11,7 @@ export interface Creation<CreatedRecord> {
 /**
  * The first step of every create. A replay has the same id, author and content as an earlier
  * create; other content under that id throws `id_conflict`. `content` must hold no secret.
+ * The stored hashes depend on the fields of `content` and their order, so neither may change.
  */
 export async function claimRecordId(
   store: IdempotencyStore,
@@ -20,7 +22,7 @@ export async function claimRecordId(
   const contentHash = hash('sha256', JSON.stringify([entity, actor.id, content]), 'base64url');
   const storedHash = await store.claimId(content.id, contentHash);
   if (storedHash !== null && storedHash !== contentHash) {
-    throw new ApiError('id_conflict', `id ${content.id} already names a record with other content`);
+    throw createIdConflictError(content.id);
   }
   return { isReplay: storedHash !== null };
 }

@@ -21,6 +21,7 @@ export interface FinancialEntryStore {
   /** Sorted by `date` and then `createdAt`, newest first. */
   listEntries(filter: EntryFilter, range: PageRange): Promise<StoredEntry[]>;
   listDatedAmounts(projectId: string): Promise<DatedEntry[]>;
+  /** Rejects with `id_conflict` when another entry has the id. */
   insertEntry(entry: Omit<StoredEntry, 'enteredByName'>): Promise<void>;
   updateEntry(id: string, changes: EntryChanges): Promise<void>;
 }

@@ -2,6 +2,7 @@ import { and, desc, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import type { Database } from '../../../shared/database/connection';
 import { createKeyset } from '../../../shared/database/keyset';
+import { prepareRecordInsert } from '../../../shared/database/preparedWrites';
 import { selectUserName } from '../../../shared/database/queryFragments';
 import { financialEntries } from '../../../shared/database/schema';
 import { getRecordScopeCondition } from '../../../shared/database/scopeConditions';
@@ -55,9 +56,7 @@ export function createPostgresFinancialEntryStore(database: Database): Financial
         .from(financialEntries)
         .where(and(eq(financialEntries.projectId, projectId), NOT_DELETED_CONDITION)),
 
-    async insertEntry(entry) {
-      await database.insert(financialEntries).values(entry);
-    },
+    insertEntry: prepareRecordInsert(database, financialEntries),
 
     async updateEntry(id, changes) {
       await database.update(financialEntries).set(changes).where(eq(financialEntries.id, id));

@@ -27,7 +27,7 @@ export interface ProjectStore {
   listProjects(filter: ProjectFilter, range: PageRange): Promise<Project[]>;
   /** Sorted by `updatedAt`, newest first. */
   listVersions(scope: ProjectScope): Promise<ProjectVersion[]>;
-  /** Rejects with `duplicate_code` when another project has the code. */
+  /** Rejects with `id_conflict` or `duplicate_code` when another project has the id or code. */
   insertProject(project: NewProject): Promise<void>;
   /** Rejects with `duplicate_code` when another project has the code. */
   updateProject(id: string, changes: ProjectChanges): Promise<void>;

@@ -4,7 +4,11 @@ import { omit } from 'es-toolkit';
 import { DatabaseError } from 'pg';
 import type { Database } from '../../../shared/database/connection';
 import { createKeyset } from '../../../shared/database/keyset';
-import { prepareRowsInsert, prepareRowUpdate } from '../../../shared/database/preparedWrites';
+import {
+  prepareRecordInsert,
+  prepareRowsInsert,
+  prepareRowUpdate,
+} from '../../../shared/database/preparedWrites';
 import { matchAnyValue } from '../../../shared/database/queryFragments';
 import { projects, statusChanges } from '../../../shared/database/schema';
 import { getScopeCondition, OFFICER_CONDITION } from '../../../shared/database/scopeConditions';
@@ -66,7 +70,7 @@ export function createPostgresProjectStore(database: Database): ProjectStore {
     OFFICER_CONDITION,
     IDS_CONDITION,
   ]);
-  const insertRows = prepareRowsInsert(database, projects);
+  const insertRow = prepareRecordInsert(database, projects);
   const updateRow = prepareRowUpdate(database, projects);
   const insertStatusChanges = prepareRowsInsert(database, statusChanges);
 
@@ -99,7 +103,7 @@ export function createPostgresProjectStore(database: Database): ProjectStore {
 
     async insertProject(project) {
       const normalizedCode = normalizeProjectCode(project.code);
-      await insertRows([{ ...project, normalizedCode }]).catch((error: unknown) =>
+      await insertRow({ ...project, normalizedCode }).catch((error: unknown) =>
         throwCodeWriteError(error, project.code),
       );
     },

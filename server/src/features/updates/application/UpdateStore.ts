@@ -27,6 +27,7 @@ export interface UpdateStore {
   /** Sorted by `reviewedAt`, oldest first. */
   listApprovals(projectId: string): Promise<Approval[]>;
   findLastApprovalTime(projectId: string): Promise<Timestamp | null>;
+  /** Rejects with `id_conflict` when another update has the id. */
   insertUpdate(update: NewUpdate): Promise<void>;
   saveUpdateChanges(id: string, changes: UpdateChanges): Promise<void>;
 }

@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns, max, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../shared/database/connection';
 import { createKeyset } from '../../../shared/database/keyset';
-import { prepareRowsInsert, prepareRowUpdate } from '../../../shared/database/preparedWrites';
+import { prepareRecordInsert, prepareRowUpdate } from '../../../shared/database/preparedWrites';
 import { selectUserName } from '../../../shared/database/queryFragments';
 import { progressUpdates } from '../../../shared/database/schema';
 import { getRecordScopeCondition } from '../../../shared/database/scopeConditions';
@@ -49,7 +49,6 @@ export function createPostgresUpdateStore(database: Database): UpdateStore {
     .from(progressUpdates)
     .where(APPROVALS_CONDITION)
     .prepare('select_last_approval_time');
-  const insertRows = prepareRowsInsert(database, progressUpdates);
 
   return {
     async findUpdate(id) {
@@ -75,7 +74,7 @@ export function createPostgresUpdateStore(database: Database): UpdateStore {
       return row?.reviewedAt ?? null;
     },
 
-    insertUpdate: update => insertRows([update]),
+    insertUpdate: prepareRecordInsert(database, progressUpdates),
 
     saveUpdateChanges: prepareRowUpdate(database, progressUpdates),
   };

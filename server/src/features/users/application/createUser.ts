@@ -1,7 +1,7 @@
 import { canAdminister, type CreateUserInput, type User } from '@kosmark/domain';
 import { pick } from 'es-toolkit';
 import type { Caller, RequestContext } from '../../../Context';
-import { assertPermitted } from '../../../shared/errors/assertions';
+import { assertPermitted, createIdConflictError } from '../../../shared/errors/assertions';
 import { claimRecordId, type Creation } from '../../../shared/idempotency/claimRecordId';
 import { createPasswordDigest, hashPassword } from '../../../shared/security/passwords';
 import type { Transaction } from '../../../Stores';
@@ -20,7 +20,9 @@ export async function addAccount(
 ): Promise<void> {
   const { user } = account;
   if (!(await transaction.users.insertAccount(account))) {
-    throw createDuplicateEmailError(user.email);
+    // The id of an admin from `bootstrapAdmin` has no idempotency key.
+    const isIdTaken = (await transaction.users.findAccount(user.id)) !== null;
+    throw isIdTaken ? createIdConflictError(user.id) : createDuplicateEmailError(user.email);
   }
   await recordUserAudit(transaction, caller, user, {
     action: 'create',
