@@ -21,7 +21,6 @@ export async function sendAttachmentFile(
       'content-type': mime,
       'content-length': size,
       'content-disposition': `inline; filename*=UTF-8''${encodeHeaderParameter(fileName)}`,
-      'x-content-type-options': 'nosniff',
       // The app keeps its own cache for each user. An HTTP cache would outlive the user's access.
       'cache-control': 'private, no-store',
     })
