@@ -1,7 +1,15 @@
-import { ApiError, isValidationRule, VALIDATION_RULES, type RuleViolation } from '@kosmark/domain';
+import {
+  ApiError,
+  createPastDateSchema,
+  getCalendarDate,
+  isValidationRule,
+  VALIDATION_RULES,
+  type RuleViolation,
+  type Timestamp,
+} from '@kosmark/domain';
 import get from 'es-toolkit/compat/get';
 import truncate from 'es-toolkit/compat/truncate';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 const SECRET_FIELD_PATTERN = /password|token/i;
 const MAX_QUOTED_VALUE_LENGTH = 80;
@@ -49,4 +57,10 @@ export function parseInput<Schema extends z.ZodType>(
   throw isValidationRule(rule)
     ? createValidationError(input, field, VALIDATION_RULES[rule], rule)
     : createValidationError(input, field, issue?.message ?? result.error.message);
+}
+
+/** A route's schema is fixed at start-up, so it cannot compare `field` with the current date. */
+export function assertPastDate<Input>(input: Input, field: keyof Input, now: Timestamp): void {
+  const dateSchema = createPastDateSchema(getCalendarDate(now));
+  parseInput(z.object({ [field]: dateSchema.optional() }), input);
 }

@@ -1,15 +1,16 @@
 import type { MultipartFile } from '@fastify/multipart';
-import { ApiError } from '@kosmark/domain';
+import { ApiError, MAX_FILE_BYTES } from '@kosmark/domain';
 import { mapValues } from 'es-toolkit';
 import type { FastifyRequest } from 'fastify';
 import { createValidationError } from '../errors/validation';
 
-// The parser would read an oversized file to its end, so the consumer of `content` limits the size.
+// The parser would read an oversized file to its end, so `limitFileSize` replaces its limit.
 const MULTIPART_LIMITS = { fileSize: Infinity, files: 1, fields: 30, fieldSize: 2048 };
 
 interface MultipartUpload {
   /** Unvalidated. `fileName` defaults to the name of the file part. */
   fields: Record<string, unknown>;
+  /** Throws `file_too_large` as soon as it exceeds `MAX_FILE_BYTES`. */
   content: AsyncIterable<Buffer>;
 }
 
@@ -32,6 +33,17 @@ async function* readFileChunks(part: MultipartFile): AsyncGenerator<Buffer> {
   }
 }
 
+async function* limitFileSize(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
+  let sizeBytes = 0;
+  for await (const chunk of chunks) {
+    sizeBytes += chunk.length;
+    if (sizeBytes > MAX_FILE_BYTES) {
+      throw new ApiError('file_too_large', `file exceeds ${MAX_FILE_BYTES} bytes`);
+    }
+    yield chunk;
+  }
+}
+
 /** Parses the fields that precede the file, and leaves the file unread. */
 export async function readMultipartFile(request: FastifyRequest): Promise<MultipartUpload> {
   const part = await request.file({ limits: MULTIPART_LIMITS }).catch(throwParserError);
@@ -41,7 +53,7 @@ export async function readMultipartFile(request: FastifyRequest): Promise<Multip
   const values = mapValues(part.fields, field => (field && 'value' in field ? field.value : field));
   return {
     fields: { fileName: part.filename || undefined, ...values },
-    content: readFileChunks(part),
+    content: limitFileSize(readFileChunks(part)),
   };
 }
 

@@ -1,6 +1,5 @@
 import {
   ApiError,
-  MAX_FILE_BYTES,
   MIME_BY_ATTACHMENT_KIND,
   PDF_SIGNATURE,
   type Attachment,
@@ -41,9 +40,6 @@ export async function writeAttachmentFiles(
   async function* inspectChunks(): AsyncGenerator<Buffer> {
     for await (const chunk of content) {
       sizeBytes += chunk.length;
-      if (sizeBytes > MAX_FILE_BYTES) {
-        throw new ApiError('file_too_large', `file exceeds ${MAX_FILE_BYTES} bytes`);
-      }
       if (signature.length < expectedSignature.length) {
         signature = Buffer.concat([signature, chunk]).subarray(0, expectedSignature.length);
       }

@@ -1,11 +1,11 @@
 import type { CreateFinancialEntryInput, FinancialEntry } from '@kosmark/domain';
 import type { Caller, RequestContext } from '../../../Context';
+import { assertPastDate } from '../../../shared/errors/validation';
 import type { Creation } from '../../../shared/idempotency/claimRecordId';
 import { createRecordOnce } from '../../../shared/idempotency/createRecordOnce';
 import type { Transaction } from '../../../Stores';
 import { recordAudit } from '../../audit';
 import { assertProjectOpen, lockReadableProject } from '../../projects';
-import { assertPastDate } from './assertPastDate';
 import { applyEntryChange, assertCanWriteEntries, getAuditedFields } from './entryChanges';
 
 async function addEntry(
@@ -17,7 +17,7 @@ async function addEntry(
   const project = await lockReadableProject(transaction, actor, input.projectId);
   assertCanWriteEntries(actor);
   assertProjectOpen(project);
-  assertPastDate(input, now);
+  assertPastDate(input, 'date', now);
 
   await transaction.financialEntries.insertEntry({
     ...input,

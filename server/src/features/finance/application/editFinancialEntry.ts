@@ -1,9 +1,9 @@
 import type { EditFinancialEntryInput, FinancialEntry } from '@kosmark/domain';
 import type { RequestContext } from '../../../Context';
 import { createNotFoundError } from '../../../shared/errors/assertions';
+import { assertPastDate } from '../../../shared/errors/validation';
 import { diffFields, recordAudit } from '../../audit';
 import { assertProjectOpen } from '../../projects';
-import { assertPastDate } from './assertPastDate';
 import { applyEntryChange, lockWritableEntry } from './entryChanges';
 
 export function editFinancialEntry(
@@ -18,7 +18,7 @@ export function editFinancialEntry(
       throw createNotFoundError('financial_entry', entryId);
     }
     assertProjectOpen(project);
-    assertPastDate(input, now);
+    assertPastDate(input, 'date', now);
 
     const editedEntry = { ...entry, ...input };
     const diff = diffFields(entry, input);
