@@ -9,11 +9,9 @@ export {
 } from './application/projectAccess';
 export { createDuplicateCodeError } from './application/projectErrors';
 export type { NewProject, ProjectStore, StatusChange } from './application/ProjectStore';
-export {
-  publishProjectEvent,
-  recordStatusChange,
-  saveProjectChanges,
-} from './application/saveProjectChanges';
+export { publishProjectEvent } from './application/publishProjectEvent';
+export { recordStatusChange } from './application/recordStatusChange';
+export { incrementProjectVersion, saveProjectChanges } from './application/saveProjectChanges';
 export {
   createPostgresProjectStore,
   PROJECT_COLUMNS,

@@ -5,10 +5,7 @@ export type {
   UpdateFilter,
   UpdateStore,
 } from './application/UpdateStore';
-export {
-  formatUpdateLabel,
-  getReadableUpdate,
-  lockReadableUpdate,
-} from './application/updateAccess';
+export { formatUpdateLabel } from './application/formatUpdateLabel';
+export { getReadableUpdate, lockReadableUpdate } from './application/updateAccess';
 export { createPostgresUpdateStore } from './infrastructure/createPostgresUpdateStore';
 export { registerUpdateRoutes } from './routes';

@@ -15,9 +15,9 @@ import type { Transaction } from '../../../Stores';
 import { recordAudit } from '../../audit';
 import {
   assertProjectOpen,
+  incrementProjectVersion,
   lockReadableProject,
   publishProjectEvent,
-  saveProjectChanges,
 } from '../../projects';
 import type { StoredFile } from './attachmentFiles';
 import type { NewAttachment } from './AttachmentStore';
@@ -68,7 +68,7 @@ async function addProjectDocument(
   assertProjectOpen(project);
 
   await transaction.attachments.insertAttachment(document);
-  await saveProjectChanges(transaction, project, {});
+  await incrementProjectVersion(transaction, project);
   await recordAudit(transaction, caller, {
     action: 'create',
     entity: 'attachment',

@@ -5,9 +5,9 @@ import { assertPermitted } from '../../../shared/errors/assertions';
 import { recordAudit } from '../../audit';
 import {
   assertProjectOpen,
+  incrementProjectVersion,
   lockReadableRecord,
   publishProjectEvent,
-  saveProjectChanges,
 } from '../../projects';
 
 /** Removing a removed document succeeds and changes nothing, so a retry is safe. */
@@ -27,7 +27,7 @@ export function removeProjectDocument(context: RequestContext, remoteKey: string
     assertProjectOpen(project);
 
     await transaction.attachments.markAttachmentDeleted(document.id, now);
-    await saveProjectChanges(transaction, project, {});
+    await incrementProjectVersion(transaction, project);
     await recordAudit(transaction, context, {
       action: 'delete',
       entity: 'attachment',

@@ -11,7 +11,7 @@ import { createRecordOnce } from '../../../shared/idempotency/createRecordOnce';
 import type { Transaction } from '../../../Stores';
 import { recordAudit } from '../../audit';
 import { notifyProjectReaders } from '../../notifications';
-import { assertProjectOpen, publishProjectEvent, saveProjectChanges } from '../../projects';
+import { assertProjectOpen, incrementProjectVersion, publishProjectEvent } from '../../projects';
 import { formatUpdateLabel, lockReadableUpdate } from '../../updates';
 
 async function addComment(
@@ -31,7 +31,7 @@ async function addComment(
     createdAt: now,
   });
   await transaction.updates.saveUpdateChanges(update.id, { commentCount: update.commentCount + 1 });
-  await saveProjectChanges(transaction, project, {});
+  await incrementProjectVersion(transaction, project);
   await recordAudit(transaction, caller, {
     action: 'create',
     entity: 'comment',

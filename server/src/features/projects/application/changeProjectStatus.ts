@@ -10,7 +10,8 @@ import { assertPermitted } from '../../../shared/errors/assertions';
 import { diffFields, recordAudit } from '../../audit';
 import { lockReadableProject } from './projectAccess';
 import { readFlaggedProject } from './readProjects';
-import { recordStatusChange, saveProjectChanges } from './saveProjectChanges';
+import { recordStatusChange } from './recordStatusChange';
+import { saveProjectChanges } from './saveProjectChanges';
 
 export function changeProjectStatus(
   context: RequestContext,

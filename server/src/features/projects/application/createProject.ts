@@ -16,9 +16,9 @@ import type { Creation } from '../../../shared/idempotency/claimRecordId';
 import { createRecordOnce } from '../../../shared/idempotency/createRecordOnce';
 import type { Transaction } from '../../../Stores';
 import { recordAudit } from '../../audit';
-import { validateAndNotifyOfficers } from './validateAndNotifyOfficers';
+import { assertOfficersAssignable, notifyAssignedOfficers } from './officerAssignments';
 import type { NewProject } from './ProjectStore';
-import { publishProjectEvent } from './saveProjectChanges';
+import { publishProjectEvent } from './publishProjectEvent';
 
 export function buildNewProject(
   fields: Omit<CreateProjectInput, 'lat' | 'lng'> & OptionalCoordinates,
@@ -47,8 +47,9 @@ async function addProject(
   caller: Caller,
   input: CreateProjectInput,
 ): Promise<void> {
+  await assertOfficersAssignable(transaction, input.assignedOfficerIds);
   await transaction.projects.insertProject(buildNewProject(input, caller.now));
-  await validateAndNotifyOfficers(transaction, caller, input.id, input.assignedOfficerIds);
+  await notifyAssignedOfficers(transaction, caller, input.id, input.assignedOfficerIds);
   await recordAudit(transaction, caller, {
     action: 'create',
     entity: 'project',

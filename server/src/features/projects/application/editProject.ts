@@ -18,12 +18,13 @@ import type { RequestContext } from '../../../Context';
 import { assertPermitted } from '../../../shared/errors/assertions';
 import { assertNoViolations } from '../../../shared/errors/validation';
 import { diffFields, recordAudit } from '../../audit';
-import { validateAndNotifyOfficers } from './validateAndNotifyOfficers';
+import { assertOfficersAssignable, notifyAssignedOfficers } from './officerAssignments';
 import { assertProjectOpen, lockReadableProject } from './projectAccess';
 import { readFlaggedProject } from './readProjects';
 import { saveProjectChanges } from './saveProjectChanges';
 
-function applyTermChanges(
+/** Throws `validation_failed` for an invalid `timeExtension` or `revisedSanction`. */
+function buildRevisions(
   project: Project,
   input: EditProjectInput,
   today: CalendarDate,
@@ -62,7 +63,7 @@ export function editProject(
 
     const changes = {
       ...omit(input, ['timeExtension', 'revisedSanction']),
-      revisions: applyTermChanges(project, input, getCalendarDate(now)),
+      revisions: buildRevisions(project, input, getCalendarDate(now)),
     };
     const editedProject = { ...project, ...changes };
     assertNoViolations(editedProject, findProjectViolations(editedProject));
@@ -73,8 +74,9 @@ export function editProject(
         editedProject.assignedOfficerIds,
         project.assignedOfficerIds,
       );
+      await assertOfficersAssignable(transaction, addedOfficerIds);
       await saveProjectChanges(transaction, project, { ...changes, updatedAt: now });
-      await validateAndNotifyOfficers(transaction, context, projectId, addedOfficerIds);
+      await notifyAssignedOfficers(transaction, context, projectId, addedOfficerIds);
       await recordAudit(transaction, context, {
         action: 'edit',
         entity: 'project',

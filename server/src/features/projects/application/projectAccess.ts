@@ -16,8 +16,8 @@ interface RecordLookup<ProjectRecord> {
   findRecord: (id: string) => Promise<ProjectRecord | null>;
 }
 
-/** The error names what the caller asked for, and is the same as for a record that does not exist. */
-function requireReadable(
+/** The error names `requestedEntity`, and is the same as for a record that does not exist. */
+function requireReadableProject(
   project: Project | null,
   actor: Actor,
   requestedEntity: Entity,
@@ -34,7 +34,12 @@ export async function getReadableProject(
   actor: Actor,
   projectId: string,
 ): Promise<Project> {
-  return requireReadable(await stores.projects.findProject(projectId), actor, 'project', projectId);
+  return requireReadableProject(
+    await stores.projects.findProject(projectId),
+    actor,
+    'project',
+    projectId,
+  );
 }
 
 /** Every write to a project or its records takes this lock, which serialises the project's writes. */
@@ -44,7 +49,7 @@ export async function lockReadableProject(
   projectId: string,
 ): Promise<Project> {
   const project = await transaction.projects.lockProject(projectId);
-  return requireReadable(project, actor, 'project', projectId);
+  return requireReadableProject(project, actor, 'project', projectId);
 }
 
 /** Locks the project of a record, and returns the record as it is under that lock. */
@@ -55,7 +60,7 @@ export async function lockReadableRecord<ProjectRecord extends { projectId: stri
 ): Promise<{ project: Project; record: ProjectRecord }> {
   const projectId = (await findRecord(id))?.projectId;
   const lockedProject = projectId ? await transaction.projects.lockProject(projectId) : null;
-  const project = requireReadable(lockedProject, actor, entity, id);
+  const project = requireReadableProject(lockedProject, actor, entity, id);
   // Another transaction can change the record while this one waits for the lock.
   const record = await findRecord(id);
   if (!record) {

@@ -10,7 +10,7 @@ import { assertPermitted, createNotFoundError } from '../../../shared/errors/ass
 import { createValidationError } from '../../../shared/errors/validation';
 import type { Transaction } from '../../../Stores';
 import { diffFields, recordAudit } from '../../audit';
-import { notifyUsers } from '../../notifications';
+import { notifyAssignedOfficers } from './officerAssignments';
 import { assertProjectOpen, lockReadableProject } from './projectAccess';
 import { saveProjectChanges } from './saveProjectChanges';
 
@@ -51,10 +51,7 @@ async function replaceOfficer(
     ...diffFields(project, { assignedOfficerIds }),
   });
   if (!project.assignedOfficerIds.includes(toUserId)) {
-    await notifyUsers(transaction, caller, [toUserId], {
-      kind: 'project_assigned',
-      projectId: project.id,
-    });
+    await notifyAssignedOfficers(transaction, caller, project.id, [toUserId]);
   }
 }
 
@@ -71,7 +68,7 @@ export async function transferProjects(
   await context.runInTransaction(async transaction => {
     await assertValidTransfer(transaction, transfer);
     // A fixed lock order prevents a deadlock between concurrent transfers.
-    for (const projectId of [...projectIds].sort()) {
+    for (const projectId of projectIds.toSorted()) {
       const project = await lockReadableProject(transaction, actor, projectId);
       if (project.assignedOfficerIds.includes(fromUserId)) {
         await replaceOfficer(transaction, context, project, transfer);

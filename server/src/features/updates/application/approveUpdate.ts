@@ -9,9 +9,15 @@ import type { RequestContext } from '../../../Context';
 import type { Transaction } from '../../../Stores';
 import { diffFields, recordAudit } from '../../audit';
 import { assertProjectOpen, recordStatusChange, saveProjectChanges } from '../../projects';
+import { formatUpdateLabel } from './formatUpdateLabel';
 import { presentUpdate } from './presentUpdates';
-import { validateDecision, saveReview } from './reviewDecision';
-import { formatUpdateLabel, lockReadableUpdate, type LockedUpdate } from './updateAccess';
+import {
+  assertCanReviewUpdate,
+  assertUpdatePending,
+  isDecisionReplay,
+  saveReview,
+} from './reviewDecision';
+import { lockReadableUpdate, type LockedUpdate } from './updateAccess';
 import type { StoredUpdate } from './UpdateStore';
 
 const APPROVAL = { state: 'approved', returnReason: null } as const;
@@ -47,21 +53,26 @@ async function saveApproval(
     pendingUpdateCount: project.pendingUpdateCount - 1,
     updatedAt: reviewedAt,
   });
+
+  const previousValues = {
+    state: update.state,
+    physicalPct: project.physicalPct,
+    status: project.status,
+    overrideLowerPct: false,
+  };
+  const newValues = {
+    state: APPROVAL.state,
+    physicalPct,
+    status,
+    overrideLowerPct: isLowerThanApproved(update, project),
+  };
   await recordAudit(transaction, context, {
     action: 'approve',
     entity: 'update',
     entityId: update.id,
     entityLabel: formatUpdateLabel(update),
     projectId: project.id,
-    ...diffFields(
-      { ...project, state: update.state, overrideLowerPct: false },
-      {
-        state: APPROVAL.state,
-        physicalPct,
-        status,
-        overrideLowerPct: isLowerThanApproved(update, project),
-      },
-    ),
+    ...diffFields(previousValues, newValues),
   });
   const review = { ...APPROVAL, reviewedAt, previousPhysicalPct: project.physicalPct };
   return saveReview(transaction, context, { project, update }, review);
@@ -75,9 +86,11 @@ export function approveUpdate(
   const { actor } = context;
   return context.runInTransaction(async transaction => {
     const { project, update } = await lockReadableUpdate(transaction, actor, updateId);
-    if (validateDecision(actor, update, APPROVAL).isReplay) {
+    assertCanReviewUpdate(actor, update);
+    if (isDecisionReplay(actor, update, APPROVAL)) {
       return presentUpdate(transaction, actor, update);
     }
+    assertUpdatePending(update);
     assertProjectOpen(project);
     if (isLowerThanApproved(update, project) && !shouldOverrideLowerPct) {
       throw new ApiError(

@@ -3,24 +3,12 @@ import {
   MAX_DOCUMENT_COUNT,
   MAX_PHOTO_COUNT,
   measurePosition,
-  type Actor,
   type Attachment,
-  type Project,
-  type SubmitUpdateInput,
 } from '@kosmark/domain';
 import { difference, sortBy } from 'es-toolkit';
 import { createValidationError } from '../../../shared/errors/validation';
 import type { AttachmentStore } from '../../attachments';
-import type { StoredUpdate } from './UpdateStore';
-
-export interface Submission {
-  author: Actor;
-  input: SubmitUpdateInput;
-  /** Locked. */
-  project: Project;
-  /** The returned updates that the submission corrects, newest first. */
-  predecessors: StoredUpdate[];
-}
+import type { Submission } from './Submission';
 
 function canReferenceAttachment(
   { author, input, predecessors }: Submission,
@@ -31,7 +19,7 @@ function canReferenceAttachment(
   return isOwnUpload || inheritedIds.includes(attachment.id);
 }
 
-function assertNoneMissing(expectedIds: string[], attachments: Attachment[]): void {
+function assertAttachmentsUploaded(expectedIds: string[], attachments: Attachment[]): void {
   const missingIds = difference(
     expectedIds,
     attachments.map(attachment => attachment.id),
@@ -42,7 +30,7 @@ function assertNoneMissing(expectedIds: string[], attachments: Attachment[]): vo
   }
 }
 
-function assertValidCounts(attachments: Attachment[]): void {
+function assertAttachmentCounts(attachments: Attachment[]): void {
   const photoCount = attachments.filter(attachment => attachment.kind === 'photo').length;
   const documentCount = attachments.length - photoCount;
   if (photoCount < 1 || photoCount > MAX_PHOTO_COUNT) {
@@ -69,8 +57,8 @@ export async function linkAttachments(
     storedAttachments.filter(attachment => canReferenceAttachment(submission, attachment)),
     [attachment => input.attachmentIds.indexOf(attachment.id)],
   );
-  assertNoneMissing(input.attachmentIds, attachments);
-  assertValidCounts(attachments);
+  assertAttachmentsUploaded(input.attachmentIds, attachments);
+  assertAttachmentCounts(attachments);
 
   const linkedAttachments: Attachment[] = [];
   for (const attachment of attachments) {

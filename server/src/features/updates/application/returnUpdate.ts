@@ -2,9 +2,15 @@ import type { ProgressUpdate } from '@kosmark/domain';
 import type { RequestContext } from '../../../Context';
 import { diffFields, recordAudit } from '../../audit';
 import { saveProjectChanges } from '../../projects';
+import { formatUpdateLabel } from './formatUpdateLabel';
 import { presentUpdate } from './presentUpdates';
-import { validateDecision, saveReview } from './reviewDecision';
-import { formatUpdateLabel, lockReadableUpdate } from './updateAccess';
+import {
+  assertCanReviewUpdate,
+  assertUpdatePending,
+  isDecisionReplay,
+  saveReview,
+} from './reviewDecision';
+import { lockReadableUpdate } from './updateAccess';
 
 /** The only write that a closed project accepts, so that its pending updates can leave the queue. */
 export function returnUpdate(
@@ -16,9 +22,11 @@ export function returnUpdate(
   const decision = { state: 'returned', returnReason } as const;
   return context.runInTransaction(async transaction => {
     const { project, update } = await lockReadableUpdate(transaction, actor, updateId);
-    if (validateDecision(actor, update, decision).isReplay) {
+    assertCanReviewUpdate(actor, update);
+    if (isDecisionReplay(actor, update, decision)) {
       return presentUpdate(transaction, actor, update);
     }
+    assertUpdatePending(update);
 
     await saveProjectChanges(transaction, project, {
       pendingUpdateCount: project.pendingUpdateCount - 1,

@@ -9,29 +9,28 @@ import type { ReviewFields, StoredUpdate } from './UpdateStore';
 
 type Decision = Pick<ReviewFields, 'state' | 'returnReason'>;
 
-/**
- * The first decision on an update is final. A replay repeats it with the same reviewer and reason;
- * any other decision throws `already_reviewed`.
- */
-export function validateDecision(
-  actor: Actor,
-  update: StoredUpdate,
-  decision: Decision,
-): { isReplay: boolean } {
+export function assertCanReviewUpdate(actor: Actor, update: StoredUpdate): void {
   assertPermitted(canReviewUpdate(actor, update), actor, `review update ${update.id}`);
-  const isReplay =
+}
+
+export function isDecisionReplay(actor: Actor, update: StoredUpdate, decision: Decision): boolean {
+  return (
     update.reviewerId === actor.id &&
     update.state === decision.state &&
-    update.returnReason === decision.returnReason;
-  if (update.state !== 'submitted' && !isReplay) {
+    update.returnReason === decision.returnReason
+  );
+}
+
+/** The first decision on an update is final. */
+export function assertUpdatePending(update: StoredUpdate): void {
+  if (update.state !== 'submitted') {
     throw new ApiError('already_reviewed', `Update ${update.id} is already ${update.state}`, {
       reviewerName: update.reviewerName ?? undefined,
     });
   }
-  return { isReplay };
 }
 
-/** Stores the caller's review, announces it and returns the reviewed update. */
+/** Stores the caller's review, publishes it and returns the reviewed update. */
 export async function saveReview(
   transaction: Transaction,
   caller: Caller,

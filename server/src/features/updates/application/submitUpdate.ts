@@ -1,13 +1,8 @@
 import {
   canAddUpdate,
-  getEffectiveTimestamp,
-  getEvidenceFlags,
-  measurePosition,
   type Attachment,
-  type DuplicatePhoto,
   type ProgressUpdate,
   type SubmitUpdateInput,
-  type Timestamp,
 } from '@kosmark/domain';
 import { pick } from 'es-toolkit';
 import type { Caller, RequestContext } from '../../../Context';
@@ -23,73 +18,35 @@ import {
   publishProjectEvent,
   saveProjectChanges,
 } from '../../projects';
+import { buildNewUpdate } from './buildNewUpdate';
 import { findDuplicatePhotos } from './findDuplicatePhotos';
-import { linkAttachments, type Submission } from './linkAttachments';
+import { formatUpdateLabel } from './formatUpdateLabel';
+import { linkAttachments } from './linkAttachments';
 import { listPredecessors } from './listPredecessors';
 import { presentUpdate } from './presentUpdates';
-import { formatUpdateLabel } from './updateAccess';
-import type { NewUpdate } from './UpdateStore';
+import type { Submission } from './Submission';
 
-function buildNewUpdate(
-  { author, input, project }: Submission,
-  attachments: Attachment[],
-  duplicatePhotos: DuplicatePhoto[],
-  receivedAt: Timestamp,
-): NewUpdate {
-  const { isMockLocation, ...fields } = input;
-  const position = measurePosition(input, project);
-  const evidence = {
-    capturedAt: input.capturedAt,
-    receivedAt,
-    position: { ...position, isMockLocation },
-    cameraPhotoPositions: attachments.filter(attachment => attachment.source === 'camera'),
-    hasDuplicatePhoto: duplicatePhotos.length > 0,
-  };
-  return {
-    ...fields,
-    ...position,
-    authorId: author.id,
-    receivedAt,
-    effectiveAt: getEffectiveTimestamp(evidence),
-    evidenceFlags: getEvidenceFlags(evidence, project),
-    duplicatePhotos,
-    state: 'submitted',
-    previousPhysicalPct: null,
-    returnReason: null,
-    reviewerId: null,
-    reviewedAt: null,
-    replacedByUpdateId: null,
-    commentCount: 0,
-    isImported: false,
-  };
-}
+const AUDITED_FIELDS = [
+  'physicalPct',
+  'remarks',
+  'capturedAt',
+  'distanceM',
+  'evidenceFlags',
+  'attachmentIds',
+] as const;
 
-async function saveSubmission(
+function publishSubmissionEvents(
   transaction: Transaction,
-  submission: Submission,
-  now: Timestamp,
-): Promise<NewUpdate> {
-  const { input, project, predecessors } = submission;
-  const attachments = await linkAttachments(transaction.attachments, submission);
-  const duplicatePhotos = await findDuplicatePhotos(
-    transaction.attachments,
-    attachments,
-    [input, ...predecessors].map(update => update.id),
-  );
-  const update = buildNewUpdate(submission, attachments, duplicatePhotos, now);
-  await transaction.updates.insertUpdate(update);
-  publishProjectEvent(transaction, project, 'update', update.id);
-
+  { input, project }: Submission,
+  attachments: Attachment[],
+): void {
+  publishProjectEvent(transaction, project, 'update', input.id);
   for (const document of attachments.filter(attachment => attachment.kind === 'document')) {
     publishProjectEvent(transaction, project, 'attachment', document.id);
   }
   if (input.replacesUpdateId) {
-    await transaction.updates.saveUpdateChanges(input.replacesUpdateId, {
-      replacedByUpdateId: update.id,
-    });
     publishProjectEvent(transaction, project, 'update', input.replacesUpdateId);
   }
-  return update;
 }
 
 async function addUpdate(
@@ -103,8 +60,19 @@ async function addUpdate(
   assertProjectOpen(project);
 
   const predecessors = await listPredecessors(transaction.updates, actor, input);
-  const submission = { author: actor, input, project, predecessors };
-  const update = await saveSubmission(transaction, submission, now);
+  const submission = { author: actor, input, project, predecessors, receivedAt: now };
+  const attachments = await linkAttachments(transaction.attachments, submission);
+  const duplicates = await findDuplicatePhotos(transaction.attachments, submission, attachments);
+  const update = buildNewUpdate(submission, attachments, duplicates);
+
+  await transaction.updates.insertUpdate(update);
+  if (input.replacesUpdateId) {
+    await transaction.updates.saveUpdateChanges(input.replacesUpdateId, {
+      replacedByUpdateId: update.id,
+    });
+  }
+  publishSubmissionEvents(transaction, submission, attachments);
+
   const isNewest = project.lastProgressAt === null || update.effectiveAt > project.lastProgressAt;
   await saveProjectChanges(transaction, project, {
     pendingUpdateCount: project.pendingUpdateCount + 1,
@@ -117,14 +85,7 @@ async function addUpdate(
     entityId: update.id,
     entityLabel: formatUpdateLabel(update),
     projectId: project.id,
-    newValues: pick(update, [
-      'physicalPct',
-      'remarks',
-      'capturedAt',
-      'distanceM',
-      'evidenceFlags',
-      'attachmentIds',
-    ]),
+    newValues: pick(update, AUDITED_FIELDS),
   });
   await notifyProjectReaders(
     transaction,

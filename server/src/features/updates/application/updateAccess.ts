@@ -33,8 +33,3 @@ export async function lockReadableUpdate(
   });
   return { project, update: record };
 }
-
-/** The `entityLabel` of an update, and of its comments, in the audit log. */
-export function formatUpdateLabel(update: Pick<StoredUpdate, 'physicalPct'>): string {
-  return `${update.physicalPct}%`;
-}

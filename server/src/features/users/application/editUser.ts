@@ -3,7 +3,7 @@ import type { RequestContext } from '../../../Context';
 import { assertPermitted } from '../../../shared/errors/assertions';
 import type { Transaction } from '../../../Stores';
 import { diffFields } from '../../audit';
-import { saveProjectChanges } from '../../projects';
+import { incrementProjectVersion } from '../../projects';
 import {
   createDuplicateEmailError,
   lockAccount,
@@ -30,7 +30,7 @@ async function assertEditAllowed(
 }
 
 /** Projects embed their officers' names, so clients must refetch them after a rename. */
-async function incrementProjectVersions(
+async function incrementAssignedProjectVersions(
   transaction: Transaction,
   officerId: string,
 ): Promise<void> {
@@ -39,7 +39,7 @@ async function incrementProjectVersions(
   for (const projectId of versions.map(({ id }) => id).sort()) {
     const project = await transaction.projects.lockProject(projectId);
     if (project) {
-      await saveProjectChanges(transaction, project, {});
+      await incrementProjectVersion(transaction, project);
     }
   }
 }
@@ -68,7 +68,7 @@ export async function editUser(
       await transaction.sessions.deleteUserSessions(userId);
     }
     if (editedUser.name !== user.name) {
-      await incrementProjectVersions(transaction, userId);
+      await incrementAssignedProjectVersions(transaction, userId);
     }
     await transaction.users.updateAccount(userId, changes);
     await recordUserAudit(transaction, context, editedUser, { action: 'edit', ...diff });
