@@ -17,6 +17,11 @@ export interface RunCounts {
   launchCount: number;
 }
 
+/** Never awaits `action`: the calls of a killed app never settle, and injected faults reject them. */
+function detachAction(action: Promise<void>): void {
+  action.catch(noop);
+}
+
 /** Applies one schedule to a new phone, then removes the faults and checks the outcome. */
 export class ScheduleRun {
   private readonly network: SimulatedNetwork;
@@ -75,7 +80,7 @@ export class ScheduleRun {
     const { appLifecycle, clock, connectivity, outboxStorage } = phone.device;
     switch (step.type) {
       case 'saveUpdate':
-        return this.saveUpdate(step.hasDocument);
+        return detachAction(this.saveUpdate(step.hasDocument));
       case 'answerRequests':
         return this.answerRequests(step.successCount, step.fault);
       case 'advanceTime':
@@ -92,8 +97,9 @@ export class ScheduleRun {
       case 'restartApp':
         return phone.killApp();
       case 'switchUser': {
-        const [first, second] = division.officers;
-        return phone.switchUser(phone.services?.userId === first.id ? second : first);
+        const [firstOfficer, secondOfficer] = division.officers;
+        const isFirstSignedIn = phone.services?.userId === firstOfficer.id;
+        return phone.switchUser(isFirstSignedIn ? secondOfficer : firstOfficer);
       }
       case 'expireAccessToken':
         return division.server.advanceTime(16 * MINUTE_MS);
@@ -105,7 +111,7 @@ export class ScheduleRun {
         return division.setAssignment(expectedState.project, this.isAssigned);
       case 'retryRejected':
       case 'resendRejected':
-        return void this.handleRejectedRecord(step.type).catch(noop);
+        return detachAction(this.handleRejectedRecord(step.type));
       case 'failWrites':
         phone.device[step.target].failingWriteCount = step.writeCount;
         return;
@@ -129,8 +135,7 @@ export class ScheduleRun {
     }
   }
 
-  // The user's actions are not awaited, because the calls of a killed app never settle.
-  private saveUpdate(hasDocument: boolean): void {
+  private async saveUpdate(hasDocument: boolean): Promise<void> {
     const { device, services } = this.phone;
     if (!services) {
       return;
@@ -147,12 +152,8 @@ export class ScheduleRun {
       isMovedToDrafts: false,
     };
     this.expectedState.expectedUpdates.push(expectedUpdate);
-    queueTestUpdate(device, services.outbox, this.expectedState.project, { remarks, files }).then(
-      () => {
-        expectedUpdate.isAcknowledged = true;
-      },
-      noop,
-    );
+    await queueTestUpdate(device, services.outbox, this.expectedState.project, { remarks, files });
+    expectedUpdate.isAcknowledged = true;
   }
 
   private async handleRejectedRecord(action: 'retryRejected' | 'resendRejected'): Promise<void> {

@@ -1,5 +1,5 @@
 import { noop, pull } from 'es-toolkit';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, InjectOptions } from 'fastify';
 import type { Fetch, Transport } from '../adapters/FakeNetwork';
 import type { NetworkFault } from './schedule';
 
@@ -23,6 +23,7 @@ export class SimulatedNetwork implements Transport {
   readonly fetch: Fetch = (input, init) => {
     const request =
       input instanceof Request ? input : new Request(input, { ...init, signal: null });
+    // `SimulatedPhone.switchUser` awaits the sign-in, so no later step could answer it.
     if (/\/auth\/(login|logout)$/.test(request.url)) {
       return this.forwardRequest(request);
     }
@@ -38,6 +39,7 @@ export class SimulatedNetwork implements Transport {
     });
   };
 
+  /** The socket never opens. The `reopenSocket` step delivers its message directly. */
   openWebSocket(): ReturnType<Transport['openWebSocket']> {
     return { addEventListener: noop, send: noop, close: noop };
   }
@@ -86,9 +88,10 @@ export class SimulatedNetwork implements Transport {
 
   private async forwardRequest(request: Request, truncatedByteCount = 0): Promise<Response> {
     const body = Buffer.from(await request.arrayBuffer());
+    const { pathname, search } = new URL(request.url);
     const response = await this.server.inject({
-      method: 'POST',
-      url: new URL(request.url).pathname,
+      method: request.method as InjectOptions['method'],
+      url: pathname + search,
       headers: Object.fromEntries(request.headers),
       payload: body.subarray(0, body.length - truncatedByteCount),
     });

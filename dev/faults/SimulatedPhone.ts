@@ -11,7 +11,7 @@ import { ListenerSet } from '../adapters/ListenerSet';
 
 /** Hashing on the thread pool would make the order of events depend on the host's load. */
 class DeterministicFileSystem extends InMemoryFileSystem {
-  async computeSha256(path: string): Promise<string> {
+  override async computeSha256(path: string): Promise<string> {
     return hash('sha256', this.readFile(path));
   }
 }
@@ -43,6 +43,7 @@ export class SimulatedPhone {
     return this.sessionManager !== null;
   }
 
+  /** Makes each write and removal of the outbox and the files decrement `writesUntilCrash`. */
   async observeWrites(): Promise<void> {
     const countWrite = async (): Promise<void> => {
       this.writesUntilCrash -= 1;

@@ -1,4 +1,4 @@
-import type { Project } from '@kosmark/domain';
+import { MAX_PAGE_SIZE, type Project } from '@kosmark/domain';
 import assert from 'node:assert/strict';
 import { hash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
@@ -15,8 +15,10 @@ interface UpdateCopy {
   fileDigests: string[];
 }
 
+type PhoneCopy = UpdateCopy & Pick<OutboxRecord, 'state' | 'rejection'>;
+
 interface ExpectedUpdate extends UpdateCopy {
-  /** False when the save failed or was interrupted, so the officer was never told it is safe. */
+  /** False when the save failed or was interrupted, so the app never confirmed it to the officer. */
   isAcknowledged: boolean;
   isMovedToDrafts: boolean;
 }
@@ -33,7 +35,7 @@ async function listServerCopies(
 ): Promise<UpdateCopy[]> {
   const updates = await stores.updates.listUpdates({ projectId }, 'ascending', {
     after: null,
-    limit: 500,
+    limit: MAX_PAGE_SIZE,
   });
   const copies: UpdateCopy[] = [];
   for (const { remarks, authorId, attachmentIds } of updates) {
@@ -46,14 +48,11 @@ async function listServerCopies(
   return copies;
 }
 
-async function listPhoneCopies(
-  device: FakeDevice,
-  authorId: string,
-): Promise<(UpdateCopy & Pick<OutboxRecord, 'state' | 'rejection'>)[]> {
+async function listPhoneCopies(device: FakeDevice, authorId: string): Promise<PhoneCopy[]> {
   const outbox = new Outbox(device, authorId);
   await outbox.loadRecords();
   const { records, unreadableRows } = outbox.store.getState();
-  assert.deepEqual(unreadableRows, [], 'A row is unreadable');
+  assert.deepEqual(unreadableRows, [], `The outbox of user ${authorId} has unreadable rows`);
   return records.map(({ remarks, state, rejection, attachments }) => ({
     remarks,
     authorId,
@@ -63,6 +62,27 @@ async function listPhoneCopies(
       hash('sha256', device.fileSystem.readFile(outbox.files.getPath(localUri ?? ''))),
     ),
   }));
+}
+
+function assertStoredOnce(expectedUpdate: ExpectedUpdate, copies: UpdateCopy[]): void {
+  const { remarks, authorId, fileDigests, isAcknowledged } = expectedUpdate;
+  assert.ok(copies.length <= 1, `Duplicated: "${remarks}" has ${copies.length} copies`);
+  if (isAcknowledged) {
+    const [copy] = copies;
+    assert.ok(copy, `Lost: "${remarks}" is neither on the server nor in an outbox`);
+    assert.equal(copy.authorId, authorId, `"${remarks}" has authorId ${copy.authorId}`);
+    assert.deepEqual(copy.fileDigests, fileDigests, `"${remarks}" has different fileDigests`);
+  }
+}
+
+function assertRetainedForReason(
+  { remarks, isMovedToDrafts }: ExpectedUpdate,
+  { state, rejection }: PhoneCopy,
+  hasBeenUnassigned: boolean,
+): void {
+  const hasReason =
+    state === 'draft' ? isMovedToDrafts : rejection === 'not_found' && hasBeenUnassigned;
+  assert.ok(hasReason, `Undelivered: "${remarks}" has state ${state} and rejection ${rejection}`);
 }
 
 /**
@@ -80,33 +100,19 @@ export async function assertInvariants(
     await Promise.all(officers.map(({ id }) => listPhoneCopies(device, id)))
   ).flat();
 
-  for (const {
-    remarks,
-    authorId,
-    fileDigests,
-    isAcknowledged,
-    isMovedToDrafts,
-  } of expectedUpdates) {
-    const copies = [...serverCopies, ...phoneCopies].filter(copy => copy.remarks === remarks);
-    assert.ok(copies.length <= 1, `Duplicated: "${remarks}" exists ${copies.length} times`);
-    assert.ok(copies.length === 1 || !isAcknowledged, `Lost: "${remarks}" exists nowhere`);
-    if (!isAcknowledged) {
-      continue;
+  for (const expectedUpdate of expectedUpdates) {
+    const isCopy = (copy: UpdateCopy): boolean => copy.remarks === expectedUpdate.remarks;
+    assertStoredOnce(expectedUpdate, [...serverCopies, ...phoneCopies].filter(isCopy));
+    const phoneCopy = phoneCopies.find(isCopy);
+    if (phoneCopy && expectedUpdate.isAcknowledged) {
+      assertRetainedForReason(expectedUpdate, phoneCopy, hasBeenUnassigned);
     }
-    assert.equal(copies[0]?.authorId, authorId, `"${remarks}" has another author`);
-    assert.deepEqual(copies[0]?.fileDigests, fileDigests, `"${remarks}" has other files`);
-
-    const retained = phoneCopies.find(copy => copy.remarks === remarks);
-    const hasReason =
-      retained?.state === 'draft'
-        ? isMovedToDrafts
-        : retained?.rejection === 'not_found' && hasBeenUnassigned;
-    assert.ok(
-      !retained || hasReason,
-      `Undelivered:  "${remarks}" is ${retained?.state} without a reason`,
-    );
   }
   const referencedFileCount = phoneCopies.flatMap(copy => copy.fileDigests).length;
-  assert.equal(localFilePaths.length, referencedFileCount, 'Leaked: a local file has no record');
+  assert.equal(
+    localFilePaths.length,
+    referencedFileCount,
+    `Leaked: ${localFilePaths.length} local files for ${referencedFileCount} attachments`,
+  );
   return { submittedCount: serverCopies.length, retainedCount: phoneCopies.length };
 }

@@ -19,12 +19,14 @@ const optionsSchema = z.object({
 const { values } = parseArgs({
   options: { schedules: { type: 'string' }, seed: { type: 'string' } },
 });
-const { schedules, seed } = optionsSchema.parse(values);
-console.log(`Running ${schedules} schedules in ${SHARD_COUNT} processes with --seed ${seed}`);
+const { schedules: scheduleCount, seed } = optionsSchema.parse(values);
+console.log(`Running ${scheduleCount} schedules in ${SHARD_COUNT} processes with --seed ${seed}`);
 
 for (const shardIndex of range(SHARD_COUNT)) {
-  const shardArguments = [Math.ceil(schedules / SHARD_COUNT), seed + shardIndex].map(String);
+  const shardArguments = [Math.ceil(scheduleCount / SHARD_COUNT), seed + shardIndex].map(String);
   fork(path.join(__dirname, 'runShard.ts'), shardArguments).on('exit', exitCode => {
-    process.exitCode ||= exitCode ?? 1;
+    if (exitCode !== 0) {
+      process.exitCode = 1;
+    }
   });
 }

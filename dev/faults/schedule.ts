@@ -12,7 +12,7 @@ const NETWORK_FAULTS = [
 ] as const;
 export type NetworkFault = (typeof NETWORK_FAULTS)[number];
 
-const SIMPLE_STEPS = [
+const PARAMETERLESS_STEP_TYPES = [
   'toggleConnectivity',
   'enterForeground',
   'reopenSocket',
@@ -26,7 +26,7 @@ const SIMPLE_STEPS = [
 ] as const;
 
 export type Step =
-  | { type: (typeof SIMPLE_STEPS)[number] }
+  | { type: (typeof PARAMETERLESS_STEP_TYPES)[number] }
   | { type: 'saveUpdate'; hasDocument: boolean }
   /** Answers `successCount` requests, then applies `fault` to the next one. */
   | { type: 'answerRequests'; successCount: number; fault: NetworkFault | null }
@@ -43,10 +43,10 @@ function createStepArbitrary<Type extends Step['type'], Fields>(
   return fc.record<Fields>(fields).map(values => ({ type, ...values }));
 }
 
-const saveStep = createStepArbitrary('saveUpdate', { hasDocument: fc.boolean() });
+const saveStepArbitrary = createStepArbitrary('saveUpdate', { hasDocument: fc.boolean() });
 
-const step: fc.Arbitrary<Step> = fc.oneof(
-  { weight: 2, arbitrary: saveStep },
+const stepArbitrary: fc.Arbitrary<Step> = fc.oneof(
+  { weight: 2, arbitrary: saveStepArbitrary },
   {
     weight: 12,
     arbitrary: createStepArbitrary('answerRequests', {
@@ -54,7 +54,7 @@ const step: fc.Arbitrary<Step> = fc.oneof(
       fault: fc.option<NetworkFault, null>(fc.constantFrom(...NETWORK_FAULTS)),
     }),
   },
-  { weight: 12, arbitrary: fc.record({ type: fc.constantFrom(...SIMPLE_STEPS) }) },
+  { weight: 12, arbitrary: fc.record({ type: fc.constantFrom(...PARAMETERLESS_STEP_TYPES) }) },
   {
     weight: 4,
     arbitrary: createStepArbitrary('advanceTime', {
@@ -79,5 +79,5 @@ const step: fc.Arbitrary<Step> = fc.oneof(
 
 /** Every schedule starts with a save, so that none passes vacuously. */
 export const scheduleArbitrary: fc.Arbitrary<Step[]> = fc
-  .tuple(saveStep, fc.array(step, { maxLength: 30, size: 'max' }))
+  .tuple(saveStepArbitrary, fc.array(stepArbitrary, { maxLength: 30, size: 'max' }))
   .map(([firstStep, laterSteps]) => [firstStep, ...laterSteps]);
