@@ -8,11 +8,11 @@ export interface Random {
 
 /** Returns a repeatable sequence that is random enough for drawings and demo data. */
 export function createRandom(seed: number): Random {
-  let drawCount = 0;
+  let callCount = 0;
 
   function getFloat(min: number, max: number): number {
-    drawCount += 1;
-    const noise = Math.abs(Math.sin((seed % 1e6) * 12.9898 + drawCount * 78.233)) * 43_758.5453;
+    callCount += 1;
+    const noise = Math.abs(Math.sin((seed % 1e6) * 12.9898 + callCount * 78.233)) * 43_758.5453;
     return min + (noise % 1) * (max - min);
   }
 

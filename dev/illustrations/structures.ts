@@ -3,13 +3,13 @@ import type { Random } from './createRandom';
 import { drawEllipse, drawGroup, drawLine, drawPath, drawRectangle } from './shapes';
 import { EXCAVATOR, GRAVEL_PILE, TREE, WORKER } from './sprites';
 
-const CONCRETE = '#C9CDD3';
-const SHADED_CONCRETE = '#A3A9B2';
-const STEEL = '#7A4B35';
-const BRICK = '#B8623F';
+const CONCRETE_COLOR = '#C9CDD3';
+const CONCRETE_SHADE_COLOR = '#A3A9B2';
+const STEEL_COLOR = '#7A4B35';
+const BRICK_COLOR = '#B8623F';
 
 function drawReinforcement(x: number, y: number): string {
-  return drawLine(`M${x - 6} ${y}v-26m6 0v26m6 0v-26`, STEEL, 2);
+  return drawLine(`M${x - 6} ${y}v-26m6 0v26m6 0v-26`, STEEL_COLOR, 2);
 }
 
 function drawForeground(physicalPct: number, random: Random): string[] {
@@ -41,16 +41,16 @@ export function drawBridge(physicalPct: number, random: Random): string[] {
     ),
     ...pierXs.flatMap(x => [
       drawEllipse(x, 466, 46, 8, '#00000022'),
-      drawRectangle(x - 34, 446, 68, 20, SHADED_CONCRETE, 4),
-      drawRectangle(x - 17, pierTopY, 34, 450 - pierTopY, CONCRETE),
-      drawRectangle(x + 6, pierTopY, 11, 450 - pierTopY, SHADED_CONCRETE),
+      drawRectangle(x - 34, 446, 68, 20, CONCRETE_SHADE_COLOR, 4),
+      drawRectangle(x - 17, pierTopY, 34, 450 - pierTopY, CONCRETE_COLOR),
+      drawRectangle(x + 6, pierTopY, 11, 450 - pierTopY, CONCRETE_SHADE_COLOR),
       physicalPct < 50
         ? drawReinforcement(x, pierTopY)
-        : drawRectangle(x - 34, 304, 68, 18, CONCRETE, 3),
+        : drawRectangle(x - 34, 304, 68, 18, CONCRETE_COLOR, 3),
     ]),
     drawPath('M0 304H40L125 460H0ZM800 304H760L685 460H800Z', '#A9784B'),
     ...range(Math.max(0, spanCount)).flatMap(index => [
-      drawRectangle(index * 160 + 1, 280, 158, 25, SHADED_CONCRETE),
+      drawRectangle(index * 160 + 1, 280, 158, 25, CONCRETE_SHADE_COLOR),
       drawRectangle(index * 160, 272, 160, 11, '#E5E7EB'),
     ]),
     ...(physicalPct >= 90
@@ -65,11 +65,11 @@ export function drawBridge(physicalPct: number, random: Random): string[] {
   ];
 }
 
-function drawStorey(floorY: number, physicalPct: number, paint: string): string[] {
+function drawStorey(floorY: number, physicalPct: number, paintColor: string): string[] {
   const isPainted = physicalPct >= 85;
   const bayXs = range(170, 620, 90);
   const walls = [
-    drawRectangle(170, floorY - 90, 460, 90, isPainted ? paint : BRICK),
+    drawRectangle(170, floorY - 90, 460, 90, isPainted ? paintColor : BRICK_COLOR),
     ...bayXs.flatMap(x => [
       drawRectangle(x + 28, floorY - 64, 46, 40, isPainted ? '#5F97BD' : '#46342D'),
       drawRectangle(x + 23, floorY - 69, 56, 5, '#E5E7EB'),
@@ -78,16 +78,16 @@ function drawStorey(floorY: number, physicalPct: number, paint: string): string[
   return [
     ...(physicalPct >= 55 ? walls : [drawRectangle(170, floorY - 90, 460, 90, '#00000024')]),
     ...[...bayXs, 620].map(x =>
-      drawRectangle(x, floorY - 90, 12, 90, isPainted ? '#FFFDF7' : CONCRETE),
+      drawRectangle(x, floorY - 90, 12, 90, isPainted ? '#FFFDF7' : CONCRETE_COLOR),
     ),
-    drawRectangle(158, floorY - 96, 486, 12, isPainted ? '#A8503A' : SHADED_CONCRETE),
+    drawRectangle(158, floorY - 96, 486, 12, isPainted ? '#A8503A' : CONCRETE_SHADE_COLOR),
   ];
 }
 
 export function drawBuilding(physicalPct: number, random: Random): string[] {
   const storeyCount = Math.min(random.getInteger(2, 3), Math.floor(physicalPct / 19));
   const roofY = 450 - storeyCount * 96;
-  const paint = random.pickItem(['#F3E3BF', '#F2D5C0', '#E4E9DA']);
+  const paintColor = random.pickItem(['#F3E3BF', '#F2D5C0', '#E4E9DA']);
   const scaffolding = [
     ...range(470, 680, 64).map(x => `M${x} 474V${roofY - 14}`),
     ...range(roofY + 10, 460, 48).map(y => `M460 ${y}H672`),
@@ -95,13 +95,16 @@ export function drawBuilding(physicalPct: number, random: Random): string[] {
   return [
     drawEllipse(400, 505, 470, 95, physicalPct === 100 ? '#D9D3C4' : '#CFAE7C'),
     drawRectangle(152, 450, 498, 22, '#868C96'),
-    ...range(storeyCount).flatMap(index => drawStorey(450 - index * 96, physicalPct, paint)),
+    ...range(storeyCount).flatMap(index => drawStorey(450 - index * 96, physicalPct, paintColor)),
     ...(physicalPct < 55
       ? range(176, 630, 90).flatMap(x => [
-          drawRectangle(x - 7, roofY - 34, 14, 34, CONCRETE),
+          drawRectangle(x - 7, roofY - 34, 14, 34, CONCRETE_COLOR),
           drawReinforcement(x, roofY - 34),
         ])
-      : [drawRectangle(374, 380, 54, 70, '#5B3A29'), drawPath('M364 450h74l18 30H346Z', CONCRETE)]),
+      : [
+          drawRectangle(374, 380, 54, 70, '#5B3A29'),
+          drawPath('M364 450h74l18 30H346Z', CONCRETE_COLOR),
+        ]),
     storeyCount > 0 && physicalPct < 95 ? drawLine(scaffolding, '#8A6A3B', 3) : '',
     ...drawForeground(physicalPct, random),
   ];

@@ -1,10 +1,11 @@
 import { DEVICE_HEADER, type SessionResponse } from '@kosmark/domain';
+import { asyncNoop } from 'es-toolkit';
 import type { FastifyInstance, InjectOptions } from 'fastify';
 import { v5 as createNameBasedId } from 'uuid';
 import { createServer, type ServerOptions } from '../../server/src/createServer';
 import type { DemoUser } from './demoUsers';
 
-const DEVICE = encodeURIComponent('Samsung SM-A146B, Android 15, Kosmark 1.0.0 (1)');
+const DEVICE_DESCRIPTION = encodeURIComponent('Samsung SM-A146B, Android 15, Kosmark 1.0.0 (1)');
 
 /** Returns the same id for the same `name` on every run. */
 export function createSeedId(name: string): string {
@@ -21,7 +22,7 @@ export class SeedClient {
     this.server = createServer({
       ...options,
       // The caller goes on to serve from the same persistence.
-      persistence: { ...options.persistence, close: async () => {} },
+      persistence: { ...options.persistence, close: asyncNoop },
       getTime: () => this.time,
     });
   }
@@ -41,7 +42,7 @@ export class SeedClient {
   async sendRequest<Body>(user: DemoUser, request: InjectOptions): Promise<Body> {
     const headers = {
       authorization: `Bearer ${this.accessTokens.get(user)}`,
-      [DEVICE_HEADER]: DEVICE,
+      [DEVICE_HEADER]: DEVICE_DESCRIPTION,
     };
     const { statusCode, body } = await this.server.inject({ ...request, headers });
     if (statusCode >= 300) {

@@ -1,4 +1,4 @@
-/** The codes of the demo works that show a particular case. The field login has all of them. */
+/** The codes of the demo works that show a particular case. The field login is assigned to all. */
 export const DEMO_CODES = {
   /** First in the list: 40% done, 30% spent, with an alignment and an uncorrected returned update. */
   featured: 'RD/2026/014',

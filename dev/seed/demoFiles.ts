@@ -1,4 +1,5 @@
 import { formatDate, getCalendarDate, groupIndianDigits, type Attachment } from '@kosmark/domain';
+import { memoize } from 'es-toolkit';
 import sharp from 'sharp';
 import { createSamplePdf } from '../adapters/sampleFiles';
 import { drawSiteIllustration, type SiteScene } from '../illustrations/drawSiteIllustration';
@@ -10,18 +11,17 @@ import { createSeedId, type SeedClient } from './SeedClient';
 const PHOTO_WIDTH_PX = 960;
 
 // Rendering is the slowest step of the seed, so updates at one stage share their images.
-const jpegsByScene = new Map<string, Promise<Buffer>>();
+const renderScene = memoize(
+  (scene: SiteScene) =>
+    sharp(Buffer.from(drawSiteIllustration(scene, PHOTO_WIDTH_PX)))
+      .jpeg()
+      .toBuffer(),
+  { getCacheKey: scene => JSON.stringify(scene) },
+);
 
 /** Decoders ignore `trailer`, which gives identical images different digests. */
 export async function createSitePhoto(scene: SiteScene, trailer: string): Promise<Buffer> {
-  const key = JSON.stringify(scene);
-  const jpeg =
-    jpegsByScene.get(key) ??
-    sharp(Buffer.from(drawSiteIllustration(scene, PHOTO_WIDTH_PX)))
-      .jpeg()
-      .toBuffer();
-  jpegsByScene.set(key, jpeg);
-  return Buffer.concat([await jpeg, Buffer.from(trailer)]);
+  return Buffer.concat([await renderScene(scene), Buffer.from(trailer)]);
 }
 
 /** Resolves the id of the attachment. */
@@ -47,7 +47,7 @@ export function uploadDocument(
   title: string,
   owner: Pick<UploadFields, 'projectId' | 'updateId'>,
 ): Promise<string> {
-  const particulars = [
+  const firstPageLines = [
     `No. EE/SAT/${work.code}, dated ${formatDate(getCalendarDate(client.time))}`,
     '',
     `Scheme: ${work.scheme}`,
@@ -61,14 +61,14 @@ export function uploadDocument(
     '',
     user.name,
   ];
-  const conditions = [
+  const secondPageLines = [
     '1. Materials are tested at an approved laboratory before use.',
     '2. Measurements are recorded jointly in the measurement book.',
     '3. Progress is reported with site photographs at least once a month.',
     '4. No extra item is executed without written approval.',
   ];
   const id = createSeedId(`${work.code} ${title}`);
-  const content = Buffer.from(createSamplePdf(title, [particulars, conditions]));
+  const content = Buffer.from(createSamplePdf(title, [firstPageLines, secondPageLines]));
   return uploadFile(
     client,
     user,

@@ -7,22 +7,22 @@ import type { Timeline } from './Timeline';
 const ADVANCE_PCT = 10;
 const RECOVERY_PCT = 2.5;
 
-interface Bill {
+interface DemoEntry {
   type: EntryType;
   refNo: string;
   costPct: number;
 }
 
 /** Returns the entries, oldest first, that add up to the work's `spentPct`. */
-function listBills({ spentPct, physicalPct }: DemoWork): Bill[] {
+function listEntries({ spentPct, physicalPct }: DemoWork): DemoEntry[] {
   if (spentPct < 20) {
     return spentPct > 0 ? [{ type: 'running_bill', refNo: 'RA-01', costPct: spentPct }] : [];
   }
   const billedPct = spentPct - ADVANCE_PCT + RECOVERY_PCT;
-  const shares = spentPct < 50 ? [4 / 9, 5 / 9] : [0.19, 0.27, 0.31, 0.23];
-  const bills = shares.map((share, index): Bill => {
+  const billShares = spentPct < 50 ? [4 / 9, 5 / 9] : [0.19, 0.27, 0.31, 0.23];
+  const bills = billShares.map((share, index): DemoEntry => {
     const costPct = billedPct * share;
-    return physicalPct === 100 && index === shares.length - 1
+    return physicalPct === 100 && index === billShares.length - 1
       ? { type: 'final_bill', refNo: 'FB-01', costPct }
       : { type: 'running_bill', refNo: `RA-0${index + 1}`, costPct };
   });
@@ -37,10 +37,10 @@ function listBills({ spentPct, physicalPct }: DemoWork): Bill[] {
 /** The last bill is paid on the day after the work's last approved update. */
 export function scheduleBills(timeline: Timeline, work: DemoWork): void {
   const lastDaysAgo = work.lastUpdateDaysAgo - 1;
-  const bills = listBills(work);
-  const intervalDays = Math.floor((work.startDaysAgo - lastDaysAgo) / bills.length);
-  bills.forEach(({ type, refNo, costPct }, index) => {
-    const daysAgo = lastDaysAgo + intervalDays * (bills.length - 1 - index);
+  const entries = listEntries(work);
+  const intervalDays = Math.floor((work.startDaysAgo - lastDaysAgo) / entries.length);
+  entries.forEach(({ type, refNo, costPct }, index) => {
+    const daysAgo = lastDaysAgo + intervalDays * (entries.length - 1 - index);
     timeline.scheduleAction(daysAgo, 17.5, client =>
       client.post(DEMO_LOGINS.reviewer, '/financial-entries', {
         id: createSeedId(`${work.code} ${refNo}`),

@@ -87,10 +87,8 @@ function scheduleHindrance(timeline: Timeline, hindrance: DemoHindrance): void {
   }
 }
 
-/** Schedules the hindrances, the stalls that they cause, and the orders that follow. */
-export function scheduleDelays(timeline: Timeline): void {
-  HINDRANCES.forEach(hindrance => scheduleHindrance(timeline, hindrance));
-
+/** A time extension and a revised sanction. */
+function scheduleRevisionOrders(timeline: Timeline): void {
   const work = getDemoWork(DEMO_CODES.revised);
   timeline.scheduleAction(60, 12, client =>
     client.patch(DEMO_LOGINS.admin, `/projects/${work.id}`, {
@@ -112,4 +110,10 @@ export function scheduleDelays(timeline: Timeline): void {
       },
     }),
   );
+}
+
+/** Schedules the hindrances, the stalls that they cause, and the orders that follow. */
+export function scheduleDelays(timeline: Timeline): void {
+  HINDRANCES.forEach(hindrance => scheduleHindrance(timeline, hindrance));
+  scheduleRevisionOrders(timeline);
 }

@@ -10,6 +10,8 @@ import type { Timeline } from './Timeline';
 import { getWorkStage } from './workStages';
 
 const REVIEW_HOUR = 15.4;
+const FIRST_COMMENT_HOUR = 15.5;
+const COMMENT_INTERVAL_HOURS = 0.35;
 
 /** Without `isApproved` or `returnReason`, the update stays in the review queue. */
 interface Visit {
@@ -48,16 +50,18 @@ function createFix(work: DemoWork, visit: Visit, random: Random): LocationFix | 
 function scheduleReview(timeline: Timeline, work: DemoWork, visit: Visit, updateId: string): void {
   const { daysAgo, isApproved, returnReason, comments = [] } = visit;
   const { reviewer } = DEMO_LOGINS;
-  if (isApproved || returnReason) {
+  if (isApproved) {
     timeline.scheduleAction(daysAgo, REVIEW_HOUR, client =>
-      client.post(reviewer, `/updates/${updateId}/${isApproved ? 'approve' : 'return'}`, {
-        returnReason,
-      }),
+      client.post(reviewer, `/updates/${updateId}/approve`),
+    );
+  } else if (returnReason) {
+    timeline.scheduleAction(daysAgo, REVIEW_HOUR, client =>
+      client.post(reviewer, `/updates/${updateId}/return`, { returnReason }),
     );
   }
   comments.forEach((text, index) => {
     const author = index % 2 === 0 ? reviewer : work.officers[0];
-    timeline.scheduleAction(daysAgo, REVIEW_HOUR + 0.1 + index * 0.35, client =>
+    timeline.scheduleAction(daysAgo, FIRST_COMMENT_HOUR + index * COMMENT_INTERVAL_HOURS, client =>
       client.post(author, '/comments', { id: createSeedId(text), updateId, text }),
     );
   });
@@ -68,21 +72,18 @@ export function scheduleUpdate(timeline: Timeline, work: DemoWork, visit: Visit)
   const [author] = work.officers;
   const updateId = createSeedId(`${work.code} update ${daysAgo}`);
   const random = createRandom(work.costLakh + daysAgo);
-  const stage = getWorkStage(physicalPct);
   const fix = createFix(work, visit, random);
   const defaultPhotoCount = author === DEMO_LOGINS.field ? 3 : random.getInteger(1, 2);
-  const photos = range(visit.photoCount ?? defaultPhotoCount)
-    .map(index =>
-      createSitePhoto(
-        {
-          workType: work.workType,
-          physicalPct: stage.illustratedPct,
-          seed: stage.illustratedPct + index,
-        },
-        `${updateId} ${index}`,
-      ),
-    )
-    .concat(visit.reusedPhotos ?? []);
+  const { illustratedPct, remarks: remarksByWorkType } = getWorkStage(physicalPct);
+  const newPhotos = range(visit.photoCount ?? defaultPhotoCount).map(index => {
+    const scene = {
+      workType: work.workType,
+      physicalPct: illustratedPct,
+      seed: illustratedPct + index,
+    };
+    return createSitePhoto(scene, `${updateId} ${index}`);
+  });
+  const photos = [...newPhotos, ...(visit.reusedPhotos ?? [])];
 
   timeline.scheduleAction(daysAgo, random.getFloat(9.5, 14), async client => {
     const capture = { ...fix, capturedAt: new Date(client.time).toISOString() };
@@ -101,7 +102,7 @@ export function scheduleUpdate(timeline: Timeline, work: DemoWork, visit: Visit)
       id: updateId,
       projectId: work.id,
       physicalPct,
-      remarks: visit.remarks ?? stage.remarks[work.workType],
+      remarks: visit.remarks ?? remarksByWorkType[work.workType],
       attachmentIds,
       replacesUpdateId: visit.replacesUpdateId,
     });

@@ -10,8 +10,8 @@ import {
 import { createSeedId, type SeedClient } from './SeedClient';
 import type { Timeline } from './Timeline';
 
-const FIRST_DAY_DAYS_AGO = 640;
-const UNREAD_NOTIFICATION_DAYS = 4;
+const DEPLOYMENT_DAYS_AGO = 640;
+const NOTIFICATIONS_READ_DAYS_AGO = 4;
 const ISSUED_PASSWORD = 'issued-by-the-administrator';
 
 const { admin, reviewer, viewer } = DEMO_LOGINS;
@@ -21,7 +21,7 @@ function createUser(client: SeedClient, user: DemoUser, password: string): Promi
 }
 
 export function scheduleUsers(timeline: Timeline): void {
-  timeline.scheduleAction(FIRST_DAY_DAYS_AGO, 10, async client => {
+  timeline.scheduleAction(DEPLOYMENT_DAYS_AGO, 10, async client => {
     const now = new Date(client.time).toISOString();
     await bootstrapAdmin(client.options.persistence, { ...admin, password: DEMO_PASSWORD }, now);
     await client.signIn(admin, DEMO_PASSWORD);
@@ -29,7 +29,7 @@ export function scheduleUsers(timeline: Timeline): void {
 
   const staff = [reviewer, viewer, ...Object.values(FIELD_OFFICERS)];
   for (const user of [...staff, DISABLED_OFFICER]) {
-    timeline.scheduleAction(FIRST_DAY_DAYS_AGO, 11, async client => {
+    timeline.scheduleAction(DEPLOYMENT_DAYS_AGO, 11, async client => {
       await createUser(client, user, ISSUED_PASSWORD);
       await client.signIn(user, ISSUED_PASSWORD);
       await client.post(user, '/auth/password', {
@@ -44,7 +44,7 @@ export function scheduleUsers(timeline: Timeline): void {
   timeline.scheduleAction(2, 10.5, client => createUser(client, NEW_OFFICER, DEMO_PASSWORD));
 
   for (const user of [admin, ...staff]) {
-    timeline.scheduleAction(UNREAD_NOTIFICATION_DAYS, 9, client =>
+    timeline.scheduleAction(NOTIFICATIONS_READ_DAYS_AGO, 9, client =>
       client.post(user, '/notifications/read'),
     );
   }

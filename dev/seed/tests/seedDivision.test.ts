@@ -1,7 +1,8 @@
-import type { FlaggedProject, ProgressUpdate } from '@kosmark/domain';
+import type { FlaggedProject, Page, ProgressUpdate } from '@kosmark/domain';
 import { countBy, uniq } from 'es-toolkit';
 import { createDiskMediaStorage } from '../../../server/src/shared/media/createDiskMediaStorage';
 import { startTestServer, type TestServer } from '../../testing/server/startTestServer';
+import { requireSuccess } from '../../testing/server/TestClient';
 import { DEMO_CODES } from '../demoCodes';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../demoUsers';
 import { seedDivision } from '../seedDivision';
@@ -20,7 +21,7 @@ afterAll(() => server.stop());
 
 async function listRecords<Item>(role: 'admin' | 'field', path: string) {
   const user = await server.signIn({ ...DEMO_LOGINS[role], password: DEMO_PASSWORD });
-  return (await user.api.get<{ items: Item[] }>(path)).body.items;
+  return (await requireSuccess(user.api.get<Page<Item>>(path))).items;
 }
 
 const listProjects = (role: 'admin' | 'field') =>
@@ -64,7 +65,16 @@ describe('seedDivision', () => {
   test('lists the featured work first', async () => {
     const [project] = await listProjects('admin');
 
-    expect(project).toMatchObject({ code: 'RD/2026/014', physicalPct: 40, financialPct: 30 });
+    expect(project?.code).toBe(DEMO_CODES.featured);
+  });
+
+  test('gives the featured work 40% physical and 30% financial progress', async () => {
+    const projects = await listProjects('admin');
+
+    expect(projects.find(({ code }) => code === DEMO_CODES.featured)).toMatchObject({
+      physicalPct: 40,
+      financialPct: 30,
+    });
   });
 
   test('gives the longest name 499 characters', async () => {
@@ -73,7 +83,7 @@ describe('seedDivision', () => {
     expect(Math.max(...lengths)).toBe(499);
   });
 
-  test('sets evidence flags on exactly four updates', async () => {
+  test('raises four different evidence flags, each on one update', async () => {
     const updates = await listRecords<ProgressUpdate>('admin', '/updates?limit=500');
 
     expect(updates.flatMap(update => update.evidenceFlags).sort()).toEqual([
