@@ -1,3 +1,4 @@
+import { invariant } from 'es-toolkit';
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { SourceMap } from 'node:module';
@@ -35,10 +36,12 @@ function bundleJavaScript(platform: Platform, bundlePath: string): void {
 }
 
 function compileBytecode(bundlePath: string, bytecodePath: string): void {
-  const compilerPath = `node_modules/hermes-compiler/hermesc/${HERMES_COMPILERS[process.platform]}`;
+  const compiler = HERMES_COMPILERS[process.platform];
+  invariant(compiler, `hermes-compiler has no binary for the platform ${process.platform}`);
+  const compilerPath = resolveRootPath('node_modules/hermes-compiler/hermesc', compiler);
   // These are the flags of the Gradle release build.
   const flags = ['-w', '-emit-binary', '-O', '-output-source-map'];
-  execFileSync(resolveRootPath(compilerPath), [...flags, '-out', bytecodePath, bundlePath]);
+  execFileSync(compilerPath, [...flags, '-out', bytecodePath, bundlePath]);
 }
 
 function getRelativePath(sourcePath: string): string {

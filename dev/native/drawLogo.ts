@@ -1,7 +1,7 @@
 import { THEME_COLORS } from '../../src/shared/ui/theme/colors';
 
-const BLUE = THEME_COLORS.light.primary;
-const AMBER = '#FBBF24';
+const PRIMARY_COLOR = THEME_COLORS.light.primary;
+const CAP_COLOR = '#FBBF24';
 
 // The kilometre stone is 60 units wide and 64 high, centred on the origin.
 const CAP = '<path d="M-22-10a22 22 0 0 1 44 0v3h-44z"/>';
@@ -9,7 +9,7 @@ const STONE = '<path d="M-22-7h44v33h-44z"/><rect x="-30" y="25" width="60" heig
 const CHECK =
   '<path d="M-10 10l7 7 14-15" fill="none" stroke-width="6" stroke-linecap="round" stroke-linejoin="round"/>';
 
-const LOGO = `<g fill="${AMBER}">${CAP}</g><g fill="#fff">${STONE}</g><g stroke="${BLUE}">${CHECK}</g>`;
+const LOGO = `<g fill="${CAP_COLOR}">${CAP}</g><g fill="#fff">${STONE}</g><g stroke="${PRIMARY_COLOR}">${CHECK}</g>`;
 
 function createSquareSvg(canvasSize: number, content: string): string {
   const viewBox = `${-canvasSize / 2} ${-canvasSize / 2} ${canvasSize} ${canvasSize}`;
@@ -18,7 +18,7 @@ function createSquareSvg(canvasSize: number, content: string): string {
 
 /** `cornerRadius` is a percentage of the icon's width. */
 export function drawAppIcon(cornerRadius: number): string {
-  const background = `<rect x="-50" y="-50" width="100" height="100" rx="${cornerRadius}" fill="${BLUE}"/>`;
+  const background = `<rect x="-50" y="-50" width="100" height="100" rx="${cornerRadius}" fill="${PRIMARY_COLOR}"/>`;
   return createSquareSvg(100, background + LOGO);
 }
 

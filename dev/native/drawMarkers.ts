@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import type { ProjectStatus, WorkType } from '@kosmark/domain';
 import { STATUS_COLORS, THEME_COLORS } from '../../src/shared/ui/theme/colors';
 
-const { primary: BLUE, foreground: SHADOW_COLOR } = THEME_COLORS.light;
+const { primary: PRIMARY_COLOR, foreground: SHADOW_COLOR } = THEME_COLORS.light;
 
 const LUCIDE_ICON_NAMES: Record<WorkType, string> = {
   road: 'route',
@@ -28,13 +28,13 @@ export function drawPin(status: ProjectStatus, workType: WorkType): string {
 
 export function drawPositionDot(): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-16 -16 32 32">
-    <circle r="16" fill="${BLUE}" opacity=".22"/>
-    <circle r="7.5" fill="${BLUE}" stroke="#fff" stroke-width="3"/>
+    <circle r="16" fill="${PRIMARY_COLOR}" opacity=".22"/>
+    <circle r="7.5" fill="${PRIMARY_COLOR}" stroke="#fff" stroke-width="3"/>
   </svg>`;
 }
 
 export function drawLinePoint(): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-7 -7 14 14">
-    <circle r="5" fill="#fff" stroke="${BLUE}" stroke-width="3"/>
+    <circle r="5" fill="#fff" stroke="${PRIMARY_COLOR}" stroke-width="3"/>
   </svg>`;
 }

@@ -9,14 +9,15 @@ interface StyleRule {
 /** NativeWind's compiled rules by class name: `n` holds the normal ones and `i` the important. */
 export type NativeRules = Record<string, { n?: StyleRule[]; i?: StyleRule[] }>;
 
-const CLASS_HOLDER_PATTERN = /(class(_?names?|es)?|^clsx)$/i;
+const CLASS_CONTEXT_PATTERN = /(class(_?names?|es)?|^clsx)$/i;
 
 function hasNativeStyle(className: string, rules: NativeRules): boolean {
   const { n: normalRules = [], i: importantRules = [] } = rules[className] ?? {};
   return [...normalRules, ...importantRules].some(rule => rule.d?.length || rule.variables?.length);
 }
 
-function getHolderName(node: ts.Node): string | null {
+/** Returns the name of a called function, an attribute or a variable, and null for other nodes. */
+function getContextName(node: ts.Node): string | null {
   if (ts.isCallExpression(node)) {
     return node.expression.getText();
   }
@@ -43,11 +44,12 @@ function isValueLiteral(node: ts.Node): node is ts.StringLiteralLike {
  * A string is a class list if its nearest attribute, variable or call is named as one
  * (`className`, `TONE_CLASSES`, `clsx`), or if it contains a hyphenated class that resolves.
  */
-function isClassList(literal: ts.Node, words: string[], rules: NativeRules): boolean {
-  const holder = ts.findAncestor(literal, node => getHolderName(node) !== null);
+function isClassList(literal: ts.Node, tokens: string[], rules: NativeRules): boolean {
+  const contextNode = ts.findAncestor(literal, node => getContextName(node) !== null);
+  const contextName = contextNode && getContextName(contextNode);
   return (
-    CLASS_HOLDER_PATTERN.test((holder && getHolderName(holder)) ?? '') ||
-    words.some(word => word.includes('-') && hasNativeStyle(word, rules))
+    CLASS_CONTEXT_PATTERN.test(contextName ?? '') ||
+    tokens.some(token => token.includes('-') && hasNativeStyle(token, rules))
   );
 }
 
@@ -66,10 +68,10 @@ export function findUnresolvedClasses(
       ts.isTemplateHead(node) ||
       ts.isTemplateMiddleOrTemplateTail(node)
     ) {
-      const words = node.text.split(/\s+/).filter(Boolean);
-      if (isClassList(node, words, rules)) {
+      const tokens = node.text.split(/\s+/).filter(Boolean);
+      if (isClassList(node, tokens, rules)) {
         const { line } = sourceFile.getLineAndCharacterOfPosition(node.getStart());
-        for (const className of words.filter(word => !hasNativeStyle(word, rules))) {
+        for (const className of tokens.filter(token => !hasNativeStyle(token, rules))) {
           errors.push(`${filePath}:${line + 1}: class "${className}" has no native style`);
         }
       }

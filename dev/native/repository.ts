@@ -22,9 +22,10 @@ export function runNodeScript(scriptPath: string, args: string[]): string {
 
 /** Prints the result of a check and makes the process fail if `errors` is not empty. */
 export function reportCheck(checkName: string, errors: string[]): void {
-  console.log(`${errors.length === 0 ? 'PASS' : 'FAIL'} ${checkName}`);
-  for (const error of errors) {
-    console.log(`  ${error}`);
+  if (errors.length === 0) {
+    console.log(`PASS ${checkName}`);
+  } else {
+    console.log([`FAIL ${checkName}`, ...errors].join('\n  '));
     process.exitCode = 1;
   }
 }
