@@ -1,4 +1,9 @@
+import { noop } from 'es-toolkit';
 import type { Unsubscribe } from '../../src/shared/application/ports';
+
+function createPendingPromise(): Promise<never> {
+  return new Promise(noop);
+}
 
 /**
  * One launch of the app. A killed app's objects stay in the host's memory, so this disconnects them
@@ -13,6 +18,7 @@ export class AppProcess {
     this.subscriptions.forEach(unsubscribe => unsubscribe());
   }
 
+  /** Makes `killProcess` call `unsubscribe`. Returns the function that ends the subscription. */
   trackSubscription(unsubscribe: Unsubscribe): Unsubscribe {
     if (this.isKilled) {
       unsubscribe();
@@ -24,8 +30,13 @@ export class AppProcess {
     };
   }
 
+  /** After `killProcess`, `call` does not start, and a call in progress never settles. */
   guardCall<Result>(call: () => Promise<Result>): Promise<Result> {
-    return this.suspendIfKilled() ?? call().finally(() => this.suspendIfKilled());
+    if (this.isKilled) {
+      return createPendingPromise();
+    }
+    // `finally` waits for a promise that its callback returns, which withholds the result.
+    return call().finally(() => (this.isKilled ? createPendingPromise() : undefined));
   }
 
   /** Applies `guardCall` to every method of `port` that returns a promise. */
@@ -37,14 +48,13 @@ export class AppProcess {
           return member;
         }
         return (...parameters: unknown[]) => {
-          const result: unknown = this.suspendIfKilled() ?? member.apply(target, parameters);
+          if (this.isKilled) {
+            return createPendingPromise();
+          }
+          const result: unknown = member.apply(target, parameters);
           return result instanceof Promise ? this.guardCall(() => result) : result;
         };
       },
     });
-  }
-
-  private suspendIfKilled(): Promise<never> | undefined {
-    return this.isKilled ? new Promise(() => {}) : undefined;
   }
 }

@@ -21,7 +21,7 @@ export class FakeLocationProvider implements LocationProvider {
   /** Delivered first to each new watch, as the operating system delivers its last known fix. */
   cachedFix: TimestampedFix | null = null;
   private position: FakePosition | null = DIVISION_OFFICE;
-  private readonly watches = new ListenerSet();
+  private readonly positionListeners = new ListenerSet();
 
   constructor(
     private readonly clock: Clock,
@@ -29,13 +29,13 @@ export class FakeLocationProvider implements LocationProvider {
   ) {}
 
   get watchCount(): number {
-    return this.watches.size;
+    return this.positionListeners.size;
   }
 
   /** Null stops the fixes, as when location services are off or there is no signal. */
   setPosition(position: FakePosition | null): void {
     this.position = position;
-    this.watches.notifyListeners();
+    this.positionListeners.notifyListeners();
   }
 
   watchPosition(listener: (fix: TimestampedFix) => void): Unsubscribe {
@@ -50,7 +50,7 @@ export class FakeLocationProvider implements LocationProvider {
       deliverFix(this.measureFix());
     };
     let cancelTimer = this.clock.startTimer(deliverPeriodicFix, FIX_INTERVAL_MS);
-    const removeWatch = this.watches.addListener(() => deliverFix(this.measureFix()));
+    const removeListener = this.positionListeners.addListener(() => deliverFix(this.measureFix()));
     queueMicrotask(() => {
       deliverFix(this.cachedFix);
       deliverFix(this.measureFix());
@@ -58,7 +58,7 @@ export class FakeLocationProvider implements LocationProvider {
     return () => {
       isWatching = false;
       cancelTimer();
-      removeWatch();
+      removeListener();
     };
   }
 

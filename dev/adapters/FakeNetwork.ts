@@ -1,4 +1,5 @@
 import axios, { type AxiosAdapter } from 'axios';
+import { compact } from 'es-toolkit';
 import type { Connectivity, SocketFactory } from '../../src/shared/application/ports';
 
 export type Fetch = (input: string | URL | Request, init?: RequestInit) => Promise<Response>;
@@ -42,8 +43,7 @@ export class FakeNetwork {
 
   readonly sendRequest: Fetch = async (input, init) => {
     const callerSignal = input instanceof Request ? input.signal : init?.signal;
-    const signals = [this.getConnectionSignal(), ...(callerSignal ? [callerSignal] : [])];
-    const signal = AbortSignal.any(signals);
+    const signal = AbortSignal.any(compact([this.getConnectionSignal(), callerSignal]));
     signal.throwIfAborted();
     return this.transport.fetch(input, { ...init, signal });
   };
@@ -69,11 +69,16 @@ export class FakeNetwork {
         }
       });
     if (webSocket) {
-      webSocket.addEventListener('open', () => isClosed || handlers.onOpen());
-      webSocket.addEventListener(
-        'message',
-        ({ data }) => isClosed || handlers.onMessage(String(data)),
-      );
+      webSocket.addEventListener('open', () => {
+        if (!isClosed) {
+          handlers.onOpen();
+        }
+      });
+      webSocket.addEventListener('message', ({ data }) => {
+        if (!isClosed) {
+          handlers.onMessage(String(data));
+        }
+      });
       webSocket.addEventListener('error', reportClosure);
       webSocket.addEventListener('close', reportClosure);
       signal.addEventListener('abort', reportClosure);

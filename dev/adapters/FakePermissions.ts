@@ -17,7 +17,7 @@ export class FakePermissions implements Permissions {
   private readonly promptResults: StatusByName = { ...this.statuses };
 
   constructor(
-    private readonly platform: string,
+    private readonly platform: 'android' | 'ios',
     private readonly appLifecycle: FakeAppLifecycle,
     private readonly clock: Clock,
   ) {}
@@ -32,6 +32,7 @@ export class FakePermissions implements Permissions {
     return this.statuses[name];
   }
 
+  /** Android reports a blocked permission only in the result of a request. */
   async checkPermission(name: PermissionName): Promise<PermissionStatus> {
     const status = this.statuses[name];
     return status === 'blocked' && this.platform === 'android' ? 'denied' : status;

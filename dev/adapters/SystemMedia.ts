@@ -16,7 +16,7 @@ export interface SystemMedia {
   exportFile(file: NamedFile): void;
 }
 
-/** For tests: each capture and pick gives one new small file, and resizing keeps the bytes. */
+/** For tests: a new JPEG for each photo, a new PDF for any document type, and no resizing. */
 export const SAMPLE_MEDIA: SystemMedia = {
   capturePhoto: async () => createSampleJpeg(),
   choosePhotos: async () => [createSampleJpeg()],

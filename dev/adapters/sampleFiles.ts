@@ -30,8 +30,8 @@ function formatPageContent(title: string, lines: string[]): string {
 
 /** Returns a valid A4 PDF. Each element of `pages` holds one page's lines of ASCII text. */
 export function createSamplePdf(title: string, pages: string[][] = [[]]): Bytes {
-  const firstPageNumber = 5;
-  const pageReferences = pages.map((_lines, index) => `${firstPageNumber + 2 * index} 0 R`);
+  const firstPageObjectNumber = 5;
+  const pageReferences = pages.map((_lines, index) => `${firstPageObjectNumber + 2 * index} 0 R`);
   const objects = [
     '<< /Type /Catalog /Pages 2 0 R >>',
     `<< /Type /Pages /Count ${pages.length} /Kids [${pageReferences.join(' ')}]
@@ -39,7 +39,7 @@ export function createSamplePdf(title: string, pages: string[][] = [[]]): Bytes 
     '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica >>',
     '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica-Bold >>',
     ...pages.flatMap((lines, index) => [
-      `<< /Type /Page /Parent 2 0 R /Contents ${firstPageNumber + 2 * index + 1} 0 R >>`,
+      `<< /Type /Page /Parent 2 0 R /Contents ${firstPageObjectNumber + 2 * index + 1} 0 R >>`,
       formatPageContent(title, lines),
     ]),
   ];

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
@@ -19,7 +20,7 @@ async function renderPages(uri: string): Promise<HTMLCanvasElement[]> {
   const { getDocument, GlobalWorkerOptions } = await import('pdfjs-dist/legacy/build/pdf.mjs');
   GlobalWorkerOptions.workerSrc = workerUrl;
   const pdf = await getDocument(uri).promise;
-  const pages = Array.from({ length: pdf.numPages }, (_, index) => renderPage(pdf, index + 1));
+  const pages = range(pdf.numPages).map(index => renderPage(pdf, index + 1));
   return Promise.all(pages).finally(() => pdf.destroy());
 }
 
@@ -35,8 +36,16 @@ export function BrowserPdfView({ uri, onPageChange, onError }: PdfViewProps): Re
   useEffect(() => {
     let isCurrent = true;
     renderPages(uri).then(
-      pages => isCurrent && showPages(pages),
-      () => isCurrent && reportError(),
+      pages => {
+        if (isCurrent) {
+          showPages(pages);
+        }
+      },
+      () => {
+        if (isCurrent) {
+          reportError();
+        }
+      },
     );
     return () => {
       isCurrent = false;

@@ -34,6 +34,15 @@ describe('FakeClock', () => {
     expect(callback).not.toHaveBeenCalled();
   });
 
+  test('setTime sets the time of a clock that has advanced', () => {
+    const clock = new FakeClock(5000);
+    clock.advanceTime(10);
+
+    clock.setTime(0);
+
+    expect(clock.getTime()).toBe(0);
+  });
+
   test('setTime keeps the remaining delay of a pending timer', () => {
     const clock = new FakeClock(5000);
     clock.startTimer(jest.fn(), 30);
@@ -41,6 +50,6 @@ describe('FakeClock', () => {
 
     clock.setTime(0);
 
-    expect([clock.getTime(), clock.getPendingDelays()]).toEqual([0, [20]]);
+    expect(clock.getPendingDelays()).toEqual([20]);
   });
 });

@@ -25,6 +25,14 @@ describe('FakeDatePicker', () => {
     expect(onSelect).toHaveBeenCalledWith('2026-12-15');
   });
 
+  test('typing maximumDate selects it', () => {
+    const onSelect = renderPicker();
+
+    fireEvent.changeText(screen.getByLabelText('Type a date'), '2027-01-10');
+
+    expect(onSelect).toHaveBeenCalledWith('2027-01-10');
+  });
+
   test('typing a date after maximumDate selects nothing', () => {
     const onSelect = renderPicker();
 

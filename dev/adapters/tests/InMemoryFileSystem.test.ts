@@ -15,8 +15,16 @@ describe('InMemoryFileSystem', () => {
     ]);
   });
 
-  test('removePath removes a tree and keeps a sibling with the same name prefix', async () => {
-    const fileSystem = await createFileSystem('/a/1', '/a/b/2', '/ab/3');
+  test('removePath removes the files of subdirectories', async () => {
+    const fileSystem = await createFileSystem('/a/1', '/a/b/2');
+
+    await fileSystem.removePath('/a');
+
+    expect(fileSystem.listDescendantPaths('')).toEqual([]);
+  });
+
+  test('removePath keeps a sibling directory with the same name prefix', async () => {
+    const fileSystem = await createFileSystem('/a/1', '/ab/3');
 
     await fileSystem.removePath('/a');
 

@@ -32,8 +32,14 @@ export function FakeDatePicker(props: DatePickerProps): ReactElement {
 
   const isSelectable = (date: string): boolean =>
     calendarDateSchema.safeParse(date).success && date >= minimumDate && date <= maximumDate;
-  const showMonthAt = (dayOffset: number): void =>
-    setMonthStart(getMonthStart(addDays(monthStart, dayOffset)));
+  const showPreviousMonth = (): void => setMonthStart(getMonthStart(addDays(monthStart, -1)));
+  const showNextMonth = (): void => setMonthStart(getMonthStart(addDays(monthStart, 31)));
+
+  function selectTypedDate(text: string): void {
+    if (isSelectable(text)) {
+      onSelect(text);
+    }
+  }
 
   return (
     <Modal transparent onRequestClose={props.onDismiss}>
@@ -45,14 +51,14 @@ export function FakeDatePicker(props: DatePickerProps): ReactElement {
             placeholder="Type a date as YYYY-MM-DD"
             placeholderTextColor={colors.secondary}
             style={[textStyle, styles.input, { borderColor: colors.border }]}
-            onChangeText={text => isSelectable(text) && onSelect(text)}
+            onChangeText={selectTypedDate}
           />
           <View style={styles.monthRow}>
-            <Pressable role="button" aria-label="Previous month" onPress={() => showMonthAt(-1)}>
+            <Pressable role="button" aria-label="Previous month" onPress={showPreviousMonth}>
               <Text style={actionStyle}>←</Text>
             </Pressable>
             <Text style={textStyle}>{MONTH_FORMAT.format(new Date(monthStart))}</Text>
-            <Pressable role="button" aria-label="Next month" onPress={() => showMonthAt(31)}>
+            <Pressable role="button" aria-label="Next month" onPress={showNextMonth}>
               <Text style={actionStyle}>→</Text>
             </Pressable>
           </View>

@@ -16,6 +16,7 @@ import { THEME_COLORS } from '../../../../src/shared/ui/theme/colors';
 
 const SHAPE_COLOR = THEME_COLORS.light.primary;
 const PIN_TIP_HEIGHT_FRACTION = 0.92;
+/** A cluster with a shorter diagonal reports its pins when pressed, instead of zooming in. */
 const INSEPARABLE_DISTANCE_M = 40;
 
 /** The phone's own marker images. Vite bundles every file that the template can match. */
