@@ -9,6 +9,7 @@ const typescript = require('typescript-eslint');
 const TYPESCRIPT_FILES = ['**/*.{ts,tsx}'];
 const TEST_FILES = ['**/tests/**', '__tests__/**', '**/*.screenshots.ts', 'playwright.config.ts'];
 const HERMES_FILES = ['App.tsx', 'src/**/*.{ts,tsx}', 'domain/**/*.ts'];
+const DEVELOPMENT_DIRECTORIES = ['dev', 'bench', '__tests__'];
 const NATIVE_DIRECTORY = 'src/shared/infrastructure/native';
 
 const DEVICE_LIBRARIES = [
@@ -39,6 +40,7 @@ const ICON_BARRELS = ['lucide-react-native', 'lucide-react-native/icons'].map(na
 }));
 
 const HERMES_MESSAGE = 'Hermes does not implement it.';
+const NODE_BUILTIN_PATTERN = { regex: '^node:', message: HERMES_MESSAGE };
 const GLOBALS_ABSENT_IN_HERMES = ['crypto', 'structuredClone', 'TextDecoder', 'Buffer', 'document'];
 const PROPERTIES_ABSENT_IN_HERMES = [
   { property: 'toSorted' },
@@ -54,9 +56,9 @@ const PROPERTIES_ABSENT_IN_HERMES = [
   { object: 'Intl', property: 'RelativeTimeFormat' },
 ];
 
-function createFeatureZones(sourceDirectory) {
-  const featureNames = readdirSync(path.join(__dirname, sourceDirectory, 'features'));
-  const directories = featureNames.map(name => `${sourceDirectory}/features/${name}`);
+function createFeatureZones() {
+  const featureNames = readdirSync(path.join(__dirname, 'src/features'));
+  const directories = featureNames.map(name => `src/features/${name}`);
   return directories.map(directory => ({
     target: ['App.tsx', 'index.js', 'src/app', ...directories.filter(other => other !== directory)],
     from: directory,
@@ -67,12 +69,12 @@ function createFeatureZones(sourceDirectory) {
 
 /** Files in `target` may not import files in `from`. */
 const DEPENDENCY_ZONES = [
-  { target: 'domain', from: ['src', 'server', 'dev'] },
-  { target: 'server', from: ['src', 'dev'] },
-  { target: ['src', 'App.tsx', 'index.js'], from: ['server', 'dev'] },
+  { target: 'domain', from: ['src', 'server', ...DEVELOPMENT_DIRECTORIES] },
+  { target: 'server', from: ['src', ...DEVELOPMENT_DIRECTORIES] },
+  { target: ['src', 'App.tsx', 'index.js'], from: ['server', ...DEVELOPMENT_DIRECTORIES] },
   { target: 'src/shared', from: ['src/features', 'src/app'] },
   { target: 'src/features', from: 'src/app' },
-  ...createFeatureZones('src'),
+  ...createFeatureZones(),
 ];
 
 const BOOLEAN_PREFIXES = ['is', 'has', 'should', 'can'];
@@ -156,7 +158,7 @@ module.exports = defineConfig(
           paths: [...ICON_BARRELS, ...DEVICE_LIBRARIES],
           patterns: [
             { regex: '^\\..*/native(/|$)', message: `Only index.js imports ${NATIVE_DIRECTORY}.` },
-            { regex: '^node:', message: HERMES_MESSAGE },
+            NODE_BUILTIN_PATTERN,
           ],
         },
       ],
@@ -165,6 +167,9 @@ module.exports = defineConfig(
   },
   {
     files: [`${NATIVE_DIRECTORY}/**/*.{ts,tsx}`],
-    rules: { 'no-restricted-imports': ['error', { paths: ICON_BARRELS }] },
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': ['error', { paths: ICON_BARRELS, patterns: [NODE_BUILTIN_PATTERN] }],
+    },
   },
 );
