@@ -7,8 +7,14 @@ import type {
   StoredEntry,
 } from '../../../server/src/features/finance';
 import type { PageRange } from '../../../server/src/shared/pagination';
-import { isProjectInScope } from './InMemoryProjectStore';
-import { assertIdUnused, getUserName, updateRow, type Row, type Tables } from './tables';
+import {
+  assertIdUnused,
+  getUserName,
+  isProjectInScope,
+  updateRow,
+  type Row,
+  type Tables,
+} from './tables';
 
 export class InMemoryFinancialEntryStore implements FinancialEntryStore {
   constructor(private readonly tables: Tables) {}
@@ -29,7 +35,7 @@ export class InMemoryFinancialEntryStore implements FinancialEntryStore {
   }
 
   async listDatedAmounts(projectId: string): Promise<DatedEntry[]> {
-    return this.listRows({ projectId });
+    return this.listRows({ projectId }).map(({ date, amount, type }) => ({ date, amount, type }));
   }
 
   async insertEntry(entry: Row<'financialEntries'>): Promise<void> {

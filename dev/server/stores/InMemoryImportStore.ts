@@ -1,4 +1,5 @@
 import { normalizeProjectCode } from '@kosmark/domain';
+import { uniqBy } from 'es-toolkit';
 import type { ImportStore, OpeningRecords } from '../../../server/src/features/imports';
 import type { NewProject } from '../../../server/src/features/projects';
 import type { Tables } from './tables';
@@ -19,9 +20,13 @@ export class InMemoryImportStore implements ImportStore {
 
   async insertNewProjects(projects: NewProject[]): Promise<string[]> {
     const existingCodes = new Set(await this.listNormalizedCodes());
-    const rows = projects
-      .map(project => ({ ...project, normalizedCode: normalizeProjectCode(project.code) }))
-      .filter(row => !existingCodes.has(row.normalizedCode));
+    const allRows = projects.map(project => ({
+      ...project,
+      normalizedCode: normalizeProjectCode(project.code),
+    }));
+    const rows = uniqBy(allRows, row => row.normalizedCode).filter(
+      row => !existingCodes.has(row.normalizedCode),
+    );
     insertRows(this.tables.projects, rows);
     return rows.map(row => row.id);
   }

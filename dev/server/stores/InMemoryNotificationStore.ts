@@ -5,16 +5,22 @@ import type {
   RecipientFilter,
 } from '../../../server/src/features/notifications';
 import type { PageRange } from '../../../server/src/shared/pagination';
-import { isProjectInScope } from './InMemoryProjectStore';
-import { getUserName, selectPage, updateRow, type Row, type Tables } from './tables';
+import {
+  getUserName,
+  isProjectInScope,
+  selectPage,
+  updateRow,
+  type Row,
+  type Tables,
+} from './tables';
 
 export class InMemoryNotificationStore implements NotificationStore {
   constructor(private readonly tables: Tables) {}
 
   async listActiveUsers(ids: string[], roles: Role[]): Promise<Actor[]> {
-    return [...this.tables.users.values()].filter(
-      user => user.active && (ids.includes(user.id) || roles.includes(user.role)),
-    );
+    return [...this.tables.users.values()]
+      .filter(user => user.active && (ids.includes(user.id) || roles.includes(user.role)))
+      .map(({ id, role }) => ({ id, role }));
   }
 
   async listNotifications(filter: RecipientFilter, range: PageRange): Promise<UserNotification[]> {
@@ -71,6 +77,6 @@ export class InMemoryNotificationStore implements NotificationStore {
     for (const row of unreadRows) {
       updateRow(this.tables.notifications, row.id, { readAt });
     }
-    return unreadRows;
+    return unreadRows.map(({ id, recipientId }) => ({ id, recipientId }));
   }
 }

@@ -8,20 +8,15 @@ import {
 } from '../../../server/src/features/projects';
 import type { PageRange } from '../../../server/src/shared/pagination';
 import type { ProjectScope } from '../../../server/src/shared/projectScope';
-import { assertIdUnused, getUserName, selectPage, type Row, type Tables } from './tables';
-
-export function isProjectInScope(
-  tables: Tables,
-  { officerId }: ProjectScope,
-  projectId: string,
-): boolean {
-  const assignedOfficerIds = tables.projects.get(projectId)?.assignedOfficerIds ?? [];
-  return !officerId || assignedOfficerIds.includes(officerId);
-}
-
-function listProjectRows(tables: Tables, scope: ProjectScope): Row<'projects'>[] {
-  return [...tables.projects.values()].filter(row => isProjectInScope(tables, scope, row.id));
-}
+import {
+  applyChanges,
+  assertIdUnused,
+  getUserName,
+  isProjectInScope,
+  selectPage,
+  type Row,
+  type Tables,
+} from './tables';
 
 export class InMemoryProjectStore implements ProjectStore {
   constructor(private readonly tables: Tables) {}
@@ -39,8 +34,9 @@ export class InMemoryProjectStore implements ProjectStore {
     filter: ProjectScope & { ids?: string[] },
     range: PageRange,
   ): Promise<Project[]> {
-    const rows = listProjectRows(this.tables, filter).filter(
-      row => filter.ids?.includes(row.id) ?? true,
+    const rows = [...this.tables.projects.values()].filter(
+      row =>
+        isProjectInScope(this.tables, filter, row.id) && (filter.ids?.includes(row.id) ?? true),
     );
     return selectPage(rows, 'updatedAt', 'descending', range).map(row => this.convertRow(row));
   }
@@ -58,7 +54,7 @@ export class InMemoryProjectStore implements ProjectStore {
   async updateProject(id: string, changes: Partial<NewProject>): Promise<void> {
     const row = this.tables.projects.get(id);
     if (row) {
-      this.writeRow({ ...row, ...changes });
+      this.writeRow(applyChanges<NewProject>(row, changes));
     }
   }
 

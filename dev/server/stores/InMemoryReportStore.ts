@@ -2,12 +2,13 @@ import type { MonthlyRecords } from '@kosmark/domain';
 import { sortBy } from 'es-toolkit';
 import type { ReportStore } from '../../../server/src/features/reports';
 import type { ProjectScope } from '../../../server/src/shared/projectScope';
-import { InMemoryProjectStore, isProjectInScope } from './InMemoryProjectStore';
-import type { Tables } from './tables';
+import { InMemoryProjectStore } from './InMemoryProjectStore';
+import { isProjectInScope, type Tables } from './tables';
 
 export class InMemoryReportStore implements ReportStore {
   constructor(private readonly tables: Tables) {}
 
+  /** Returns every record, which gives the same report as the reduced rows from PostgreSQL. */
   async readMonthlyRecords(scope: ProjectScope): Promise<MonthlyRecords> {
     const { progressUpdates, financialEntries, statusChanges, hindrances } = this.tables;
     const projectStore = new InMemoryProjectStore(this.tables);

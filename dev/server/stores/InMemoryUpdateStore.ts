@@ -1,4 +1,4 @@
-import type { Timestamp } from '@kosmark/domain';
+import type { Approval, Timestamp } from '@kosmark/domain';
 import { sortBy } from 'es-toolkit';
 import type {
   NewUpdate,
@@ -8,11 +8,11 @@ import type {
   UpdateStore,
 } from '../../../server/src/features/updates';
 import type { PageRange, SortDirection } from '../../../server/src/shared/pagination';
-import { isProjectInScope } from './InMemoryProjectStore';
 import {
   addAuthorName,
   assertIdUnused,
   getUserName,
+  isProjectInScope,
   selectPage,
   updateRow,
   type Row,
@@ -36,13 +36,15 @@ export class InMemoryUpdateStore implements UpdateStore {
     return rows.map(row => this.convertRow(row));
   }
 
-  async listApprovals(projectId: string): Promise<Row<'progressUpdates'>[]> {
-    return sortBy(this.listRows({ projectId, state: 'approved' }), ['reviewedAt']);
+  async listApprovals(projectId: string): Promise<Approval[]> {
+    return this.listApprovedRows(projectId).map(({ physicalPct, effectiveAt }) => ({
+      physicalPct,
+      effectiveAt,
+    }));
   }
 
   async findLastApprovalTime(projectId: string): Promise<Timestamp | null> {
-    const approvals = await this.listApprovals(projectId);
-    return approvals.at(-1)?.reviewedAt ?? null;
+    return this.listApprovedRows(projectId).at(-1)?.reviewedAt ?? null;
   }
 
   async insertUpdate(update: NewUpdate): Promise<void> {
@@ -52,6 +54,10 @@ export class InMemoryUpdateStore implements UpdateStore {
 
   async saveUpdateChanges(id: string, changes: UpdateChanges): Promise<void> {
     updateRow(this.tables.progressUpdates, id, changes);
+  }
+
+  private listApprovedRows(projectId: string): Row<'progressUpdates'>[] {
+    return sortBy(this.listRows({ projectId, state: 'approved' }), ['reviewedAt']);
   }
 
   private listRows(filter: UpdateFilter): Row<'progressUpdates'>[] {

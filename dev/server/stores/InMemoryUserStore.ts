@@ -6,6 +6,7 @@ import { selectPage, updateRow, type Tables } from './tables';
 export class InMemoryUserStore implements UserStore {
   constructor(private readonly tables: Tables) {}
 
+  /** In-memory transactions already run one at a time. */
   lockAccounts(): Promise<void> {
     return Promise.resolve();
   }

@@ -1,7 +1,8 @@
-import { orderBy } from 'es-toolkit';
+import { isUndefined, omitBy, orderBy } from 'es-toolkit';
 import type * as schema from '../../../server/src/shared/database/schema';
 import { createIdConflictError } from '../../../server/src/shared/errors/assertions';
 import type { PageRange, SortDirection } from '../../../server/src/shared/pagination';
+import type { ProjectScope } from '../../../server/src/shared/projectScope';
 
 type Schema = typeof schema;
 export type Row<TableName extends keyof Schema> = Schema[TableName]['$inferSelect'];
@@ -35,6 +36,11 @@ export function assertIdUnused(table: Map<string, unknown>, id: string): void {
   }
 }
 
+/** As in Drizzle, an undefined value leaves its field unchanged. */
+export function applyChanges<TableRow>(row: TableRow, changes: Partial<TableRow>): TableRow {
+  return { ...row, ...omitBy(changes, isUndefined) };
+}
+
 export function updateRow<TableRow>(
   table: Map<string, TableRow>,
   key: string,
@@ -42,7 +48,7 @@ export function updateRow<TableRow>(
 ): void {
   const row = table.get(key);
   if (row) {
-    table.set(key, { ...row, ...changes });
+    table.set(key, applyChanges(row, changes));
   }
 }
 
@@ -55,6 +61,15 @@ export function deleteRows<TableRow>(
       table.delete(key);
     }
   }
+}
+
+export function isProjectInScope(
+  tables: Tables,
+  { officerId }: ProjectScope,
+  projectId: string,
+): boolean {
+  const assignedOfficerIds = tables.projects.get(projectId)?.assignedOfficerIds ?? [];
+  return !officerId || assignedOfficerIds.includes(officerId);
 }
 
 export function getUserName(tables: Tables, userId: string): string {
