@@ -25,7 +25,7 @@ export interface ServerContext extends Pick<Persistence, 'stores' | 'runInTransa
   getTime: () => number;
 }
 
-/** Who makes a request, on which device and when. */
+/** The user, device and time of a request. */
 export interface Caller {
   actor: User;
   device: string | null;

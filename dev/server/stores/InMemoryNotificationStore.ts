@@ -35,7 +35,7 @@ export class InMemoryNotificationStore implements NotificationStore {
     });
   }
 
-  async countUnread(filter: RecipientFilter): Promise<number> {
+  async countUnreadNotifications(filter: RecipientFilter): Promise<number> {
     return this.listRows(filter).filter(row => row.readAt === null).length;
   }
 
@@ -45,7 +45,7 @@ export class InMemoryNotificationStore implements NotificationStore {
     }
   }
 
-  async markReadByRecipient(
+  async markNotificationsRead(
     recipientId: string,
     ids: string[] | undefined,
     readAt: Timestamp,

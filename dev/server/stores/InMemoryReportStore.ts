@@ -8,7 +8,7 @@ import { isProjectInScope, type Tables } from './tables';
 export class InMemoryReportStore implements ReportStore {
   constructor(private readonly tables: Tables) {}
 
-  /** Returns every record, which gives the same report as the reduced rows from PostgreSQL. */
+  /** Omits and merges no record, so it does not need the period. */
   async readMonthlyRecords(scope: ProjectScope): Promise<MonthlyRecords> {
     const { progressUpdates, financialEntries, statusChanges, hindrances } = this.tables;
     const projectStore = new InMemoryProjectStore(this.tables);

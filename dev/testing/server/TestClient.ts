@@ -5,7 +5,7 @@ export interface TestResponse<Body> {
   body: Body;
 }
 
-/** Calls the API over HTTP. It resolves every status, so that tests can assert on refusals. */
+/** Calls the API over HTTP. It resolves every status, so that tests can assert on errors. */
 export class TestClient {
   constructor(
     readonly baseUrl: string,
@@ -56,7 +56,7 @@ export class TestClient {
   }
 }
 
-/** For the requests that arrange a test: resolves the body, or throws on a refusal. */
+/** For the requests that arrange a test: resolves the body, or throws on an error status. */
 export async function requireSuccess<Body>(request: Promise<TestResponse<Body>>): Promise<Body> {
   const { status, body } = await request;
   if (status >= 300) {

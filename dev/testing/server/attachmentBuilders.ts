@@ -14,7 +14,7 @@ export function createTestJpeg(width = 64, height = 48): Promise<Buffer> {
     .toBuffer();
 }
 
-/** Enough of a PDF for the server, which checks only the signature. */
+/** Not a valid PDF: the server checks only the signature. */
 export function createTestPdf(sizeBytes = 1024): Buffer {
   return Buffer.from(`%PDF-1.4\n%${randomUUID()}\n`.padEnd(sizeBytes));
 }
@@ -31,7 +31,7 @@ export function buildUploadForm(fields: UploadFields, content: Buffer): FormData
   return form;
 }
 
-/** Resolves any status, for tests of refusals. */
+/** Resolves any status, for tests of error responses. */
 export function sendUpload(
   user: TestUser,
   fields: UploadFields,

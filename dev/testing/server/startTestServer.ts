@@ -108,7 +108,7 @@ export async function startTestServer(
       createdAt: new Date(getTime()).toISOString(),
       ...overrides,
     };
-    // The minimum cost keeps tests quick; verification reads the cost from the hash.
+    // The minimum cost shortens the tests; verification reads the cost from the hash.
     const passwordHash = await hash(password, { memoryCost: 8, timeCost: 1 });
     await persistence.runInTransaction(({ users }) => users.insertAccount({ user, passwordHash }));
     return signInTestUser(api, { email: user.email, password });

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { Client } from 'pg';
+import { runWithClient } from '../../../server/src/shared/database/connection';
 import { migrateDatabase } from '../../../server/src/shared/database/migrateDatabase';
 
 const SERVER_URL = process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432';
@@ -24,13 +24,10 @@ async function runQuery(
   text: string,
   values?: unknown[],
 ): Promise<Record<string, unknown>[]> {
-  const client = new Client({ connectionString: url });
-  await client.connect();
-  try {
-    return (await client.query<Record<string, unknown>>(text, values)).rows;
-  } finally {
-    await client.end();
-  }
+  const { rows } = await runWithClient(url, client =>
+    client.query<Record<string, unknown>>(text, values),
+  );
+  return rows;
 }
 
 /** Creates a database with a random name, on the server of `DATABASE_URL`. */

@@ -38,11 +38,11 @@ const errorDetailsSchema = z
     rule: z.string(),
     /** `attachment_missing`: the files to upload again. */
     attachmentIds: z.array(z.string()),
-    /** `already_reviewed`: who decided. */
+    /** `already_reviewed`: the reviewer of the first decision. */
     reviewerName: z.string(),
     /** `lower_than_approved`: the project's current `physicalPct`. */
     approvedPct: z.number(),
-    /** A refused import file: the row at which reading stopped. */
+    /** A rejected import file: the row at which reading stopped. */
     rowNumber: z.number(),
   })
   .partial();
@@ -53,7 +53,7 @@ export const errorResponseSchema = errorDetailsSchema.extend({
   message: z.string(),
 });
 
-/** A refusal by the API. The server throws it, and the app's client rebuilds it from the response. */
+/** An error response of the API. The server throws it, and the app's client reconstructs it. */
 export class ApiError extends Error {
   constructor(
     readonly code: ErrorCode,

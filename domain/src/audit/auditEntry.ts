@@ -34,7 +34,7 @@ export const auditEntrySchema = z.object({
   action: auditActionSchema,
   entity: auditedEntitySchema,
   entityId: z.string(),
-  /** How people named the record at that time: a code, a name, a reference number or `40%`. */
+  /** The record's display name at that time: a code, a name, a reference number or `40%`. */
   entityLabel: z.string(),
   projectId: z.string().nullable(),
   /** The changed fields before the write; null for a create. */

@@ -3,7 +3,7 @@ import { convertDevanagariDigits } from '../money/amount';
 import { coordinatesSchema, type Coordinates } from './coordinates';
 
 /** About 0.1 m. */
-const DECIMAL_PLACES = 6;
+const COORDINATE_DECIMAL_PLACES = 6;
 
 function parseDegrees(text: string): number {
   if (isSexagesimal(text)) {
@@ -14,7 +14,7 @@ function parseDegrees(text: string): number {
 }
 
 /**
- * Reads a latitude followed by a longitude, as people type or paste them: `17.9012, 73.9481`,
+ * Reads a latitude followed by a longitude, in decimal or sexagesimal degrees: `17.9012, 73.9481`,
  * `17.9012° N 73.9481° E` or `17°54'04.3"N 73°56'53.2"E`. Returns null for anything else.
  */
 export function parseTypedCoordinates(text: string): Coordinates | null {
@@ -39,5 +39,8 @@ export function formatTypedCoordinates({ lat, lng }: Coordinates): string {
 }
 
 export function roundCoordinates({ lat, lng }: Coordinates): Coordinates {
-  return { lat: Number(lat.toFixed(DECIMAL_PLACES)), lng: Number(lng.toFixed(DECIMAL_PLACES)) };
+  return {
+    lat: Number(lat.toFixed(COORDINATE_DECIMAL_PLACES)),
+    lng: Number(lng.toFixed(COORDINATE_DECIMAL_PLACES)),
+  };
 }

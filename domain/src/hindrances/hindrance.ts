@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { pageQuerySchema } from '../api/pagination';
 import { calendarDateSchema, countDaysBetween, type CalendarDate } from '../dates/calendar';
@@ -84,15 +85,14 @@ export function findHindranceViolations(
  * A day under several hindrances counts once.
  */
 export function countDaysLost(periods: HindrancePeriod[], today: CalendarDate): number {
-  const sortedPeriods = [...periods].sort((a, b) => countDaysBetween(b.startDate, a.startDate));
   let dayCount = 0;
-  let countedUntil = '';
-  for (const { startDate, clearedDate } of sortedPeriods) {
-    const uncountedStart = startDate > countedUntil ? startDate : countedUntil;
+  let countedEndDate = '';
+  for (const { startDate, clearedDate } of sortBy(periods, ['startDate'])) {
+    const uncountedStartDate = startDate > countedEndDate ? startDate : countedEndDate;
     const endDate = clearedDate ?? today;
-    if (endDate > uncountedStart) {
-      dayCount += countDaysBetween(uncountedStart, endDate);
-      countedUntil = endDate;
+    if (endDate > uncountedStartDate) {
+      dayCount += countDaysBetween(uncountedStartDate, endDate);
+      countedEndDate = endDate;
     }
   }
   return dayCount;

@@ -7,7 +7,7 @@ export type Amount = string;
 
 export const RUPEES_PER_LAKH = 100_000;
 export const RUPEES_PER_CRORE = 10_000_000;
-const AMOUNT_LIMIT = 100_000 * RUPEES_PER_CRORE;
+const AMOUNT_LIMIT_RUPEES = 100_000 * RUPEES_PER_CRORE;
 
 export const amountSchema = z
   .string()
@@ -17,7 +17,10 @@ export const amountSchema = z
     abort: true,
   })
   .refine(text => new Decimal(text).greaterThan(0), createRuleOptions('amount_not_positive'))
-  .refine(text => new Decimal(text).lessThan(AMOUNT_LIMIT), createRuleOptions('amount_too_large'))
+  .refine(
+    text => new Decimal(text).lessThan(AMOUNT_LIMIT_RUPEES),
+    createRuleOptions('amount_too_large'),
+  )
   .transform(text => new Decimal(text).toFixed(2));
 
 const DEVANAGARI_DIGITS = '०१२३४५६७८९';
@@ -32,11 +35,11 @@ export function convertDevanagariDigits(text: string): string {
  * A comma that is not grouping, as in `30,5`, stays so that validation rejects it.
  */
 export function normalizeTypedAmount(text: string): string {
-  const number = convertDevanagariDigits(text)
+  const numberText = convertDevanagariDigits(text)
     .trim()
     .replace(/^(₹|rs\.?|inr)|\/-$/gi, '')
     .trim();
-  return INDIAN_OR_WESTERN_GROUPING.test(number) ? number.replace(/,/g, '') : number;
+  return INDIAN_OR_WESTERN_GROUPING.test(numberText) ? numberText.replace(/,/g, '') : numberText;
 }
 
 export const typedAmountSchema = z.string().transform(normalizeTypedAmount).pipe(amountSchema);

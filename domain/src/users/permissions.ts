@@ -2,7 +2,7 @@ import type { Project } from '../projects/project';
 import type { ProgressUpdate } from '../updates/progressUpdate';
 import type { Role, User } from './user';
 
-// These functions check role and assignment only. `isProjectClosed` is a separate refusal.
+// These functions check role and assignment only. `isProjectClosed` is a separate check.
 
 export type Actor = Pick<User, 'id' | 'role'>;
 type Assignment = Pick<Project, 'assignedOfficerIds'>;
@@ -42,7 +42,7 @@ export function canAddUpdate(actor: Actor, project: Assignment): boolean {
   return canWrite(actor) && isAssigned(actor, project);
 }
 
-/** Covers project documents, hindrances and comments. */
+/** Applies to project documents, hindrances and comments. */
 export function canContributeToProject(actor: Actor, project: Assignment): boolean {
   return isOfficeUser(actor) || canAddUpdate(actor, project);
 }

@@ -1,4 +1,4 @@
-/** Rules that zod has no built-in issue for, with the API's message. The app words them for users. */
+/** Rules that zod has no built-in issue for, with the API's message. The app maps them to user-facing text. */
 export const VALIDATION_RULES = {
   invalid_characters: 'must not contain NUL characters or unpaired surrogates',
   amount_format: 'must be a decimal string with at most two decimals',

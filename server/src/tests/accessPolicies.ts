@@ -5,7 +5,7 @@ function definePolicy(assigned, unassigned = assigned, anonymous = 401) {
 
 export const ROLES = ['field', 'reviewer', 'admin', 'viewer'];
 
-// An outcome is `ok`, a refusal's status, or `omitted` for a success that leaves the project out.
+// An outcome is `ok`, an error status, or `omitted` for a success that excludes the project.
 export const PUBLIC = definePolicy(['ok', 'ok', 'ok', 'ok'], undefined, 'ok');
 export const SIGNED_IN = definePolicy(['ok', 'ok', 'ok', 'ok']);
 export const ADMINS = definePolicy([403, 403, 'ok', 403]);

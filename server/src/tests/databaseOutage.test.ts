@@ -18,7 +18,7 @@ beforeEach(async () => {
 
 afterEach(() => server.stop());
 
-describe('while the database refuses connections', () => {
+describe('while the database rejects connections', () => {
   beforeEach(async () => {
     await server.database.setAcceptingConnections(false);
     await server.database.terminateConnections();

@@ -46,7 +46,7 @@ describe('server:start', () => {
     },
   );
 
-  test('refuses a database that lacks migrations', async () => {
+  test('rejects a database that lacks migrations', async () => {
     const database = await createEmptyDatabase();
 
     const { output } = await runToExit('main', { DATABASE_URL: database.url });
@@ -105,7 +105,7 @@ describe('admin:create', () => {
   test.each([
     ['', 'ADMIN_PASSWORD is not set, and standard input is not a terminal'],
     ['short', 'Invalid password: Too small: expected string to have >=10 characters'],
-  ])('refuses ADMIN_PASSWORD=%j', async (password, expectedOutput) => {
+  ])('rejects ADMIN_PASSWORD=%j', async (password, expectedOutput) => {
     const result = await runToExit('createAdmin', { ADMIN_PASSWORD: password }, IDENTITY_ARGUMENTS);
 
     expect(result).toEqual({ exitCode: 1, output: expectedOutput });

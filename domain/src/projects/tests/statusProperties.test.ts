@@ -17,7 +17,7 @@ const actionArbitrary = fc.oneof(
   }),
 );
 
-/** An action is a transition by an admin or an approved update. A refused one changes nothing. */
+/** An action is a transition by an admin or an approved update. An invalid one changes nothing. */
 function applyAction(project, action) {
   if (typeof action === 'string') {
     return { ...project, status: getStatusAfterTransition(project, action) ?? project.status };

@@ -6,7 +6,7 @@ import { refreshSession } from './application/refreshSession';
 import { signIn } from './application/signIn';
 import { signOut } from './application/signOut';
 
-// Twice what an office of 100 behind one address can send before all its accounts lock.
+// Twice the failures that 100 users behind one address can send before all their accounts lock.
 const MAX_FAILURES_PER_ADDRESS = 1000;
 
 export function registerSignInRoutes(router: Router, context: ServerContext): void {

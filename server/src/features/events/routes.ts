@@ -16,7 +16,7 @@ export async function registerEventRoutes(
 
   await router.register(websocket, {
     options: { maxPayload: MAX_CLIENT_MESSAGE_BYTES },
-    // A protocol error is the client's fault, so it is not logged as a server error.
+    // A protocol error is a client error, so it is not logged as a server error.
     errorHandler: (_error, socket) => socket.terminate(),
     // A closing handshake would delay the shutdown for phones that are unreachable.
     preClose: async () => router.websocketServer.clients.forEach(socket => socket.terminate()),

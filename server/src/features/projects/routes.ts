@@ -20,7 +20,7 @@ import { getProgressHistory } from './application/getProgressHistory';
 import { readFlaggedProject, listProjects, listProjectVersions } from './application/readProjects';
 import { transferProjects } from './application/transferProjects';
 
-const PROJECT_BY_ID = { params: idParamsSchema, response: { 200: flaggedProjectSchema } };
+const PROJECT_BY_ID_SCHEMA = { params: idParamsSchema, response: { 200: flaggedProjectSchema } };
 
 // A plugin of its own, so that only this route hashes its response.
 async function registerVersionsRoute(router: Router): Promise<void> {
@@ -54,7 +54,7 @@ export function registerProjectRoutes(router: Router): void {
 
   router.get(
     '/projects/:id',
-    { schema: { summary: 'Read a project', ...PROJECT_BY_ID } },
+    { schema: { summary: 'Read a project', ...PROJECT_BY_ID_SCHEMA } },
     ({ callerContext, params }) =>
       readFlaggedProject(callerContext.stores, callerContext, params.id),
   );
@@ -86,13 +86,13 @@ export function registerProjectRoutes(router: Router): void {
 
   router.patch(
     '/projects/:id',
-    { schema: { summary: 'Edit a project', ...PROJECT_BY_ID, body: editProjectSchema } },
+    { schema: { summary: 'Edit a project', ...PROJECT_BY_ID_SCHEMA, body: editProjectSchema } },
     request => editProject(request.callerContext, request.params.id, request.body),
   );
 
   router.post(
     '/projects/:id/stall',
-    { schema: { summary: 'Stall a project', ...PROJECT_BY_ID, body: stallProjectSchema } },
+    { schema: { summary: 'Stall a project', ...PROJECT_BY_ID_SCHEMA, body: stallProjectSchema } },
     request =>
       changeProjectStatus(request.callerContext, request.params.id, 'stall', request.body.remarks),
   );
@@ -100,7 +100,7 @@ export function registerProjectRoutes(router: Router): void {
   for (const transition of ['resume', 'close', 'reopen'] as const) {
     router.post(
       `/projects/:id/${transition}`,
-      { schema: { summary: `${capitalize(transition)} a project`, ...PROJECT_BY_ID } },
+      { schema: { summary: `${capitalize(transition)} a project`, ...PROJECT_BY_ID_SCHEMA } },
       request => changeProjectStatus(request.callerContext, request.params.id, transition, null),
     );
   }
@@ -109,7 +109,7 @@ export function registerProjectRoutes(router: Router): void {
     '/users/:id/transfer-projects',
     {
       schema: {
-        summary: "Hand an officer's projects to another user",
+        summary: "Transfer an officer's projects to another user",
         params: idParamsSchema,
         body: transferProjectsSchema,
       },

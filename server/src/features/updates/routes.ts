@@ -13,7 +13,7 @@ import { getUpdate, listUpdates } from './application/readUpdates';
 import { returnUpdate } from './application/returnUpdate';
 import { submitUpdate } from './application/submitUpdate';
 
-const UPDATE_BY_ID = { params: idParamsSchema, response: { 200: progressUpdateSchema } };
+const UPDATE_BY_ID_SCHEMA = { params: idParamsSchema, response: { 200: progressUpdateSchema } };
 
 export function registerUpdateRoutes(router: Router): void {
   router.get(
@@ -30,7 +30,7 @@ export function registerUpdateRoutes(router: Router): void {
 
   router.get(
     '/updates/:id',
-    { schema: { summary: 'Read a progress update', ...UPDATE_BY_ID } },
+    { schema: { summary: 'Read a progress update', ...UPDATE_BY_ID_SCHEMA } },
     request => getUpdate(request.callerContext, request.params.id),
   );
 
@@ -49,14 +49,14 @@ export function registerUpdateRoutes(router: Router): void {
 
   router.post(
     '/updates/:id/approve',
-    { schema: { summary: 'Approve an update', ...UPDATE_BY_ID, body: approveUpdateSchema } },
+    { schema: { summary: 'Approve an update', ...UPDATE_BY_ID_SCHEMA, body: approveUpdateSchema } },
     ({ callerContext, params, body }) =>
       approveUpdate(callerContext, params.id, body.overrideLowerPct),
   );
 
   router.post(
     '/updates/:id/return',
-    { schema: { summary: 'Return an update', ...UPDATE_BY_ID, body: returnUpdateSchema } },
+    { schema: { summary: 'Return an update', ...UPDATE_BY_ID_SCHEMA, body: returnUpdateSchema } },
     ({ callerContext, params, body }) => returnUpdate(callerContext, params.id, body.returnReason),
   );
 }

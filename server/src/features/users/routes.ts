@@ -17,8 +17,8 @@ import { listUsers } from './application/listUsers';
 import { resetPassword } from './application/resetPassword';
 
 const MAX_PASSWORD_FAILURES_PER_USER = 10;
-const USER_RESPONSE = { response: { 200: userSchema } };
-const USER_BY_ID = { params: idParamsSchema, ...USER_RESPONSE };
+const USER_RESPONSE_SCHEMA = { response: { 200: userSchema } };
+const USER_BY_ID_SCHEMA = { params: idParamsSchema, ...USER_RESPONSE_SCHEMA };
 
 export function registerUserRoutes(router: Router): void {
   const limitFailures = createFailureLimiter(router, {
@@ -28,7 +28,7 @@ export function registerUserRoutes(router: Router): void {
 
   router.get(
     '/auth/me',
-    { schema: { summary: "Read the caller's user", ...USER_RESPONSE } },
+    { schema: { summary: "Read the caller's user", ...USER_RESPONSE_SCHEMA } },
     request => request.callerContext.actor,
   );
 
@@ -38,7 +38,7 @@ export function registerUserRoutes(router: Router): void {
       schema: {
         summary: "Change the caller's password and end their other sessions",
         body: changePasswordSchema,
-        ...USER_RESPONSE,
+        ...USER_RESPONSE_SCHEMA,
       },
     },
     request => limitFailures(request, () => changePassword(request.callerContext, request.body)),
@@ -68,7 +68,11 @@ export function registerUserRoutes(router: Router): void {
   router.patch(
     '/users/:id',
     {
-      schema: { summary: 'Edit, disable or re-enable a user', ...USER_BY_ID, body: editUserSchema },
+      schema: {
+        summary: 'Edit, disable or re-enable a user',
+        ...USER_BY_ID_SCHEMA,
+        body: editUserSchema,
+      },
     },
     request => editUser(request.callerContext, request.params.id, request.body),
   );
@@ -78,7 +82,7 @@ export function registerUserRoutes(router: Router): void {
     {
       schema: {
         summary: "Reset a user's password and end their sessions",
-        ...USER_BY_ID,
+        ...USER_BY_ID_SCHEMA,
         body: resetPasswordSchema,
       },
     },

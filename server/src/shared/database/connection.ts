@@ -1,5 +1,5 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import type { Client, ClientConfig, Pool, PoolClient } from 'pg';
+import { Client, type ClientConfig, type Pool, type PoolClient } from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 20_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
@@ -18,4 +18,18 @@ export function createConnectionConfig(databaseUrl: string): ClientConfig {
 
 export function createDatabase(client: Client | Pool | PoolClient): Database {
   return drizzle({ client, casing: 'snake_case' });
+}
+
+/** Opens a connection for `operation` only. */
+export async function runWithClient<Result>(
+  databaseUrl: string,
+  operation: (client: Client) => Promise<Result>,
+): Promise<Result> {
+  const client = new Client(createConnectionConfig(databaseUrl));
+  await client.connect();
+  try {
+    return await operation(client);
+  } finally {
+    await client.end();
+  }
 }

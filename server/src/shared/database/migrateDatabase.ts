@@ -1,24 +1,11 @@
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { Client } from 'pg';
+import type { Client } from 'pg';
 import { MIGRATIONS_DIRECTORY } from '../../migrationsDirectory';
-import { createConnectionConfig, createDatabase } from './connection';
+import { createDatabase, runWithClient } from './connection';
 
 const MIGRATION_CONFIG = { migrationsFolder: MIGRATIONS_DIRECTORY };
 const MIGRATIONS_TABLE = 'drizzle.__drizzle_migrations';
-
-async function runWithClient<Result>(
-  databaseUrl: string,
-  operation: (client: Client) => Promise<Result>,
-): Promise<Result> {
-  const client = new Client(createConnectionConfig(databaseUrl));
-  await client.connect();
-  try {
-    return await operation(client);
-  } finally {
-    await client.end();
-  }
-}
 
 async function countAppliedMigrations(client: Client): Promise<number> {
   const tables = await client.query('select where to_regclass($1) is not null', [MIGRATIONS_TABLE]);

@@ -57,7 +57,7 @@ export async function readMultipartFile(request: FastifyRequest): Promise<Multip
   };
 }
 
-/** A phone reads the response only after it has sent the whole body, so a refusal must drain it. */
+/** A phone reads the response only after it has sent the whole body, so an error must drain it. */
 export async function discardUnreadBody(request: FastifyRequest): Promise<void> {
   request.raw.unpipe().resume();
 }

@@ -8,7 +8,7 @@ export interface StoredAttachment extends Attachment {
 
 export type NewAttachment = Omit<StoredAttachment, 'uploaderName'>;
 
-/** What an upload gains when its update is submitted. */
+/** The fields that are set on an upload when its update is submitted. */
 export interface AttachmentLink extends MeasuredPosition {
   projectId: string;
 }

@@ -33,7 +33,7 @@ function buildAttachment(
   file: StoredFile,
 ): NewAttachment {
   const source = fields.kind === 'photo' ? fields.source : undefined;
-  // Only a camera photo keeps a time and position, so no other file passes as taken on site.
+  // Only a camera photo keeps a time and position, so no other file counts as on-site evidence.
   const capture = source === 'camera' ? fields : undefined;
   return {
     ...file,
@@ -80,7 +80,7 @@ async function addProjectDocument(
   publishProjectEvent(transaction, project, 'attachment', document.id);
 }
 
-/** The upload stays private until its update is submitted, which audits and announces it. */
+/** The upload stays private until its update is submitted, which audits it and publishes its event. */
 async function addUpdateAttachment(
   transaction: Transaction,
   attachment: NewAttachment,

@@ -59,7 +59,7 @@ describe.each(PERSISTENCE_KINDS)('removeAbandonedUploads on %s', kind => {
     expect((await officer.api.get(`/attachments/${attachments[0].remoteKey}`)).status).toBe(200);
   });
 
-  test('makes a late update fail with the ids to upload again', async () => {
+  test('makes a late update answer attachment_missing with the removed ids', async () => {
     const { server, officer, project } = await createDivision();
     const input = await prepareUpdateInput(officer, project);
 
@@ -105,7 +105,7 @@ describe.each(PERSISTENCE_KINDS)('removeAbandonedUploads on %s', kind => {
     expect(hasFile(server, remoteKey)).toBe(true);
   });
 
-  test('keeps a completed file that the database does not know', async () => {
+  test('keeps a file that has neither a row nor a pending marker', async () => {
     const { server } = await createDivision();
     const key = await writeFileWithoutRow(server);
 

@@ -2,7 +2,7 @@ import { ApiError, type SessionResponse } from '@kosmark/domain';
 import type { ServerContext } from '../../../Context';
 import { assertUserActive, hashRefreshToken, issueTokens } from './sessionTokens';
 
-/** `refreshToken` stays valid until one of its successors is used, so a lost response is harmless. */
+/** `refreshToken` stays valid until one of its successors is used, so a refresh can be retried. */
 export function refreshSession(
   context: ServerContext,
   refreshToken: string,

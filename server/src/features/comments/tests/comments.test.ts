@@ -49,7 +49,7 @@ describe.each(PERSISTENCE_KINDS)('/comments on %s', kind => {
     expect(response.body).toMatchObject({ code: 'validation_failed', field: 'text' });
   });
 
-  test('POST announces the update, whose commentCount changed', async () => {
+  test('POST publishes an event for the update, whose commentCount changed', async () => {
     const { officer, reviewer, update } = await createPendingUpdate();
     const socket = await openAuthenticatedSocket(officer.api);
 

@@ -48,7 +48,7 @@ export function getAuditedFields(entry: EntryFields): AuditValues {
   return pick(entry, ['date', 'amount', 'type', 'refNo']);
 }
 
-/** Adjusts the locked project's `spentAmount` by the change, and announces the entry. */
+/** Adjusts the locked project's `spentAmount` by the change, and publishes the entry's event. */
 export async function applyEntryChange(
   transaction: Transaction,
   project: Project,

@@ -23,7 +23,7 @@ export function assertHindranceWritable(
   assertNoViolations(hindrance, findHindranceViolations(hindrance, getCalendarDate(now)));
 }
 
-/** Derives the locked project's `openHindranceCauses` again, and announces the hindrance. */
+/** Derives the locked project's `openHindranceCauses` again, and publishes the hindrance's event. */
 export async function applyHindranceChange(
   transaction: Transaction,
   project: Project,

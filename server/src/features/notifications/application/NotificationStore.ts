@@ -21,10 +21,10 @@ export interface NotificationStore {
   listActiveUsers(ids: string[], roles: Role[]): Promise<Actor[]>;
   /** Sorted by `createdAt`, newest first. */
   listNotifications(filter: RecipientFilter, range: PageRange): Promise<UserNotification[]>;
-  countUnread(filter: RecipientFilter): Promise<number>;
+  countUnreadNotifications(filter: RecipientFilter): Promise<number>;
   insertNotifications(notifications: NewNotification[]): Promise<void>;
   /** Without `ids`, marks all of the recipient's. Resolves those that were unread. */
-  markReadByRecipient(
+  markNotificationsRead(
     recipientId: string,
     ids: string[] | undefined,
     readAt: Timestamp,

@@ -11,7 +11,7 @@ export async function listNotifications(
   const filter = { ...getProjectScope(actor), recipientId: actor.id };
   const [page, unreadCount] = await Promise.all([
     readPage(query, 'createdAt', range => stores.notifications.listNotifications(filter, range)),
-    stores.notifications.countUnread(filter),
+    stores.notifications.countUnreadNotifications(filter),
   ]);
   return { ...page, unreadCount };
 }

@@ -9,13 +9,13 @@ export function markNotificationsRead(
   ids: string[] | undefined,
 ): Promise<void> {
   return runInTransaction(async transaction => {
-    const notifications = await transaction.notifications.markReadByRecipient(actor.id, ids, now);
+    const notifications = await transaction.notifications.markNotificationsRead(actor.id, ids, now);
     // Notifications are read as a list, so one event refreshes the caller's other devices.
     publishNotificationEvents(transaction, notifications.slice(0, 1));
   });
 }
 
-/** A decided update no longer awaits anyone's review. */
+/** Marks the `update_submitted` notifications of a reviewed update, for every recipient. */
 export async function markReviewRequestsRead(
   transaction: Transaction,
   updateId: string,

@@ -63,7 +63,7 @@ export function createPostgresNotificationStore(database: Database): Notificatio
         .limit(KEYSET.limit)
         .execute({ ...KEYSET.getParameters(range), officerId: filter.officerId }),
 
-    async countUnread(filter) {
+    async countUnreadNotifications(filter) {
       const [row] = await database
         .select({ unreadCount: count() })
         .from(notifications)
@@ -74,7 +74,7 @@ export function createPostgresNotificationStore(database: Database): Notificatio
 
     insertNotifications: prepareRowsInsert(database, notifications),
 
-    markReadByRecipient: (recipientId, ids, readAt) =>
+    markNotificationsRead: (recipientId, ids, readAt) =>
       database
         .update(notifications)
         .set({ readAt })

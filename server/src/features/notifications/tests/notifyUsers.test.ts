@@ -55,7 +55,7 @@ describe.each(PERSISTENCE_KINDS)('notifications on %s', kind => {
     expect(await listRecipients(division, 'update_approved')).toEqual(['officer']);
   });
 
-  test('a return tells the author who returned which update, and why', async () => {
+  test('a return notifies the author with the reviewer, update and returnReason', async () => {
     const { officer, reviewer, project } = await createDivision();
     const update = await submitTestUpdate(officer, project);
 
@@ -82,7 +82,7 @@ describe.each(PERSISTENCE_KINDS)('notifications on %s', kind => {
     expect(await listRecipients(division, 'comment_added')).toEqual(['admin', 'officer']);
   });
 
-  test("an officer's comment on a decided update notifies only its reviewer", async () => {
+  test("an officer's comment on a reviewed update notifies only its reviewer", async () => {
     const division = await createDivision();
     const { officer, reviewer, project } = division;
 
@@ -91,7 +91,7 @@ describe.each(PERSISTENCE_KINDS)('notifications on %s', kind => {
     expect(await listRecipients(division, 'comment_added')).toEqual(['reviewer']);
   });
 
-  test('a comment on a decided update notifies an earlier commenter', async () => {
+  test('a comment on a reviewed update notifies an earlier commenter', async () => {
     const { officer, reviewer, admin, project } = await createDivision();
     const update = await createApprovedUpdate(officer, reviewer, project);
     await createTestComment(admin, update, 'Question');
@@ -124,7 +124,7 @@ describe.each(PERSISTENCE_KINDS)('notifications on %s', kind => {
     expect(lists).toMatchObject([[{ kind: 'project_assigned' }], [{ kind: 'project_assigned' }]]);
   });
 
-  test("a notification is announced on its recipient's socket", async () => {
+  test("a notification sends an event to its recipient's socket", async () => {
     const { officer, reviewer, project } = await createDivision();
     const socket = await openAuthenticatedSocket(reviewer.api);
 

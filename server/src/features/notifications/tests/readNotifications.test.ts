@@ -48,7 +48,7 @@ describe.each(PERSISTENCE_KINDS)('/notifications on %s', kind => {
     expect(body).toEqual({ items: [], nextCursor: null, unreadCount: 0 });
   });
 
-  test('GET omits the projects that a reviewer lost by becoming a field officer', async () => {
+  test('GET omits the unassigned projects of a reviewer who becomes a field officer', async () => {
     const { server, admin, reviewer } = await submitTwoUpdates();
 
     await requireSuccess(admin.api.patch(`/users/${reviewer.id}`, { role: 'field' }));
@@ -59,14 +59,17 @@ describe.each(PERSISTENCE_KINDS)('/notifications on %s', kind => {
   test.each([
     ['an approval', approveTestUpdate],
     ['a return', returnTestUpdate],
-  ])("%s marks every reviewer's request for that update as read", async (_decision, decide) => {
-    const { admin, reviewer, firstUpdate } = await submitTwoUpdates();
+  ])(
+    "%s marks every reviewer's request for that update as read",
+    async (_decision, reviewUpdate) => {
+      const { admin, reviewer, firstUpdate } = await submitTwoUpdates();
 
-    const { reviewedAt } = await decide(admin, firstUpdate);
+      const { reviewedAt } = await reviewUpdate(admin, firstUpdate);
 
-    const notifications = await listItems(reviewer, '/notifications');
-    expect(notifications.map(notification => notification.readAt)).toEqual([null, reviewedAt]);
-  });
+      const notifications = await listItems(reviewer, '/notifications');
+      expect(notifications.map(notification => notification.readAt)).toEqual([null, reviewedAt]);
+    },
+  );
 
   test("a decision leaves the notifications of the update's comments unread", async () => {
     const { admin, reviewer, officer, project } = await createDivision();

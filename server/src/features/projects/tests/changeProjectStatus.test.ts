@@ -81,7 +81,7 @@ describe.each(PERSISTENCE_KINDS)('project status transitions on %s', kind => {
     ['resume', 40],
     ['close', 99],
     ['reopen', 100],
-  ])('%s of an active project at %i%% is invalid_transition', async (transition, physicalPct) => {
+  ])('%s of an open project at %i%% is invalid_transition', async (transition, physicalPct) => {
     const { admin, project } = await createProjectAtPct(physicalPct);
 
     const response = await sendTransition(admin, project, transition);

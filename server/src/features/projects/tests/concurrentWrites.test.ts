@@ -27,7 +27,7 @@ import {
 } from '../../../../../dev/testing/server/updateBuilders';
 
 // One round can miss a race, so the tests of two requests repeat.
-const ROUNDS = range(1, 6);
+const ROUND_NUMBERS = range(1, 6);
 
 function countStatuses(responses) {
   return countBy(responses, response => response.status);
@@ -50,27 +50,32 @@ describe('concurrent writes to two instances on one database', () => {
     return Promise.all(bodies.map((body, index) => getClient(user, index).post(path, body)));
   }
 
-  test.each(ROUNDS)('only the first of two reviewers decides an update (round %i)', async () => {
-    const { admin, reviewer, officer, project } = await createDivision();
-    const update = await submitTestUpdate(officer, project, { physicalPct: 40 });
+  test.each(ROUND_NUMBERS)(
+    'only the first of two reviewers decides an update (round %i)',
+    async () => {
+      const { admin, reviewer, officer, project } = await createDivision();
+      const update = await submitTestUpdate(officer, project, { physicalPct: 40 });
 
-    const [approval, refusal] = await Promise.all([
-      getClient(reviewer, 0).post(`/updates/${update.id}/approve`, {}),
-      getClient(admin, 1).post(`/updates/${update.id}/return`, { returnReason: 'Blurred photos' }),
-    ]);
+      const [approveResponse, returnResponse] = await Promise.all([
+        getClient(reviewer, 0).post(`/updates/${update.id}/approve`, {}),
+        getClient(admin, 1).post(`/updates/${update.id}/return`, {
+          returnReason: 'Blurred photos',
+        }),
+      ]);
 
-    const { physicalPct, pendingUpdateCount } = await readTestProject(admin, project);
-    expect([
-      { statusCodes: [200, 409], physicalPct: 40, pendingUpdateCount: 0 },
-      { statusCodes: [409, 200], physicalPct: 0, pendingUpdateCount: 0 },
-    ]).toContainEqual({
-      statusCodes: [approval.status, refusal.status],
-      physicalPct,
-      pendingUpdateCount,
-    });
-  });
+      const { physicalPct, pendingUpdateCount } = await readTestProject(admin, project);
+      expect([
+        { statusCodes: [200, 409], physicalPct: 40, pendingUpdateCount: 0 },
+        { statusCodes: [409, 200], physicalPct: 0, pendingUpdateCount: 0 },
+      ]).toContainEqual({
+        statusCodes: [approveResponse.status, returnResponse.status],
+        physicalPct,
+        pendingUpdateCount,
+      });
+    },
+  );
 
-  test.each(ROUNDS)('a lower approval never follows a higher one (round %i)', async () => {
+  test.each(ROUND_NUMBERS)('a lower approval never follows a higher one (round %i)', async () => {
     const { admin, reviewer, officer, project } = await createDivision();
     const higherUpdate = await submitTestUpdate(officer, project, { physicalPct: 60 });
     const lowerUpdate = await submitTestUpdate(officer, project, { physicalPct: 40 });
@@ -83,12 +88,12 @@ describe('concurrent writes to two instances on one database', () => {
     expect((await readTestProject(admin, project)).physicalPct).toBe(60);
   });
 
-  test.each(ROUNDS)('an override and a close never both succeed (round %i)', async () => {
+  test.each(ROUND_NUMBERS)('an override and a close never both succeed (round %i)', async () => {
     const { admin, reviewer, officer, project } = await createDivision();
     await createApprovedUpdate(officer, reviewer, project, { physicalPct: 100 });
     const update = await submitTestUpdate(officer, project, { physicalPct: 90 });
 
-    const [approval, closure] = await Promise.all([
+    const [approveResponse, closeResponse] = await Promise.all([
       getClient(reviewer, 0).post(`/updates/${update.id}/approve`, { overrideLowerPct: true }),
       getClient(admin, 1).post(`/projects/${project.id}/close`, {}),
     ]);
@@ -97,7 +102,11 @@ describe('concurrent writes to two instances on one database', () => {
     expect([
       { statusCodes: [200, 409], status: 'in_progress', physicalPct: 90 },
       { statusCodes: [409, 200], status: 'closed', physicalPct: 100 },
-    ]).toContainEqual({ statusCodes: [approval.status, closure.status], status, physicalPct });
+    ]).toContainEqual({
+      statusCodes: [approveResponse.status, closeResponse.status],
+      status,
+      physicalPct,
+    });
   });
 
   test('reviewedAt gives the order of 10 parallel approvals', async () => {

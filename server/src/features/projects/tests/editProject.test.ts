@@ -148,7 +148,7 @@ describe.each(PERSISTENCE_KINDS)('PATCH /projects/:id on %s', kind => {
     expect(await editTestProject(admin, project, changes)).toMatchObject(changes);
   });
 
-  test('sends the project event to an officer who has just lost the project', async () => {
+  test('sends the project event to the officer whom it unassigns', async () => {
     const { admin, officer, project } = await createDivision();
     const socket = await openAuthenticatedSocket(officer.api);
 

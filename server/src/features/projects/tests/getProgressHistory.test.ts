@@ -18,10 +18,10 @@ describe.each(PERSISTENCE_KINDS)('GET /projects/:id/progress-history on %s', kin
 
   test('dates each approved percentage by its capture in Asia/Kolkata', async () => {
     const { officer, admin, project } = await createDivision(CURRENT_TIME);
-    const approveVisit = (physicalPct, capturedAt) =>
+    const approveCapture = (physicalPct, capturedAt) =>
       createApprovedUpdate(officer, admin, project, { physicalPct, capturedAt });
-    await approveVisit(10, '2026-08-10T06:00:00Z');
-    await approveVisit(25, '2026-08-31T19:00:00Z');
+    await approveCapture(10, '2026-08-10T06:00:00Z');
+    await approveCapture(25, '2026-08-31T19:00:00Z');
 
     expect((await readHistory(officer, project)).physical).toEqual([
       { date: '2026-08-10', pct: 10 },
@@ -29,12 +29,12 @@ describe.each(PERSISTENCE_KINDS)('GET /projects/:id/progress-history on %s', kin
     ]);
   });
 
-  test('lets the later approval of an earlier capture decide both dates', async () => {
+  test('applies the later approval of an earlier capture to both dates', async () => {
     const { officer, admin, project } = await createDivision(CURRENT_TIME);
-    const approveVisit = (physicalPct, capturedAt) =>
+    const approveCapture = (physicalPct, capturedAt) =>
       createApprovedUpdate(officer, admin, project, { physicalPct, capturedAt });
-    await approveVisit(30, '2026-09-20T06:00:00Z');
-    await approveVisit(35, '2026-09-10T06:00:00Z');
+    await approveCapture(30, '2026-09-20T06:00:00Z');
+    await approveCapture(35, '2026-09-10T06:00:00Z');
 
     expect((await readHistory(officer, project)).physical).toEqual([
       { date: '2026-09-10', pct: 35 },

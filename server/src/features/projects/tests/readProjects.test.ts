@@ -26,7 +26,7 @@ describe.each(PERSISTENCE_KINDS)('reading projects on %s', kind => {
     expect(await listItemIds(officer, '/projects')).toEqual([newerProject.id, project.id]);
   });
 
-  test('GET /projects moves a project with a new financial entry to the top', async () => {
+  test('GET /projects moves a project with a new financial entry to the first position', async () => {
     const { admin, officer, project, newerProject } = await createTwoAssignedProjects();
 
     await createTestEntry(admin, project);

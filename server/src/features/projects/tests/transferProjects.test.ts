@@ -36,11 +36,11 @@ describe.each(PERSISTENCE_KINDS)('POST /users/:id/transfer-projects on %s', kind
 
   test('leaves the projects that the body omits', async () => {
     const { admin, officer, unassignedOfficer, project } = await createDivision();
-    const keptProject = await createTestProject(admin, { assignedOfficerIds: [officer.id] });
+    const omittedProject = await createTestProject(admin, { assignedOfficerIds: [officer.id] });
 
     await sendTransfer(admin, officer, unassignedOfficer, [project]);
 
-    expect(await listItemIds(officer, '/projects')).toEqual([keptProject.id]);
+    expect(await listItemIds(officer, '/projects')).toEqual([omittedProject.id]);
   });
 
   test('does not repeat a recipient who is already assigned', async () => {

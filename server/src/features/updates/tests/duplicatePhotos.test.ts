@@ -32,7 +32,7 @@ describe.each(PERSISTENCE_KINDS)('duplicate_photo on %s', kind => {
     expect(update.evidenceFlags).toEqual(['duplicate_photo']);
   });
 
-  test('tells a reviewer which photo was used, when and where', async () => {
+  test('gives a reviewer the original update and project of the reused photo', async () => {
     const { reviewer, otherProject, original, update } = await reusePhotoOfOtherProject();
 
     const { body } = await reviewer.api.get(`/updates/${update.id}`);

@@ -46,7 +46,7 @@ describe.each(PERSISTENCE_KINDS)('GET /updates on %s', kind => {
     ['filters by state', '&state=approved', [10]],
     ['filters flagged updates', '&isFlagged=true', [30]],
     ['filters updates without flags', '&isFlagged=false', [20, 10]],
-  ])('%s', async (_behaviour, query, expectedPercentages) => {
+  ])('%s', async (_title, query, expectedPercentages) => {
     expect(await listPercentages(division.reviewer, listPath + query)).toEqual(expectedPercentages);
   });
 

@@ -93,7 +93,7 @@ describe.each(PERSISTENCE_KINDS)('review decisions on %s', kind => {
       expect((await readTestProject(reviewer, project)).pendingUpdateCount).toBe(0);
     });
 
-    test('tells a second reviewer who decided', async () => {
+    test('answers a second reviewer with already_reviewed and the first reviewerName', async () => {
       const { reviewer, admin, update } = await createPendingUpdate();
       await sendDecision(reviewer, update, decision);
 

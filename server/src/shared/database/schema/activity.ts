@@ -58,7 +58,7 @@ export const notifications = pgTable(
   ],
 );
 
-/** The content that each client-made id was created with, which tells a replay from a conflict. */
+/** The content that each client-generated id was created with, which distinguishes a replay from a conflict. */
 export const idempotencyKeys = pgTable('idempotency_keys', {
   id: uuid().primaryKey(),
   contentHash: text().notNull(),

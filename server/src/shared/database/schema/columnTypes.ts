@@ -12,4 +12,4 @@ export const isoTimestamp = customType<{ data: Timestamp; driverData: string }>(
 });
 
 /** Options of a `numeric` column that holds an amount or a sum of amounts. */
-export const MONEY = { precision: 20, scale: 2 };
+export const MONEY_COLUMN_OPTIONS = { precision: 20, scale: 2 };

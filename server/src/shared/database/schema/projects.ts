@@ -20,7 +20,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
-import { isoTimestamp, MONEY } from './columnTypes';
+import { isoTimestamp, MONEY_COLUMN_OPTIONS } from './columnTypes';
 
 export const projects = pgTable(
   'projects',
@@ -32,7 +32,7 @@ export const projects = pgTable(
     workType: text().$type<WorkType>().notNull(),
     scheme: text().notNull(),
     contractor: text(),
-    sanctionedCost: numeric(MONEY).notNull(),
+    sanctionedCost: numeric(MONEY_COLUMN_OPTIONS).notNull(),
     startDate: date().notNull(),
     targetDate: date().notNull(),
     lat: doublePrecision(),
@@ -47,7 +47,7 @@ export const projects = pgTable(
     stallRemarks: text(),
     physicalPct: integer().notNull(),
     financialPct: doublePrecision().notNull(),
-    spentAmount: numeric(MONEY).notNull(),
+    spentAmount: numeric(MONEY_COLUMN_OPTIONS).notNull(),
     lastProgressAt: isoTimestamp(),
     pendingUpdateCount: integer().notNull(),
     openHindranceCauses: jsonb().$type<HindranceCause[]>().notNull(),
@@ -83,7 +83,7 @@ export const financialEntries = pgTable(
       .notNull()
       .references(() => projects.id),
     date: date().notNull(),
-    amount: numeric(MONEY).notNull(),
+    amount: numeric(MONEY_COLUMN_OPTIONS).notNull(),
     type: text().$type<EntryType>().notNull(),
     refNo: text().notNull(),
     enteredBy: uuid()
