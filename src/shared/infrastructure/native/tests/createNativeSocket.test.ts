@@ -2,9 +2,11 @@ import { createNativeSocket } from '../createNativeSocket';
 
 /** Follows React Native's WebSocket on Android. */
 class MockWebSocket {
+  static readonly CONNECTING = 0;
   static readonly OPEN = 1;
+  static readonly CLOSED = 3;
   static lastInstance: MockWebSocket;
-  readyState = 0;
+  readyState = MockWebSocket.CONNECTING;
   sentMessages: string[] = [];
   onopen: (() => void) | null = null;
   onmessage: ((event: { data: string }) => void) | null = null;
@@ -15,7 +17,7 @@ class MockWebSocket {
   }
 
   send(data: string) {
-    if (this.readyState === 0) {
+    if (this.readyState === MockWebSocket.CONNECTING) {
       throw new Error('INVALID_STATE_ERR');
     }
     this.sentMessages.push(data);
@@ -33,7 +35,7 @@ class MockWebSocket {
   }
 
   dropConnection() {
-    this.readyState = 3;
+    this.readyState = MockWebSocket.CLOSED;
     this.onclose?.();
   }
 }
@@ -83,6 +85,6 @@ describe('createNativeSocket', () => {
     const { socket, webSocket } = createSocket();
     socket.close();
     webSocket.completeHandshake();
-    expect(webSocket.readyState).toBe(3);
+    expect(webSocket.readyState).toBe(MockWebSocket.CLOSED);
   });
 });

@@ -11,12 +11,12 @@ jest.mock('react-native-background-fetch', () => ({
 const configureMock = BackgroundFetch.configure as jest.Mock;
 const warnSpy = jest.spyOn(console, 'warn').mockImplementation();
 
-function emitAppEvent(isTimeout: boolean) {
+function emitAppEvent({ isTimeout = false } = {}) {
   const [, onEvent, onTimeout] = configureMock.mock.lastCall;
   return isTimeout ? onTimeout('fetch') : onEvent('fetch');
 }
 
-function emitHeadlessEvent(isTimeout: boolean) {
+function emitHeadlessEvent({ isTimeout = false } = {}) {
   const [runHeadlessTask] = jest.mocked(BackgroundFetch.registerHeadlessTask).mock.lastCall!;
   return runHeadlessTask({ taskId: 'fetch', timeout: isTimeout });
 }
@@ -42,29 +42,35 @@ describe.each([
     ['rejects', () => Promise.reject(new Error('disk I/O error'))],
   ])('finishes the event when the task %s', async (_outcome, runTask) => {
     registerBackgroundTask(runTask);
-    await emitEvent(false);
+    await emitEvent();
     expect(BackgroundFetch.finish).toHaveBeenCalledWith('fetch');
   });
 
   test('does not finish the event while the task runs', async () => {
     registerPendingTask();
-    emitEvent(false);
+    emitEvent();
     await jest.advanceTimersByTimeAsync(24_000);
     expect(BackgroundFetch.finish).not.toHaveBeenCalled();
   });
 
   test('aborts the task after 25 s', () => {
     const task = registerPendingTask();
-    emitEvent(false);
+    emitEvent();
     jest.advanceTimersByTime(25_000);
     expect(task.isAborted()).toBe(true);
   });
 
-  test('aborts the task and finishes at once on a system timeout', () => {
+  test('aborts the task on a system timeout', () => {
     const task = registerPendingTask();
-    emitEvent(false);
-    emitEvent(true);
+    emitEvent();
+    emitEvent({ isTimeout: true });
     expect(task.isAborted()).toBe(true);
+  });
+
+  test('finishes the event at once on a system timeout', () => {
+    registerPendingTask();
+    emitEvent();
+    emitEvent({ isTimeout: true });
     expect(BackgroundFetch.finish).toHaveBeenCalledWith('fetch');
   });
 });
