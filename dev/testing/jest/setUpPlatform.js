@@ -1,4 +1,5 @@
 require('reflect-metadata');
+const { setMaxListeners } = require('node:events');
 const { timeoutManager } = require('@tanstack/react-query');
 const { configure } = require('@testing-library/react-native');
 const { Platform } = require('react-native');
@@ -9,6 +10,9 @@ require('react-native-css-interop/dist/runtime/components');
 StyleSheet.registerCompiled(require(`../../../build/jest/styles.${Platform.OS}.json`));
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// Each request in flight listens to the session's AbortSignal, and Node warns above 10 listeners.
+setMaxListeners(50);
 
 // A killed app never clears its query cache, whose timers would keep the Jest worker alive.
 timeoutManager.setTimeoutProvider({
