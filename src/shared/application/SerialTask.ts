@@ -1,4 +1,4 @@
-/** Runs `task` once at a time. Any number of requests during a run cause one more run. */
+/** Never runs `task` concurrently. Any number of requests during a run cause one more run. */
 export class SerialTask {
   private activeRun: Promise<void> | null = null;
   private isRequested = false;

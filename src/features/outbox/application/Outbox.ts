@@ -1,7 +1,7 @@
 import { differenceBy } from 'es-toolkit/array';
 import { noop } from 'es-toolkit/function';
-import { Mutex } from 'es-toolkit/promise';
 import { createStore } from 'zustand/vanilla';
+import { createSerialQueue } from '../../../shared/application/createSerialQueue';
 import type { DeviceAdapters } from '../../../shared/application/ports';
 import { OutboxFiles, type TemporaryFile } from '../infrastructure/OutboxFiles';
 import { OutboxRows } from '../infrastructure/OutboxRows';
@@ -26,7 +26,7 @@ export class Outbox {
   }));
   readonly files: OutboxFiles;
   private readonly rows: OutboxRows;
-  private readonly mutex = new Mutex();
+  private readonly runInOrder = createSerialQueue();
 
   constructor(adapters: Pick<DeviceAdapters, 'fileSystem' | 'outboxStorage'>, userId: string) {
     this.files = new OutboxFiles(adapters.fileSystem, userId);
@@ -40,7 +40,7 @@ export class Outbox {
 
   /** Reads the rows that are not in memory yet. Never rejects; `store` holds the outcome. */
   loadRecords(): Promise<void> {
-    return this.runExclusively(async () => {
+    return this.runInOrder(async () => {
       const rows: (OutboxRecord | UnreadableRow)[] = [];
       for (const id of await this.rows.listIds()) {
         rows.push(this.findRecord(id) ?? (await this.rows.readRow(id)));
@@ -59,13 +59,14 @@ export class Outbox {
 
   /** Moves `file` to durable storage. The caller adds the result to its draft. */
   importFile(draftId: string, file: TemporaryFile): Promise<OutboxAttachment> {
-    return this.runExclusively(() => this.files.importFile(draftId, file));
+    return this.runInOrder(() => this.files.importFile(draftId, file));
   }
 
   /** Creates or replaces a draft. With `state` set to `queued`, its content becomes final. */
   saveDraft(draft: OutboxRecord, state: 'draft' | 'queued' = 'draft'): Promise<void> {
-    return this.runExclusively(async () => {
-      if ((this.findRecord(draft.id)?.state ?? 'draft') === 'draft') {
+    return this.runInOrder(async () => {
+      const storedRecord = this.findRecord(draft.id);
+      if (!storedRecord || storedRecord.state === 'draft') {
         await this.writeRecord({ ...draft, state });
       }
     });
@@ -119,7 +120,7 @@ export class Outbox {
     );
   }
 
-  // The row goes first: a crash then leaves orphaned files, never a row without its files.
+  // Removes the row first, so that a crash leaves orphaned files and never a row without its files.
   private async removeRecord(record: OutboxRecord): Promise<void> {
     await this.rows.removeRow(record.id);
     this.store.setState({ records: this.getOtherRecords(record.id) });
@@ -135,16 +136,11 @@ export class Outbox {
     sourceState: OutboxRecord['state'],
     transition: (record: OutboxRecord) => Promise<void>,
   ): Promise<void> {
-    return this.runExclusively(async () => {
+    return this.runInOrder(async () => {
       const record = this.findRecord(id, sourceState);
       if (record) {
         await transition(record);
       }
     });
-  }
-
-  private async runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-    await this.mutex.acquire();
-    return operation().finally(() => this.mutex.release());
   }
 }

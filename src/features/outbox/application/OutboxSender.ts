@@ -14,7 +14,7 @@ import type { Outbox } from './Outbox';
 import type { OutboxRecord } from './outboxRecord';
 import { RetrySchedule } from './RetrySchedule';
 
-/** The second slot lets records pass a stalled one. More would only divide the bandwidth. */
+/** With two, a stalled upload blocks no other record. More would only divide the bandwidth. */
 const MAX_CONCURRENT_ATTEMPTS = 2;
 
 interface Dependencies extends Pick<DeviceAdapters, 'appLifecycle' | 'clock' | 'connectivity'> {
@@ -48,8 +48,16 @@ export class OutboxSender {
       outbox.store.subscribe(() => this.enqueueDueRecords()),
       this.retrySchedule.store.subscribe(() => this.enqueueDueRecords()),
       appLifecycle.onForeground(requestDrain),
-      connectivity.onChange(isOnline => isOnline && requestDrain()),
-      liveConnection.onMessage(({ type }) => type === 'authenticated' && requestDrain()),
+      connectivity.onChange(isOnline => {
+        if (isOnline) {
+          requestDrain();
+        }
+      }),
+      liveConnection.onMessage(({ type }) => {
+        if (type === 'authenticated') {
+          requestDrain();
+        }
+      }),
       () => this.retrySchedule.resetBackoffs(),
     );
     requestDrain();
@@ -63,6 +71,7 @@ export class OutboxSender {
     this.drainCount += 1;
     this.retrySchedule.resetBackoffs();
     await this.dependencies.outbox.loadRecords();
+    this.enqueueDueRecords();
     while (this.pendingAttempts.size > 0) {
       await Promise.all(this.pendingAttempts.values());
     }

@@ -42,12 +42,9 @@ async function sendFilesAndUpdate(
 
   for (const attachment of attachments.filter(shouldUpload)) {
     const index = attachments.indexOf(attachment);
-    const reportProgress = (fileBytes: number): void => {
-      // The transfer also counts the multipart headers.
-      const sentBytes =
-        sumFileSizes(attachments.slice(0, index)) + Math.min(fileBytes, attachment.sizeBytes);
-      onProgress({ fileNumber: index + 1, sentBytes, totalBytes });
-    };
+    const precedingBytes = sumFileSizes(attachments.slice(0, index));
+    const reportProgress = (fileBytes: number): void =>
+      onProgress({ fileNumber: index + 1, sentBytes: precedingBytes + fileBytes, totalBytes });
     reportProgress(0);
 
     const path = await outbox.files.findIntactPath(attachment);
@@ -56,7 +53,7 @@ async function sendFilesAndUpdate(
     }
     const upload = { updateId, attachment, path, onProgress: reportProgress };
     const { remoteKey } = await uploadAttachment(api, upload);
-    // A full disk must not stop the delivery that frees it. A repeated upload is only a replay.
+    // The delivery continues on a full disk. Without this checkpoint, a retry replays the upload.
     await outbox.markUploaded(record.id, attachment.id, remoteKey).catch(noop);
   }
 

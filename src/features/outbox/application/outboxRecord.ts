@@ -60,7 +60,7 @@ const outboxRecordSchema = z.object({
   replacesUpdateId: z.string().nullable(),
   /** Why the update named by `replacesUpdateId` was returned. */
   returnReason: z.string().nullable(),
-  /** True at launch when the app was killed behind the camera or a file picker. */
+  /** True at launch when the app was killed while the camera or a file picker was open. */
   isPickerOpen: z.boolean(),
   editedAt: timestampSchema,
 });

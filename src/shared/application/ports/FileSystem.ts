@@ -27,6 +27,6 @@ export interface FileSystem {
   readFileHeader(path: string, byteCount: number): Promise<string>;
   /** Returns the URI that `Image` and `PdfView` load. */
   getFileUri(path: string): string;
-  /** Removes what the pickers, the resizer and sharing left behind. Called once, at launch. */
+  /** Removes the expired temporary files of the pickers, the resizer and sharing. */
   removeTemporaryFiles(): Promise<void>;
 }

@@ -12,6 +12,7 @@ export interface UploadRequest extends DownloadRequest {
   mime: string;
   /** Multipart fields, sent in order before the part named `file`. */
   fields: Record<string, string>;
+  /** `sentBytes` never exceeds the size of the file. */
   onProgress?: (sentBytes: number) => void;
 }
 

@@ -59,8 +59,10 @@ export class MediaCache {
 
   /** Resolves the local path of `file`, and downloads it first if it is not cached. */
   getFilePath(file: RemoteFile, variant: MediaVariant): Promise<string> {
-    const fileName = `${file.projectId}.${file.remoteKey}.${variant}.${file.kind === 'photo' ? 'jpg' : 'pdf'}`;
-    const url = `/attachments/${file.remoteKey}${variant === 'thumbnail' ? '?variant=thumbnail' : ''}`;
+    const extension = file.kind === 'photo' ? 'jpg' : 'pdf';
+    const fileName = `${file.projectId}.${file.remoteKey}.${variant}.${extension}`;
+    const queryString = variant === 'thumbnail' ? '?variant=thumbnail' : '';
+    const url = `/attachments/${file.remoteKey}${queryString}`;
     const pendingFile =
       this.pendingFiles.get(fileName) ??
       this.downloadIfAbsent(url, fileName).finally(() => this.pendingFiles.delete(fileName));
@@ -86,7 +88,7 @@ export class MediaCache {
     return removeMediaFiles(this.fileSystem, path => projectIds.some(id => path.includes(id)));
   }
 
-  /** Evicts the oldest files. Thumbnails go last, because offline timelines need them. */
+  /** Evicts the oldest files, and thumbnails last, because offline timelines need them. */
   async enforceSizeLimit(): Promise<void> {
     const files = await this.fileSystem.listFiles(getMediaDirectory(this.fileSystem));
     let totalBytes = 0;

@@ -24,7 +24,7 @@ interface VersionList {
 /** Removes the stored data of projects that the user can no longer read. */
 type RemovalListener = (projectIds: string[]) => Promise<void>;
 
-/** Holds every project that the user may read, in memory and in storage. `Synchronizer` drives it. */
+/** Holds every project that the user may read, in memory and in storage. */
 export class ProjectCache {
   readonly store = createStore<{ projectsById: ReadonlyMap<string, Project> }>(() => ({
     projectsById: new Map(),
@@ -42,10 +42,7 @@ export class ProjectCache {
       keys.filter(key => key.startsWith(PROJECT_KEY_PREFIX)),
     );
     // The values were validated before they were stored; validating thousands again delays launch.
-    this.applyChanges(
-      values.map(value => JSON.parse(value) as Project),
-      [],
-    );
+    this.mergeProjects(values.map(value => JSON.parse(value) as Project));
     const storedVersions = await this.storage.getItem(VERSIONS_KEY);
     if (storedVersions) {
       this.versionList = JSON.parse(storedVersions) as VersionList;
@@ -56,20 +53,12 @@ export class ProjectCache {
   async reconcileVersions(onRemove: RemovalListener): Promise<void> {
     const versions = await this.fetchVersions();
     const { projectsById } = this.store.getState();
-    const staleVersions = versions.filter(
-      ({ id, version }) => projectsById.get(id)?.version !== version,
-    );
-    await this.removeProjects(
-      difference(
-        [...projectsById.keys()],
-        versions.map(({ id }) => id),
-      ),
-      onRemove,
-    );
-    await this.refetchProjects(
-      staleVersions.map(({ id }) => id),
-      onRemove,
-    );
+    const readableIds = versions.map(({ id }) => id);
+    const staleIds = versions
+      .filter(({ id, version }) => projectsById.get(id)?.version !== version)
+      .map(({ id }) => id);
+    await this.removeProjects(difference([...projectsById.keys()], readableIds), onRemove);
+    await this.refetchProjects(staleIds, onRemove);
   }
 
   async refetchProjects(projectIds: string[], onRemove: RemovalListener): Promise<void> {
@@ -79,7 +68,7 @@ export class ProjectCache {
         limit: ids.length,
       });
       const fetchedIds = items.map(({ id }) => id);
-      this.applyChanges(items, []);
+      this.mergeProjects(items);
       await this.storage.setItems(
         Object.fromEntries(
           items.map(project => [PROJECT_KEY_PREFIX + project.id, JSON.stringify(project)]),
@@ -104,16 +93,18 @@ export class ProjectCache {
   }
 
   private async removeProjects(projectIds: string[], onRemove: RemovalListener): Promise<void> {
-    if (projectIds.length > 0) {
-      this.applyChanges([], projectIds);
-      await onRemove(projectIds);
+    if (projectIds.length === 0) {
+      return;
     }
+    const projectsById = new Map(this.store.getState().projectsById);
+    projectIds.forEach(id => projectsById.delete(id));
+    this.store.setState({ projectsById });
+    await onRemove(projectIds);
   }
 
-  private applyChanges(changedProjects: Project[], removedIds: string[]): void {
+  private mergeProjects(projects: Project[]): void {
     const projectsById = new Map(this.store.getState().projectsById);
-    changedProjects.forEach(project => projectsById.set(project.id, project));
-    removedIds.forEach(id => projectsById.delete(id));
+    projects.forEach(project => projectsById.set(project.id, project));
     this.store.setState({ projectsById });
   }
 }

@@ -5,6 +5,7 @@ import type { Session } from '../session/Session';
 
 /** Increment when a cached record changes shape. Older entries are then dropped and fetched again. */
 const CACHE_FORMAT_VERSION = 1;
+const UUID_PATTERN = /[0-9a-f-]{36}/g;
 
 function getKeyPrefix(session: Session): string {
   return `${CACHE_FORMAT_VERSION}:${session.id}:`;
@@ -65,7 +66,7 @@ export class SessionCacheStorage {
     const removedIds = new Set(projectIds);
     const keys = await this.getKeys();
     await this.removeItems(
-      keys.filter(key => key.match(/[0-9a-f-]{36}/g)?.some(id => removedIds.has(id))),
+      keys.filter(key => key.match(UUID_PATTERN)?.some(id => removedIds.has(id))),
     );
   }
 }

@@ -1,6 +1,6 @@
 import { createAsyncStorage, type AsyncStorage } from '@react-native-async-storage/async-storage';
 import { chunk } from 'es-toolkit/array';
-import { Mutex } from 'es-toolkit/promise';
+import { createSerialQueue } from '../../application/createSerialQueue';
 import { MAX_STORED_VALUE_BYTES, type KeyValueStorage } from '../../application/ports';
 
 // Hermes implements it, but React Native's types omit it.
@@ -23,7 +23,8 @@ function assertValueSizes(valuesByKey: Record<string, string>): void {
 
 export class NativeKeyValueStorage implements KeyValueStorage {
   private readonly database: AsyncStorage;
-  private readonly mutex = new Mutex();
+  // The native module runs each call in its own coroutine, so concurrent calls can be reordered.
+  private readonly runInOrder = createSerialQueue();
 
   constructor(databaseName: string) {
     this.database = createAsyncStorage(databaseName);
@@ -62,15 +63,5 @@ export class NativeKeyValueStorage implements KeyValueStorage {
         await this.database.removeMany(keyBatch);
       }
     });
-  }
-
-  // The native module runs each call in its own coroutine, so concurrent calls can be reordered.
-  private async runInOrder<Result>(operation: () => Promise<Result>): Promise<Result> {
-    await this.mutex.acquire();
-    try {
-      return await operation();
-    } finally {
-      this.mutex.release();
-    }
   }
 }

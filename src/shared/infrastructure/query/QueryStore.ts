@@ -79,6 +79,7 @@ export class QueryStore {
   async resetDivisionQueries(): Promise<void> {
     const keys = await this.storage.getKeys();
     for (const topic of DIVISION_TOPICS) {
+      // A storage key ends in the JSON of its query key, whose first element is the topic.
       await this.storage.removeItems(keys.filter(key => key.includes(`["${topic}"`)));
       void this.client.resetQueries({ queryKey: createDivisionKey(topic) });
     }

@@ -11,7 +11,7 @@ import type { LiveConnection } from './LiveConnection';
 
 const LAST_SYNC_TIME_KEY = 'last-sync-time';
 const RETRY_DELAY_MS = 15_000;
-const SOCKET_WAIT_MS = 3_000;
+const SOCKET_OPEN_TIMEOUT_MS = 3_000;
 /** Bounds the staleness on a network that blocks WebSockets. */
 const POLL_INTERVAL_MS = 5 * MINUTE_MS;
 
@@ -74,7 +74,7 @@ export class Synchronizer {
   private handleReconnect(): void {
     if (this.dependencies.connectivity.isOnline()) {
       this.store.setState({ isSyncing: true, hasFailed: false });
-      this.scheduleFullSync(SOCKET_WAIT_MS);
+      this.scheduleFullSync(SOCKET_OPEN_TIMEOUT_MS);
     }
   }
 
