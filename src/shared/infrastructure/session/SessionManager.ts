@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit/function';
 import { v4 as createId } from 'uuid';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { createSerialQueue } from '../../application/createSerialQueue';
 import type { SecureStorage } from '../../application/ports';
 import type { HttpClient } from '../api/HttpClient';
 import { parseJson, parseResponseBody } from '../api/responses';
@@ -27,6 +28,8 @@ interface SessionState {
 export class SessionManager {
   readonly store = createStore<SessionState>(() => ({ session: null, user: null, refusal: null }));
   private storedSecret: string | null = null;
+  /** A write that completed after the removal at sign-out would store the token again. */
+  private readonly runInOrder = createSerialQueue();
 
   constructor(
     private readonly httpClient: HttpClient,
@@ -79,7 +82,7 @@ export class SessionManager {
   private async saveSession(storedSession: StoredSession): Promise<void> {
     const secret = JSON.stringify(storedSession);
     if (secret !== this.storedSecret) {
-      await this.secureStorage.setSecret(secret);
+      await this.runInOrder(() => this.secureStorage.setSecret(secret));
       this.storedSecret = secret;
     }
   }
@@ -103,7 +106,7 @@ export class SessionManager {
     if (!session.signal.aborted) {
       session.endSession();
       this.store.setState({ session: null, refusal });
-      await this.secureStorage.removeSecret();
+      await this.runInOrder(() => this.secureStorage.removeSecret());
     }
   }
 }
