@@ -101,10 +101,15 @@ export class Synchronizer {
       // An unreadable cache is filled again from the server.
       await this.loadStoredState().catch(noop);
     }
+    const isFullSync = this.isFullSyncPending;
     const hasSucceeded = connectivity.isOnline() && (await this.updateCaches());
     const hasPendingWork = this.isFullSyncPending || this.pendingChanges.length > 0;
     this.store.setState({ hasFailed: !hasSucceeded, isSyncing: hasSucceeded && hasPendingWork });
-    this.scheduleFullSync(hasSucceeded ? POLL_INTERVAL_MS : RETRY_DELAY_MS);
+    if (!hasSucceeded) {
+      this.scheduleFullSync(RETRY_DELAY_MS);
+    } else if (isFullSync) {
+      this.scheduleFullSync(POLL_INTERVAL_MS);
+    }
   }
 
   private async loadStoredState(): Promise<void> {
