@@ -18,6 +18,16 @@ describe('the session', () => {
     expect(await screen.findByText('RD/2026/014')).toBeVisible();
   });
 
+  test('opens although the stored appearance cannot be read', async () => {
+    const { server, officer } = await startAppDivision();
+    const app = await renderApp(server, { user: officer });
+    app.device.settingsStorage.failingReadCount = Infinity;
+
+    await app.restartApp();
+
+    expect(await screen.findByText('RD/2026/014')).toBeVisible();
+  });
+
   test('continues when a proxy answers the token refresh with 403', async () => {
     const { server, officer } = await startAppDivision();
     const app = await renderApp(server, { user: officer });

@@ -12,10 +12,10 @@ export class AppearanceSettings {
 
   constructor(private readonly storage: KeyValueStorage) {}
 
+  /** Never rejects: an unreadable preference must not prevent the startup. */
   async loadAppearance(): Promise<void> {
-    this.store.setState({
-      appearance: appearanceSchema.parse(await this.storage.getItem(APPEARANCE_KEY)),
-    });
+    const storedValue = await this.storage.getItem(APPEARANCE_KEY).catch(() => null);
+    this.store.setState({ appearance: appearanceSchema.parse(storedValue) });
   }
 
   saveAppearance(appearance: Appearance): Promise<void> {
