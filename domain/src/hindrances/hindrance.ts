@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array';
 import { z } from 'zod';
 import { pageQuerySchema } from '../api/pagination';
 import { calendarDateSchema, countDaysBetween, type CalendarDate } from '../dates/calendar';
