@@ -34,3 +34,14 @@ test.each([
 ])('canBeAssigned with active=%s admits %j', (active, expectedRoles) => {
   expect(ROLES.filter(role => permissions.canBeAssigned({ role, active }))).toEqual(expectedRoles);
 });
+
+test.each([
+  ["the author's returned update", true, {}],
+  ["another user's update", false, { authorId: 'other' }],
+  ['a submitted update', false, { state: 'submitted' }],
+  ['an update with a replacement', false, { replacedByUpdateId: 'replacement' }],
+])('canReplaceUpdate for %s returns %s', (_condition, expected, changes) => {
+  const update = { authorId: 'actor', state: 'returned', replacedByUpdateId: null, ...changes };
+
+  expect(permissions.canReplaceUpdate({ id: 'actor', role: 'field' }, update)).toBe(expected);
+});

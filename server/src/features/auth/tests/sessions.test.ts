@@ -110,7 +110,7 @@ describe.each(PERSISTENCE_KINDS)('sessions on %s', kind => {
     test("leaves the user's other session valid", async () => {
       const otherSession = await server.signIn(user);
 
-      await signOut();
+      await requireSuccess(signOut());
 
       expect((await otherSession.api.get('/auth/me')).status).toBe(200);
     });

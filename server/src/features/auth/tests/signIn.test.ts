@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@kosmark/domain';
 import { failSignIn, requestSignIn } from '../../../../../dev/testing/server/accountRequests';
 import { setUpTestServer } from '../../../../../dev/testing/server/setUpTestServer';
 import { PERSISTENCE_KINDS } from '../../../../../dev/testing/server/startTestServer';
+import { requireSuccess } from '../../../../../dev/testing/server/TestClient';
 import { removeExpiredSignInFailures } from '../application/removeExpiredRecords';
 
 describe.each(PERSISTENCE_KINDS)('POST /auth/login on %s', kind => {
@@ -55,13 +56,20 @@ describe.each(PERSISTENCE_KINDS)('POST /auth/login on %s', kind => {
     expect(unknownResponse.body).toEqual(knownResponse.body);
   });
 
-  test('gives the lock duration in retryAfter and in the Retry-After header', async () => {
+  test('gives the lock duration in retryAfter', async () => {
     await failSignIn(server.api, user.email, 4);
 
-    const response = await requestSignIn(server.api, { ...user, password: 'x' });
+    const { body } = await requestSignIn(server.api, { ...user, password: 'x' });
 
-    expect(response.body).toMatchObject({ code: 'locked', retryAfter: 900 });
-    expect(response.headers.get('retry-after')).toBe('900');
+    expect(body).toMatchObject({ code: 'locked', retryAfter: 900 });
+  });
+
+  test('gives the lock duration in the Retry-After header', async () => {
+    await failSignIn(server.api, user.email, 4);
+
+    const { headers } = await requestSignIn(server.api, { ...user, password: 'x' });
+
+    expect(headers.get('retry-after')).toBe('900');
   });
 
   test.each([
@@ -117,7 +125,7 @@ describe.each(PERSISTENCE_KINDS)('POST /auth/login on %s', kind => {
   describe('for a disabled account', () => {
     beforeEach(async () => {
       const admin = await server.createUser('admin');
-      await admin.api.patch(`/users/${user.id}`, { active: false });
+      await requireSuccess(admin.api.patch(`/users/${user.id}`, { active: false }));
     });
 
     test('answers the correct password with account_disabled', async () => {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createTestProject } from '../../../../../dev/testing/server/projectBuilders';
 import { setUpTestServer } from '../../../../../dev/testing/server/setUpTestServer';
 import { PERSISTENCE_KINDS } from '../../../../../dev/testing/server/startTestServer';
+import { requireSuccess } from '../../../../../dev/testing/server/TestClient';
 import { openAuthenticatedSocket, openSocket } from '../../../../../dev/testing/server/TestSocket';
 
 describe.each(PERSISTENCE_KINDS)('GET /events on %s', kind => {
@@ -85,7 +86,7 @@ describe.each(PERSISTENCE_KINDS)('GET /events on %s', kind => {
   });
 
   test("keeps delivering after the user's other session signs out", async () => {
-    await signOut(await server.signIn(user));
+    await requireSuccess(signOut(await server.signIn(user)));
 
     const { id } = await createTestProject(admin);
 

@@ -5,7 +5,7 @@ import {
 } from '../../../../../dev/testing/server/projectBuilders';
 import { setUpTestServer } from '../../../../../dev/testing/server/setUpTestServer';
 import { PERSISTENCE_KINDS } from '../../../../../dev/testing/server/startTestServer';
-import { TestClient } from '../../../../../dev/testing/server/TestClient';
+import { requireSuccess, TestClient } from '../../../../../dev/testing/server/TestClient';
 import { openAuthenticatedSocket } from '../../../../../dev/testing/server/TestSocket';
 
 describe.each(PERSISTENCE_KINDS)('event delivery on %s', kind => {
@@ -62,7 +62,7 @@ describe.each(PERSISTENCE_KINDS)('event delivery on %s', kind => {
 
     const changes = await captureChanges(officer, 'project', async () => {
       await admin.api.patch(`/projects/${id}`, { assignedOfficerIds: [] });
-      await admin.api.patch(`/projects/${id}`, { name: 'Renamed work' });
+      await requireSuccess(admin.api.patch(`/projects/${id}`, { name: 'Renamed work' }));
     });
 
     expect(changes).toMatchObject([{ id }]);

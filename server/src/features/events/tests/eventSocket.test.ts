@@ -75,13 +75,19 @@ describe('serveSocket', () => {
     expect(authenticateToken).toHaveBeenCalledTimes(1);
   });
 
-  test('closes with 1011 and no unauthorized message when the session cannot be read', async () => {
-    authenticateToken.mockRejectedValue(new Error('Connection terminated'));
+  describe('when the session cannot be read', () => {
+    beforeEach(() => {
+      authenticateToken.mockRejectedValue(new Error('Connection terminated'));
+      return authenticateAndAdvance(0);
+    });
 
-    await authenticateAndAdvance(0);
+    test('closes with code 1011', () => {
+      expect(socket.close).toHaveBeenCalledWith(1011);
+    });
 
-    expect(socket.close).toHaveBeenCalledWith(1011);
-    expect(socket.send).not.toHaveBeenCalled();
+    test('sends no unauthorized message', () => {
+      expect(socket.send).not.toHaveBeenCalled();
+    });
   });
 
   test('clears its timers when the socket closes', () => {

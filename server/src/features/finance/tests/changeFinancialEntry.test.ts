@@ -34,7 +34,7 @@ describe.each(PERSISTENCE_KINDS)('/financial-entries/:id on %s', kind => {
     expect(response.body).toMatchObject({ refNo: 'RA-7', amount: '10.00' });
   });
 
-  test('PATCH audits only the overwritten value', async () => {
+  test('PATCH audits only the changed field', async () => {
     const { admin, entry, entryPath } = await createBill();
 
     await admin.api.patch(entryPath, { amount: '10', refNo: entry.refNo });

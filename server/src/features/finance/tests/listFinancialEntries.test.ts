@@ -34,9 +34,10 @@ describe.each(PERSISTENCE_KINDS)('GET /financial-entries on %s', kind => {
   });
 
   test('lists the latest entry of one date first, across pages', async () => {
-    const { reviewer, project, listPath } = await createEntries([]);
+    const { server, reviewer, project, listPath } = await createEntries([]);
     for (const refNo of ['RA-1', 'RA-2', 'RA-3', 'RA-4', 'RA-5']) {
       await createTestEntry(reviewer, project, { date: '2025-03-31', refNo });
+      server.advanceTime(1000);
     }
 
     const { body: firstPage } = await reviewer.api.get(`${listPath}&limit=2`);

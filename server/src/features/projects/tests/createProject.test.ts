@@ -2,21 +2,16 @@ import {
   buildProjectInput,
   createTestProject,
 } from '../../../../../dev/testing/server/projectBuilders';
-import {
-  PERSISTENCE_KINDS,
-  startTestServer,
-} from '../../../../../dev/testing/server/startTestServer';
+import { setUpTestServer } from '../../../../../dev/testing/server/setUpTestServer';
+import { PERSISTENCE_KINDS } from '../../../../../dev/testing/server/startTestServer';
 
 describe.each(PERSISTENCE_KINDS)('POST /projects on %s', kind => {
-  let server;
+  const server = setUpTestServer(kind);
   let admin;
 
   beforeAll(async () => {
-    server = await startTestServer(kind);
     admin = await server.createUser('admin');
   });
-
-  afterAll(() => server.stop());
 
   test('answers 201 with a not_started project and the default radius', async () => {
     const response = await admin.api.post('/projects', buildProjectInput());
@@ -86,6 +81,15 @@ describe.each(PERSISTENCE_KINDS)('POST /projects on %s', kind => {
       status: 400,
       body: { code: 'validation_failed', field: 'sanctionedCost' },
     });
+  });
+
+  test('rejects a viewer in assignedOfficerIds as validation_failed', async () => {
+    const viewer = await server.createUser('viewer');
+    const input = buildProjectInput({ assignedOfficerIds: [viewer.id] });
+
+    const { body } = await admin.api.post('/projects', input);
+
+    expect(body).toMatchObject({ code: 'validation_failed', field: 'assignedOfficerIds' });
   });
 
   test('stores nothing when an assigned officer is a viewer', async () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { setUpTestDivisions } from '../../../../../dev/testing/server/divisionBuilders';
 import { createTestEntry } from '../../../../../dev/testing/server/financeBuilders';
 import {
@@ -74,6 +75,7 @@ describe.each(PERSISTENCE_KINDS)('PATCH /projects/:id on %s', kind => {
     ['a name of 1,001 characters', { name: 'x'.repeat(1001) }, 'name'],
     ['a code of 65 characters', { code: 'x'.repeat(65) }, 'code'],
     ['a startDate after the stored targetDate', { startDate: '2027-05-01' }, 'targetDate'],
+    ['an unknown officer', { assignedOfficerIds: [randomUUID()] }, 'assignedOfficerIds'],
     ['a null location', { lat: null, lng: null }, 'lat'],
     ['an alignment of one point', { alignmentPoints: [{ lat: 18, lng: 74 }] }, 'alignmentPoints'],
     [

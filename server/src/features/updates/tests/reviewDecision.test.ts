@@ -2,6 +2,7 @@ import { setUpTestDivisions } from '../../../../../dev/testing/server/divisionBu
 import { editTestProject } from '../../../../../dev/testing/server/projectBuilders';
 import { readTestProject } from '../../../../../dev/testing/server/recordReaders';
 import { PERSISTENCE_KINDS } from '../../../../../dev/testing/server/startTestServer';
+import { requireSuccess } from '../../../../../dev/testing/server/TestClient';
 import {
   closeTestProject,
   submitTestUpdate,
@@ -87,8 +88,8 @@ describe.each(PERSISTENCE_KINDS)('review decisions on %s', kind => {
     test('does not count its replay in pendingUpdateCount', async () => {
       const { reviewer, project, update } = await createPendingUpdate();
 
-      await sendDecision(reviewer, update, decision);
-      await sendDecision(reviewer, update, decision);
+      await requireSuccess(sendDecision(reviewer, update, decision));
+      await requireSuccess(sendDecision(reviewer, update, decision));
 
       expect((await readTestProject(reviewer, project)).pendingUpdateCount).toBe(0);
     });

@@ -7,6 +7,7 @@ import {
 } from '../../../../../dev/testing/server/accountRequests';
 import { setUpTestServer } from '../../../../../dev/testing/server/setUpTestServer';
 import { PERSISTENCE_KINDS } from '../../../../../dev/testing/server/startTestServer';
+import { requireSuccess } from '../../../../../dev/testing/server/TestClient';
 
 describe.each(PERSISTENCE_KINDS)('passwords on %s', kind => {
   const server = setUpTestServer(kind);
@@ -41,12 +42,19 @@ describe.each(PERSISTENCE_KINDS)('passwords on %s', kind => {
       expect((await requestSignIn(server.api, user)).status).toBe(401);
     });
 
-    test("ends the session on the user's other device", async () => {
+    test("invalidates the access token of the user's other session", async () => {
       const otherSession = await server.signIn(user);
 
       await replacePassword();
 
       expect((await otherSession.api.get('/auth/me')).status).toBe(401);
+    });
+
+    test("invalidates the refresh token of the user's other session", async () => {
+      const otherSession = await server.signIn(user);
+
+      await replacePassword();
+
       expect((await requestRefresh(server.api, otherSession)).status).toBe(401);
     });
   });
@@ -69,7 +77,7 @@ describe.each(PERSISTENCE_KINDS)('passwords on %s', kind => {
 
   describe('POST /auth/password', () => {
     test("keeps the caller's session", async () => {
-      await changePassword();
+      await requireSuccess(changePassword());
 
       expect((await requestRefresh(server.api, user)).status).toBe(200);
     });

@@ -61,16 +61,25 @@ test('runTask rejects a running task with unavailable when its signal aborts', a
   expect(await abortTask()).toMatchObject({ code: 'unavailable' });
 });
 
-test('runTask loads a waiting task only after a thread is free', async () => {
+test('runTask does not load a waiting task while the thread is busy', async () => {
   const { abortTask } = await blockThread();
   const loadTask = jest.fn(() => ({ action: 'return' }));
 
   const result = pool.runTask(loadTask);
   await new Promise(setImmediate);
-  const loadCountWhileBlocked = loadTask.mock.calls.length;
+  const loadCount = loadTask.mock.calls.length;
   await Promise.all([abortTask(), result]);
 
-  expect([loadCountWhileBlocked, loadTask.mock.calls.length]).toEqual([0, 1]);
+  expect(loadCount).toBe(0);
+});
+
+test('runTask runs a waiting task after the running task ends', async () => {
+  const { abortTask } = await blockThread();
+  const result = runAction('return');
+
+  await abortTask();
+
+  expect(await result).toEqual({ isMainThread: false });
 });
 
 test('runTask rejects with rate_limited beyond maxTaskCount', async () => {
