@@ -5,6 +5,7 @@ import { createFileRefusal } from './fileRefusals';
 import { splitTable, type SheetTable } from './header';
 import type { ImportSettings } from './importSettings';
 import type { OmittedRow, RowCause } from './importSummary';
+import { inferPercentageScale } from './percentageCells';
 import { readProjectRow, type RegisterRow, type SheetContext } from './readProjectRow';
 import { createAlignmentCheck, createMergedAmountCheck } from './rowLayout';
 import {
@@ -15,7 +16,6 @@ import {
   type Cell,
   type SheetRow,
 } from './sheet';
-import { suggestPercentageScale } from './suggestUnits';
 import { createGroupNameParser } from './textCells';
 
 function createSheetContext(table: SheetTable, settings: ImportSettings): SheetContext {
@@ -34,7 +34,7 @@ function createSheetContext(table: SheetTable, settings: ImportSettings): SheetC
     parseContractor: createGroupNameParser('contractor'),
     monthFirstRowNumber: findRowNumber(isMonthFirstDate),
     unconvertedDateRowNumber: findRowNumber(cell => cell === unconvertedDate),
-    inferredScale: suggestPercentageScale(table, columns.physicalPct),
+    inferredScale: inferPercentageScale(projectRows.map(row => getCell(row, columns.physicalPct))),
     findMisalignment: createAlignmentCheck(table.titles, projectRows),
     listMergedAmountIssues: createMergedAmountCheck(columns, projectRows),
   };

@@ -129,6 +129,18 @@ describe('readRegister', () => {
     },
   );
 
+  test('rejects a physicalPct of 1 among fractions despite a row of column numbers', () => {
+    const columns = { code: 0, name: 1, sanctionedCost: 2, physicalPct: 3 };
+
+    const { omittedRows } = summarizeLines(['1|2|3|4|5|6', 'A|Road|5|1', 'B|Road|5|0.45'], {
+      columns,
+    });
+
+    expect(omittedRows.find(row => row.code === 'A')).toMatchObject({
+      issues: [{ cause: 'percentage_ambiguous' }],
+    });
+  });
+
   test('rejects a hidden row', () => {
     const [header, row] = buildRows(HEADER, 'A|Road|5|||');
 
