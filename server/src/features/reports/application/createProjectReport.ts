@@ -14,12 +14,13 @@ export async function createProjectReport(
 ): Promise<ReportFile> {
   const { stores, actor, now } = context;
   const today = getCalendarDate(now);
-  const project = await getReadableProject(stores, actor, projectId);
+  // An unreadable project is rejected before the request waits for a thread.
+  await getReadableProject(stores, actor, projectId);
   const content = await renderReport(async () => ({
     kind: 'project',
     requester: actor,
     createdAt: now,
-    project: addAttentionFlags(project, today),
+    project: addAttentionFlags(await getReadableProject(stores, actor, projectId), today),
     approvals: await stores.updates.listApprovals(projectId),
     entries: (await stores.financialEntries.listEntries({ projectId }, ALL_ROWS)).reverse(),
     hindrances: (await stores.hindrances.listHindrances(projectId, ALL_ROWS)).reverse(),
