@@ -9,7 +9,7 @@ export const REGISTER_HEADER =
   'Code,Name of work,Cost (Rs. lakh),Start date,Target date,Physical %,Spent up to March,Spent this year';
 
 /** The mapping of `REGISTER_HEADER`. */
-const REGISTER_SETTINGS: Partial<ImportSettings> = {
+export const REGISTER_SETTINGS: Partial<ImportSettings> = {
   headerRowNumber: 1,
   columns: {
     code: 0,
@@ -26,7 +26,7 @@ const REGISTER_SETTINGS: Partial<ImportSettings> = {
   asOfDate: '2025-11-30',
 };
 
-/** Each row costs ₹100 lakh, is 60% complete, and has spent ₹30 lakh up to March and ₹12.5 since. */
+/** In ₹ lakh, each row costs 100 and has spent 30 up to March and 12.5 since. It is 60% complete. */
 export function buildRegisterCsv(rowCount = 1, codePrefix: string = randomUUID()): string {
   const rows = range(1, rowCount + 1).map(
     serial => `${codePrefix}/${serial},Widening of Wai road,100,07.06.2024,31.03.2026,60,30,12.5`,

@@ -11,7 +11,7 @@ const FORMULA_ERROR = /^#([A-Z/0]+[!?]|N\/A)$/;
 const DITTO_MARK =
   /^[-–—. ]*(do|ditto|(same )?as above|["“”〃]|''|,,|वरील ?प्रमाणे|उपरोक्त|तदैव)[-–—. ]*$/i;
 
-/** Returns the cause when `text` only stands for a value, which no default may replace. */
+/** Returns the cause for a formula error or a ditto mark, which no default may replace. */
 export function findPlaceholderCause(text: string): RowCause | null {
   if (FORMULA_ERROR.test(text)) {
     return 'formula_error';

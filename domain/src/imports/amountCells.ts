@@ -46,15 +46,16 @@ export function parseAmountCell(cell: Cell, columnUnit: AmountUnit): CellResult<
   if (typeof cell === 'number' && Number.isFinite(cell)) {
     return { value: convertToRupees(cell, columnUnit) };
   }
-  const [figures, unit] = splitUnit(getCellText(cell), columnUnit);
-  const number = normalizeTypedAmount(figures.replace(/(\d) (?=\d)/g, '$1,'));
+  const [groupedNumber, unit] = splitUnit(getCellText(cell), columnUnit);
+  // A space between digits is a grouping separator, as in `5 55 26 000`.
+  const number = normalizeTypedAmount(groupedNumber.replace(/(\d) (?=\d)/g, '$1,'));
   if (unit !== 'rupees' && getCellText(cell).endsWith('/-')) {
     return { cause: 'amount_in_rupees' };
   }
   const isNumber =
     DECIMAL_NUMBER.test(number) || (unit === 'rupees' && isCompleteScientificNumber(number));
   const isAmbiguous =
-    unit === 'rupees' ? DOT_GROUPED_THOUSANDS.test(number) : AMOUNT_PAIR.test(figures);
+    unit === 'rupees' ? DOT_GROUPED_THOUSANDS.test(number) : AMOUNT_PAIR.test(groupedNumber);
   return isNumber && !isAmbiguous
     ? { value: convertToRupees(number, unit) }
     : { cause: 'amount_format' };
@@ -62,12 +63,16 @@ export function parseAmountCell(cell: Cell, columnUnit: AmountUnit): CellResult<
 
 /** True when a number format changes the unit, as by displaying 1250000 as `12.50`. */
 export function isScaledByFormat(cell: Cell, formattedText: string, unit: AmountUnit): boolean {
-  const stored = parseAmountCell(cell, unit);
-  const displayed = parseAmountCell(formattedText, unit);
-  if ('cause' in stored || 'cause' in displayed || displayed.value === ZERO_AMOUNT) {
+  const storedAmount = parseAmountCell(cell, unit);
+  const displayedAmount = parseAmountCell(formattedText, unit);
+  if (
+    'cause' in storedAmount ||
+    'cause' in displayedAmount ||
+    displayedAmount.value === ZERO_AMOUNT
+  ) {
     return false;
   }
-  const factor = Number(stored.value) / Number(displayed.value);
+  const factor = Number(storedAmount.value) / Number(displayedAmount.value);
   return Math.max(factor, 1 / factor) > MAX_ROUNDING_FACTOR;
 }
 

@@ -6,7 +6,7 @@ import { getCell, getCellExcerpt, isInheritedCell, listFilledTexts, type SheetRo
 const TOTAL_WORD = /\b(sub)?totals?\b|(^| )(एकूण|कुल|योग)( |:|$)/i;
 /** Matches `Total for NABARD` and `NABARD total`, but not `Total station survey`. */
 const TOTAL_LABEL = /^(grand |sub[- ]?)total\b|^total( ?[:(–-]| of | for )|(^| )(total|एकूण):?$/i;
-const FIGURES = /^[\d., -]+$/;
+const NUMERIC_TEXT = /^[\d., -]+$/;
 
 function isRepeatedHeader(texts: string[], { headerRows }: SheetTable): boolean {
   return headerRows.some(row => listFilledTexts(row).join() === texts.join());
@@ -28,7 +28,7 @@ function isSubtotal(row: SheetRow, texts: string[], columns: ColumnMapping): boo
   if (code && name && !isInheritedCell(row, columns.code)) {
     return TOTAL_LABEL.test(code) || TOTAL_LABEL.test(name);
   }
-  const isUnlabelledSum = !code && !name && texts.every(text => FIGURES.test(text));
+  const isUnlabelledSum = !code && !name && texts.every(text => NUMERIC_TEXT.test(text));
   return isUnlabelledSum || texts.some(text => TOTAL_WORD.test(text));
 }
 

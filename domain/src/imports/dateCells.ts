@@ -32,7 +32,7 @@ interface DateParts {
   day: number;
   month: number;
   year: number;
-  /** Day and month are numbers before the year, so only convention gives their order. */
+  /** Day and month are numbers before the year, so their order is assumed to be day-first. */
   isOrderAssumed: boolean;
 }
 

@@ -1,7 +1,7 @@
 import { ApiError, type ErrorCode } from '../api/errors';
 import { MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT, MAX_IMPORT_SHEET_COUNT } from './sheet';
 
-/** Why a whole file is refused, with the API's code and message. The app words them for users. */
+/** Why a whole file is refused, with the API's code and message. The app has its own text for each. */
 const FILE_RULES = {
   file_not_utf8: ['unsupported_file_type', 'must be an XLSX workbook or UTF-8 encoded CSV'],
   file_legacy_workbook: ['unsupported_file_type', 'must not be an XLS, HTML or encrypted workbook'],

@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit/array';
+import { maxBy, partition } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import type { HeaderRange } from './importSettings';
 import { getCellExcerpt, listFilledTexts, type Cell, type SheetRow } from './sheet';
@@ -18,6 +18,7 @@ interface ScoredHeader extends HeaderRange {
   fieldCount: number;
 }
 
+const MAX_SHEET_TITLE_CELL_COUNT = 2;
 const NUMBER_OR_DATE = /^[\d०-९][\d०-९.,/ %-]*$/;
 const PARENTHESIZED_TEXT = /^\(.*\)$/;
 
@@ -53,14 +54,14 @@ function isSubtitleRow(row: SheetRow, upperRow: SheetRow): boolean {
   const texts = listFilledTexts(row);
   const firstColumnIndex = row.cells.findIndex(cell => cell !== '');
   return (
-    row.rowNumber === upperRow.rowNumber + 1 &&
     firstColumnIndex > upperRow.cells.findIndex(cell => cell !== '') &&
     !texts.some(text => NUMBER_OR_DATE.test(text)) &&
     (texts.length > 1 || texts.every(text => PARENTHESIZED_TEXT.test(text)))
   );
 }
 
-function listCandidates(row: SheetRow, nextRow: SheetRow | undefined): HeaderRange[] {
+function listCandidates(rows: SheetRow[], row: SheetRow): HeaderRange[] {
+  const nextRow = rows.find(({ rowNumber }) => rowNumber === row.rowNumber + 1);
   const rowCounts = nextRow && isSubtitleRow(nextRow, row) ? [2, 1] : [1];
   return rowCounts.map(headerRowCount => ({ headerRowNumber: row.rowNumber, headerRowCount }));
 }
@@ -71,14 +72,13 @@ function countFields(rows: SheetRow[], header: HeaderRange): number {
 
 /** Returns the row, or pair of rows, whose titles suggest the most fields. */
 export function detectHeader(leadingRows: SheetRow[]): ScoredHeader {
-  // Among equal candidates the first wins, so a sheet title of one or two cells goes last.
-  const candidates = leadingRows
-    .map((row, index) => ({
-      headers: listCandidates(row, leadingRows[index + 1]),
-      rank: listFilledTexts(row).length > 2 ? 0 : 1,
-    }))
-    .sort((left, right) => left.rank - right.rank)
-    .flatMap(({ headers }) => headers)
+  // `maxBy` returns the first of equal candidates, so possible sheet titles are ordered last.
+  const [wideRows, narrowRows] = partition(
+    leadingRows,
+    row => listFilledTexts(row).length > MAX_SHEET_TITLE_CELL_COUNT,
+  );
+  const candidates = [...wideRows, ...narrowRows]
+    .flatMap(row => listCandidates(leadingRows, row))
     .map(header => ({ ...header, fieldCount: countFields(leadingRows, header) }));
   const bestCandidate = maxBy(candidates, candidate => candidate.fieldCount);
   return bestCandidate ?? { headerRowNumber: 1, headerRowCount: 1, fieldCount: 0 };

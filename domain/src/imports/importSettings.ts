@@ -79,7 +79,7 @@ function listMissingPaths({ columns, units, defaults }: ImportSettings): string[
 
 export const importSettingsSchema = settingsFieldsSchema.check(({ value, issues }) => {
   for (const path of listMissingPaths(value)) {
-    // zod reports a missing property with this issue, which forms word as a required value.
+    // zod reports a missing property with this issue, which forms show as a required value.
     issues.push({ code: 'invalid_type', expected: 'a value', input: undefined, path });
   }
 });

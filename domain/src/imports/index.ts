@@ -1,5 +1,6 @@
 export { parseAmountCell } from './amountCells';
 export * from './classifyRow';
+export * from './columnLetters';
 export * from './fileRefusals';
 export * from './header';
 export * from './importSettings';

@@ -21,9 +21,9 @@ export function parsePercentageCell(
   scale: PercentageScale,
   inferredScale: PercentageScale,
 ): CellResult<number> {
-  const [, figures, percentSign] =
+  const [, numberText, percentSign] =
     convertDevanagariDigits(getCellExcerpt(cell)).match(PERCENTAGE) ?? [];
-  const number = Number(figures);
+  const number = Number(numberText);
   // A workbook stores 100% as the number 1, which remains when the cell loses its format.
   const canBeFraction = typeof cell === 'number' || inferredScale === 'fraction';
   if (!percentSign && scale === 'percent' && canBeFraction && number > 0 && number <= 1) {

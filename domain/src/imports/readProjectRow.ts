@@ -1,3 +1,4 @@
+import type { CalendarDate } from '../dates/calendar';
 import type { OptionalCoordinates } from '../geography/coordinates';
 import type { Amount } from '../money/amount';
 import { sumAmounts } from '../money/arithmetic';
@@ -38,12 +39,14 @@ export type ImportedValues = SampleRow & OpeningFigures;
 export type RegisterRow =
   OmittedRow | { outcome: 'imported'; values: ImportedValues; defaultedFields: ImportField[] };
 
-/** The settings, and what only the sheet as a whole reveals. */
+/** The settings, with the parsers and checks that depend on the other rows of the sheet. */
 export interface SheetContext extends ImportSettings {
   codeAllocator: CodeAllocator;
   parseScheme: CellParser<string>;
   parseContractor: CellParser<string>;
+  /** The first row with a date such as `6/25/2022`. */
   monthFirstRowNumber: number | undefined;
+  /** The row of the text that `findUnconvertedDate` returns. */
   unconvertedDateRowNumber: number | undefined;
   inferredScale: PercentageScale;
   findMisalignment: AlignmentCheck;
@@ -71,20 +74,23 @@ function readDescription(
   return name && workType && scheme ? { name, workType, scheme, contractor } : null;
 }
 
+function createDateParser({
+  monthFirstRowNumber,
+  unconvertedDateRowNumber,
+}: SheetContext): CellParser<CalendarDate> {
+  return cell =>
+    unconvertedDateRowNumber && canSwapDayAndMonth(cell)
+      ? { cause: 'date_swapped', relatedRowNumber: unconvertedDateRowNumber }
+      : parseDateCell(cell, monthFirstRowNumber);
+}
+
 function readSchedule(
   reader: RowReader,
-  { defaults, monthFirstRowNumber, unconvertedDateRowNumber }: SheetContext,
+  context: SheetContext,
 ): Pick<SampleRow, 'startDate' | 'targetDate'> | null {
-  const [startDate, targetDate] = (['startDate', 'targetDate'] as const).map(field =>
-    reader.readRequiredField(
-      field,
-      cell =>
-        unconvertedDateRowNumber && canSwapDayAndMonth(cell)
-          ? { cause: 'date_swapped', relatedRowNumber: unconvertedDateRowNumber }
-          : parseDateCell(cell, monthFirstRowNumber),
-      defaults[field],
-    ),
-  );
+  const parseDate = createDateParser(context);
+  const startDate = reader.readRequiredField('startDate', parseDate, context.defaults.startDate);
+  const targetDate = reader.readRequiredField('targetDate', parseDate, context.defaults.targetDate);
   if (!startDate || !targetDate) {
     return null;
   }

@@ -38,7 +38,7 @@ export type SheetOutline = z.infer<typeof sheetOutlineSchema>;
 export const fileOutlineSchema = z.object({ sheets: z.array(sheetOutlineSchema) });
 export type FileOutline = z.infer<typeof fileOutlineSchema>;
 
-// Zero-width joiners stay, because they affect the shaping of Devanagari.
+// Zero-width joiners stay, because they affect the shaping of Indic scripts.
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060]/g;
 
 /** Line breaks and non-breaking spaces become single spaces. */
@@ -85,12 +85,6 @@ export function getSourceRowNumber(
 
 export function isInheritedCell(row: SheetRow, columnIndex: number | undefined): boolean {
   return getSourceRowNumber(row, columnIndex) !== row.rowNumber;
-}
-
-/** 0 gives `A`, and 26 gives `AA`. */
-export function formatColumnLetters(columnIndex: number): string {
-  const prefix = columnIndex < 26 ? '' : formatColumnLetters(Math.floor(columnIndex / 26) - 1);
-  return prefix + String.fromCharCode(65 + (columnIndex % 26));
 }
 
 export function outlineSheet({ name, rows }: Sheet): SheetOutline {

@@ -9,20 +9,25 @@ interface TitleRule {
 
 const EXPENDITURE = /\b(exp|expdr|expenditure|spent)\b|खर्च|व्यय/;
 
-function matchExpenditure(period: RegExp): RegExp {
+/** Matches a title that names both expenditure and `period`, in either order. */
+function createExpenditurePattern(period: RegExp): RegExp {
   return new RegExp(`^(?=.*(${EXPENDITURE.source})).*(${period.source})`);
 }
 
-/** An earlier rule claims its column first. */
+/** In order of precedence: a column that matches several rules maps to the first. */
 const TITLE_RULES: TitleRule[] = [
   {
     field: 'spentUpToLastMarch',
-    patterns: [matchExpenditure(/\bmar(ch)?\b|\b0?3 (20)?\d\d\b|(last|previous) year|मार्च/)],
+    patterns: [
+      createExpenditurePattern(/\bmar(ch)?\b|\b0?3 (20)?\d\d\b|(last|previous) year|मार्च/),
+    ],
     exclusion: /\b(during|this|current)\b/,
   },
   {
     field: 'spentThisYear',
-    patterns: [matchExpenditure(/(this|current|during|during the) (financial year|year|fy)|चालू/)],
+    patterns: [
+      createExpenditurePattern(/(this|current|during|during the) (financial year|year|fy)|चालू/),
+    ],
   },
   {
     field: 'physicalPct',
@@ -85,17 +90,17 @@ export function normalizeTitle(title: string): string {
 
 /** Among equal titles, the leftmost is suggested. No column is suggested for two fields. */
 export function suggestColumns(titles: string[]): ColumnMapping {
-  const unclaimedTitles = titles.map(normalizeTitle);
+  const unmappedTitles = titles.map(normalizeTitle);
   const columns: ColumnMapping = {};
   for (const { field, patterns, exclusion } of TITLE_RULES) {
     const columnIndex = patterns
       .map(pattern =>
-        unclaimedTitles.findIndex(title => pattern.test(title) && !exclusion?.test(title)),
+        unmappedTitles.findIndex(title => pattern.test(title) && !exclusion?.test(title)),
       )
       .find(index => index >= 0);
     if (columnIndex !== undefined) {
       columns[field] = columnIndex;
-      unclaimedTitles[columnIndex] = '';
+      unmappedTitles[columnIndex] = '';
     }
   }
   return columns;

@@ -8,6 +8,7 @@ const LAKH_PATTERN = /\b(lakhs?|lacs?)\b|लाख|लक्ष/;
 const CRORE_PATTERN = /\b(crores?|crs?)\b|कोटी|करोड/;
 const RUPEES_PATTERN = /\b(rs|inr|rupees)\b|₹|रुपये/;
 const UNSUPPORTED_UNIT_PATTERN = /\b(thousands?|millions?|000s?)\b|हजार/;
+const UNIT_PATTERNS = [LAKH_PATTERN, CRORE_PATTERN, RUPEES_PATTERN, UNSUPPORTED_UNIT_PATTERN];
 
 /** Returns null unless `text` names exactly one unit. `Rs. in lakh` names lakh. */
 function findUnit(text: string): AmountUnit | null {
@@ -34,11 +35,7 @@ export function suggestUnit(
   const sheetTitle = titleRows.flatMap(listFilledTexts).join(' ');
   const textWithUnit = [titles[columnIndex] ?? '', sheetTitle]
     .map(normalizeTitle)
-    .find(text =>
-      [LAKH_PATTERN, CRORE_PATTERN, RUPEES_PATTERN, UNSUPPORTED_UNIT_PATTERN].some(pattern =>
-        pattern.test(text),
-      ),
-    );
+    .find(text => UNIT_PATTERNS.some(pattern => pattern.test(text)));
   return findUnit(textWithUnit ?? '');
 }
 

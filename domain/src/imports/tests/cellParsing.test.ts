@@ -3,7 +3,9 @@ import { parseDateCell } from '../dateCells';
 import { parsePercentageCell } from '../percentageCells';
 import { parseCodeCell, parseLocationCells, parseTextCell, parseWorkTypeCell } from '../textCells';
 
-const getOutcome = result => result.cause ?? result.value;
+function getCauseOrValue(result) {
+  return result.cause ?? result.value;
+}
 
 describe('parseAmountCell', () => {
   test.each([
@@ -27,7 +29,7 @@ describe('parseAmountCell', () => {
     ['Rs. 50,000/-', 'lakh', 'amount_in_rupees'],
     ['3 million', 'rupees', 'amount_format'],
   ])('%p in %s gives %s', (cell, unit, expected) => {
-    expect(getOutcome(parseAmountCell(cell, unit))).toBe(expected);
+    expect(getCauseOrValue(parseAmountCell(cell, unit))).toBe(expected);
   });
 });
 
@@ -35,14 +37,14 @@ test.each([
   ['0', 'amount_not_positive'],
   ['55526000', 'amount_too_large'],
 ])('parseCostCell of %s crore gives %s', (cell, expected) => {
-  expect(getOutcome(parseCostCell(cell, 'crore'))).toBe(expected);
+  expect(getCauseOrValue(parseCostCell(cell, 'crore'))).toBe(expected);
 });
 
 test.each([
   ['0', '0.00'],
   ['-5', 'amount_not_positive'],
 ])('parseExpenditureCell of %s gives %s', (cell, expected) => {
-  expect(getOutcome(parseExpenditureCell(cell, 'lakh'))).toBe(expected);
+  expect(getCauseOrValue(parseExpenditureCell(cell, 'lakh'))).toBe(expected);
 });
 
 describe('parseDateCell', () => {
@@ -63,7 +65,7 @@ describe('parseDateCell', () => {
     ['Jun-22', 'date_format'],
     [44719, 'date_serial'],
   ])('%p gives %s', (cell, expected) => {
-    expect(getOutcome(parseDateCell(cell))).toBe(expected);
+    expect(getCauseOrValue(parseDateCell(cell))).toBe(expected);
   });
 
   test.each([
@@ -71,7 +73,7 @@ describe('parseDateCell', () => {
     ['6/6/2022', '2022-06-06'],
     ['7 Jun 2022', '2022-06-07'],
   ])('%s in a sheet with a month-first date gives %s', (cell, expected) => {
-    expect(getOutcome(parseDateCell(cell, 9))).toBe(expected);
+    expect(getCauseOrValue(parseDateCell(cell, 9))).toBe(expected);
   });
 });
 
@@ -88,7 +90,7 @@ describe('parsePercentageCell', () => {
     ['99.6', 'percent', 'percentage_format'],
     ['Completed', 'percent', 'percentage_format'],
   ])('%p on the %s scale gives %s', (cell, scale, expected) => {
-    expect(getOutcome(parsePercentageCell(cell, scale, scale))).toBe(expected);
+    expect(getCauseOrValue(parsePercentageCell(cell, scale, scale))).toBe(expected);
   });
 
   test('the text 1 on the percent scale is ambiguous in a column of fractions', () => {
@@ -109,7 +111,7 @@ test.each([
   [new Date('2022-03-01'), 'code_converted'],
   ['c'.repeat(65), 'text_too_long'],
 ])('parseCodeCell of %p gives %s', (cell, expected) => {
-  expect(getOutcome(parseCodeCell(cell))).toBe(expected);
+  expect(getCauseOrValue(parseCodeCell(cell))).toBe(expected);
 });
 
 test('parseTextCell of letters replaced by question marks gives text_corrupted', () => {
@@ -122,7 +124,7 @@ test.each([
   ['Roads and Bridges', 'work_type_unknown'],
   ['Broadband', 'work_type_unknown'],
 ])('parseWorkTypeCell of %s gives %s', (cell, expected) => {
-  expect(getOutcome(parseWorkTypeCell(cell))).toBe(expected);
+  expect(getCauseOrValue(parseWorkTypeCell(cell))).toBe(expected);
 });
 
 test.each([
@@ -131,5 +133,5 @@ test.each([
   ['17.9012', '', 'location_invalid'],
   ['73.9481', '17.9012', 'location_invalid'],
 ])('parseLocationCells of %p and %p gives %p', (latCell, lngCell, expected) => {
-  expect(getOutcome(parseLocationCells(latCell, lngCell))).toEqual(expected);
+  expect(getCauseOrValue(parseLocationCells(latCell, lngCell))).toEqual(expected);
 });

@@ -56,10 +56,13 @@ describe('readRegister', () => {
     expect(summarizeLines(['A|Total station survey|500']).omittedRows).toEqual([]);
   });
 
-  test('reports the row number and every issue of a rejected row', () => {
-    expect(summarizeLines(['', '|Road|five|31/02/2022']).omittedRows).toMatchObject([
+  test('counts blank rows in the number of a rejected row', () => {
+    expect(summarizeLines(['', 'A|Road|five']).omittedRows).toMatchObject([{ rowNumber: 3 }]);
+  });
+
+  test('reports every issue of a rejected row', () => {
+    expect(summarizeLines(['|Road|five|31/02/2022']).omittedRows).toMatchObject([
       {
-        rowNumber: 3,
         issues: [
           { cause: 'value_missing', field: 'code' },
           { cause: 'amount_format', field: 'sanctionedCost', text: 'five' },

@@ -3,7 +3,8 @@ import type { FastifyRequest } from 'fastify';
 import { assertPermitted } from '../../shared/errors/assertions';
 import { discardUnreadBody } from '../../shared/http/multipart';
 import type { Router } from '../../shared/http/routing';
-import { importProjects, previewImport } from './application/importProjects';
+import { importProjects } from './application/importProjects';
+import { previewImport } from './application/previewImport';
 import { readFileUpload, readRegisterUpload } from './readImportUpload';
 import { startFileParser } from './startFileParser';
 

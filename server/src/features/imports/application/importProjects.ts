@@ -40,16 +40,6 @@ async function saveBatch(
   return insertedProjects;
 }
 
-export async function previewImport(
-  { stores }: RequestContext,
-  parseFile: FileParser,
-  upload: RegisterUpload,
-): Promise<ImportSummary> {
-  const { rows } = await parseFile(upload);
-  const existingCodes = new Set(await stores.imports.listNormalizedCodes());
-  return summarizeImport(rows, code => existingCodes.has(normalizeProjectCode(code)));
-}
-
 export async function importProjects(
   { runInTransaction, actor, device, now }: RequestContext,
   parseFile: FileParser,

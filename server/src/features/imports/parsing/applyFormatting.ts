@@ -2,10 +2,10 @@ import {
   formatColumnLetters,
   getCellText,
   normalizeCellText,
+  parseColumnLetters,
   type SheetRow,
 } from '@kosmark/domain';
 import { format, getFormatDateInfo, isPercentFormat } from 'numfmt';
-import { parseColumnLetters } from './prepareWorkbook';
 import type { SheetFormatting } from './readSheetFormatting';
 
 const CELL_RANGE = /^([A-Z]+)(\d+):[A-Z]+(\d+)$/;
@@ -35,7 +35,7 @@ function applyNumberFormat(row: SheetRow, columnIndex: number, numberFormat: str
 
 function applyMergedRange(rowsByNumber: SheetRow[], range: string): void {
   const [, letters = '', firstRow, lastRow] = range.match(CELL_RANGE) ?? [];
-  const columnIndex = parseColumnLetters(letters) - 1;
+  const columnIndex = parseColumnLetters(letters);
   const rowNumber = Number(firstRow);
   const value = rowsByNumber[rowNumber]?.cells[columnIndex] ?? '';
   const formattedText = rowsByNumber[rowNumber]?.formattedTexts?.[columnIndex];

@@ -9,9 +9,10 @@ import { invariant } from 'es-toolkit';
 import readWorkbook from 'read-excel-file/universal';
 import { applyFormatting } from './applyFormatting';
 import { parseCsv } from './parseCsv';
-import { prepareWorkbook, unzipXmlParts } from './prepareWorkbook';
+import { prepareWorkbook } from './prepareWorkbook';
 import { readSheetFormatting } from './readSheetFormatting';
 import { appendRow } from './sheetRows';
+import { unzipXmlParts } from './unzipXmlParts';
 
 const ZIP_SIGNATURE = '504b0304';
 /** An OLE container (XLS, or an encrypted XLSX), or the `<` of HTML that a portal exports as XLS. */

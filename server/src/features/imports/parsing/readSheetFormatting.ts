@@ -8,7 +8,7 @@ const BUILT_IN_FORMATS = { 9: '0%', 10: '0.00%', 17: 'mmm-yy' };
 type Attributes = Record<string, string | undefined>;
 type ElementHandlers = Record<string, (attributes: Attributes) => void>;
 
-/** What read-excel-file omits. */
+/** The properties of a sheet that read-excel-file does not return. */
 export interface SheetFormatting {
   /** By cell address, such as `B7`. */
   numberFormats: Map<string, string>;

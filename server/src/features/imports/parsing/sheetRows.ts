@@ -8,7 +8,7 @@ import {
   type SheetRow,
 } from '@kosmark/domain';
 
-/** Blank rows cost time and memory too. This admits a sheet that is formatted down to row 65,536. */
+/** Limits the time and memory spent on blank rows, and allows formatting down to row 65,536. */
 const MAX_ROW_NUMBER = 70_000;
 
 type ParsedCell = Cell | boolean | null;

@@ -22,14 +22,14 @@ describe.each(PERSISTENCE_KINDS)('the import routes on %s', kind => {
     codePrefix = randomUUID();
   });
 
-  async function listOwnProjects() {
+  async function listTestProjects() {
     const projects = await listItems(admin, '/projects?limit=500');
     return projects.filter(project => project.code.toLowerCase().startsWith(codePrefix));
   }
 
   async function importProject(csv = buildRegisterCsv(1, codePrefix)) {
     await requireSuccess(sendImport(admin, csv));
-    return (await listOwnProjects())[0];
+    return (await listTestProjects())[0];
   }
 
   function importOpeningFigures(figures) {
@@ -61,7 +61,7 @@ describe.each(PERSISTENCE_KINDS)('the import routes on %s', kind => {
       admin.api.post('/imports/preview', buildImportForm(buildRegisterCsv(1, codePrefix))),
     );
 
-    expect(await listOwnProjects()).toEqual([]);
+    expect(await listTestProjects()).toEqual([]);
   });
 
   test('a preview equals the summary of the import', async () => {

@@ -1,7 +1,7 @@
 import { importSettingsSchema } from '@kosmark/domain';
 import {
-  buildImportForm,
   buildRegisterCsv,
+  REGISTER_SETTINGS,
 } from '../../../../../dev/testing/server/importBuilders';
 import { listItems } from '../../../../../dev/testing/server/recordReaders';
 import { setUpTestServer } from '../../../../../dev/testing/server/setUpTestServer';
@@ -31,7 +31,7 @@ test('importProjects stores no project when its second batch fails', async () =>
   const upload = {
     fileName: 'register.csv',
     content: Buffer.from(buildRegisterCsv(300)),
-    settings: importSettingsSchema.parse(JSON.parse(buildImportForm().get('settings'))),
+    settings: importSettingsSchema.parse(REGISTER_SETTINGS),
   };
 
   await expect(importProjects(context, parseImportFile, upload)).rejects.toThrow(
