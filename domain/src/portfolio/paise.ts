@@ -3,6 +3,7 @@ import type { Amount } from '../money/amount';
 
 // Integer paise are as exact as decimal.js, and fast enough for thousands of projects on a phone.
 
+/** `amount` must have exactly two decimals, as every stored amount has. */
 export function convertToPaise(amount: Amount): bigint {
   return BigInt(amount.replace('.', ''));
 }

@@ -35,9 +35,10 @@ export function calculateChartLayout(
   endDate: CalendarDate,
   plot: PlotArea,
 ): ChartLayout {
-  const dates = [...planned, ...physical, ...financial].map(point => point.date);
-  const [firstDate = endDate, ...laterDates] = [...dates, endDate].sort();
-  const lastDate = laterDates.pop() ?? endDate;
+  const pointDates = [...planned, ...physical, ...financial].map(point => point.date);
+  const sortedDates = [...pointDates, endDate].sort();
+  const firstDate = sortedDates[0] ?? endDate;
+  const lastDate = sortedDates[sortedDates.length - 1] ?? endDate;
   const dayCount = Math.max(countDaysBetween(firstDate, lastDate), 1);
 
   const scalePoint = ({ date, pct }: ProgressPoint): PlotPoint => [

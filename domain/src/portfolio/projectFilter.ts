@@ -5,7 +5,7 @@ import type { ProjectStatus, WorkType } from '../projects/project';
 import { isProjectFinished } from '../projects/status';
 import { searchProjects } from './projectSearch';
 
-/** The properties by which projects are filtered and grouped. Null stands for "none". */
+/** The properties by which projects are filtered and grouped. Null means no officer or contractor. */
 export interface FacetValues {
   statuses: ProjectStatus;
   workTypes: WorkType;

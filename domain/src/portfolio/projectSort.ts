@@ -8,7 +8,7 @@ import { sortByKey } from './sortByKey';
 
 export type ProjectSortOrder = 'last_update' | 'target_date' | 'cost' | 'distance';
 
-/** Finished works come last, because their target dates no longer call for action. */
+/** Finished works come last, because their target dates need no action. */
 function sortByTargetDate<Item extends Project>(projects: Item[]): Item[] {
   const earliestFirst = sortByKey(projects, 'ascending', project => project.targetDate);
   const [finishedProjects, unfinishedProjects] = partition(earliestFirst, isProjectFinished);

@@ -71,8 +71,9 @@ export function getStatusOnDate(
     const nextChange = changes[index + 1];
     return isEffectiveBy(change, date) && !(nextChange && isEffectiveBy(nextChange, date));
   });
-  const recordedStatus = physicalPct === 100 ? 'closed' : 'stalled';
-  const stallOrClosure = changesInForce.find(change => change.status === recordedStatus);
+  // Only a complete project can be closed, and only an incomplete one can be stalled.
+  const manualStatus = physicalPct === 100 ? 'closed' : 'stalled';
+  const stallOrClosure = changesInForce.find(change => change.status === manualStatus);
   if (stallOrClosure) {
     return { status: stallOrClosure.status, remarks: stallOrClosure.remarks };
   }

@@ -147,6 +147,7 @@ function sumFigures(rows: ReportRow[]): ReportFigures {
   };
 }
 
+/** `groupBy` would move a numeric scheme such as `5054` out of the order of `rows`. */
 function groupRowsByScheme(rows: ReportRow[]): SchemeGroup[] {
   return [...new Set(rows.map(row => row.scheme))].map(scheme => {
     const schemeRows = rows.filter(row => row.scheme === scheme);
@@ -159,7 +160,10 @@ export function buildMonthlyReport(records: MonthlyRecords, period: ReportPeriod
   const collator = new Intl.Collator('en', { numeric: true });
   const rows = joinRecords(records)
     .filter(project => hasExistedBy(project, period.endDate))
-    .sort((a, b) => collator.compare(a.scheme, b.scheme) || collator.compare(a.code, b.code))
+    .sort(
+      (left, right) =>
+        collator.compare(left.scheme, right.scheme) || collator.compare(left.code, right.code),
+    )
     .map((project, index) => buildRow(project, index + 1, period));
   return {
     period,

@@ -10,10 +10,20 @@ import { createRuleOptions } from '../validation/rules';
 /** `YYYY-MM`, so that strings sort by month. */
 export type CalendarMonth = string;
 
-const MONTH_NAMES =
-  'January February March April May June July August September October November December'.split(
-    ' ',
-  );
+const MONTH_NAMES = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
 
 export const calendarMonthSchema = z
   .string()

@@ -30,18 +30,22 @@ test('sortProjects by target_date puts a finished project last', () => {
   expect(listIds(sortProjects(projects, 'target_date'))).toEqual(['unfinished', 'finished']);
 });
 
-test('sortProjects by distance puts the nearest first and an unlocated project last', () => {
+test('sortProjects by distance puts the nearest first', () => {
   const projects = [
-    buildProject({ id: 'unlocated', lat: null, lng: null }),
     buildProject({ id: 'far', lat: 17.5, lng: 74 }),
     buildProject({ id: 'near', lat: 17.1, lng: 74 }),
   ];
 
-  expect(listIds(sortProjects(projects, 'distance', POSITION))).toEqual([
-    'near',
-    'far',
-    'unlocated',
-  ]);
+  expect(listIds(sortProjects(projects, 'distance', POSITION))).toEqual(['near', 'far']);
+});
+
+test('sortProjects by distance puts a project without a location last', () => {
+  const projects = [
+    buildProject({ id: 'unlocated', lat: null, lng: null }),
+    buildProject({ id: 'located' }),
+  ];
+
+  expect(listIds(sortProjects(projects, 'distance', POSITION))).toEqual(['located', 'unlocated']);
 });
 
 test('sortProjects by distance measures to the alignment', () => {
