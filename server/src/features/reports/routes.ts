@@ -1,11 +1,10 @@
 import { idParamsSchema, MIME_BY_REPORT_FORMAT, monthlyReportQuerySchema } from '@kosmark/domain';
-import type { FastifyReply, FastifyRequest } from 'fastify';
-import path from 'node:path';
+import type { FastifyReply } from 'fastify';
 import type { Router } from '../../shared/http/routing';
-import { WorkerPool } from '../../shared/workers/WorkerPool';
 import { createMonthlyReport } from './application/createMonthlyReport';
 import { createProjectReport } from './application/createProjectReport';
-import type { ReportFile, ReportRenderer, ReportTask } from './application/ReportTask';
+import type { ReportFile } from './application/ReportTask';
+import { startReportPool } from './startReportPool';
 
 function sendReport(reply: FastifyReply, { fileName, format, content }: ReportFile): FastifyReply {
   return reply
@@ -14,26 +13,12 @@ function sendReport(reply: FastifyReply, { fileName, format, content }: ReportFi
     .send(content);
 }
 
-/** Rendering stops when the client of the request disconnects. */
-function createRendererFactory(
-  router: Router,
-  workerName: string,
-): (request: FastifyRequest) => ReportRenderer {
-  const workerPool = new WorkerPool<ReportTask, Uint8Array>({
-    modulePath: path.join(__dirname, workerName),
-    threadCount: 2,
-    maxTaskCount: 200,
-    maxHeapMb: 512,
-  });
-  router.addHook('onClose', () => workerPool.stopThreads());
-  return request => loadTask => workerPool.runTask(loadTask, request.signal);
-}
-
+/** A request's `signal` stops its rendering when the client disconnects. */
 export function registerReportRoutes(router: Router): void {
   // With a pool of its own, a workbook neither waits for PDFs nor loads their libraries.
-  const rendererFactories = {
-    pdf: createRendererFactory(router, 'renderPdfReport.worker'),
-    xlsx: createRendererFactory(router, 'renderWorkbook.worker'),
+  const poolsByFormat = {
+    pdf: startReportPool(router, 'renderPdfReport.worker'),
+    xlsx: startReportPool(router, 'renderWorkbook.worker'),
   };
 
   router.get(
@@ -44,28 +29,26 @@ export function registerReportRoutes(router: Router): void {
         querystring: monthlyReportQuerySchema,
       },
     },
-    async (request, reply) =>
-      sendReport(
-        reply,
-        await createMonthlyReport(
-          request.callerContext,
-          rendererFactories[request.query.format](request),
-          request.query,
-        ),
-      ),
+    async ({ callerContext, query, signal }, reply) => {
+      const report = await createMonthlyReport(
+        callerContext,
+        loadTask => poolsByFormat[query.format].runTask(loadTask, signal),
+        query,
+      );
+      return sendReport(reply, report);
+    },
   );
 
   router.get(
     '/projects/:id/report',
     { schema: { summary: 'Download the report of a project, as PDF', params: idParamsSchema } },
-    async (request, reply) =>
-      sendReport(
-        reply,
-        await createProjectReport(
-          request.callerContext,
-          rendererFactories.pdf(request),
-          request.params.id,
-        ),
-      ),
+    async ({ callerContext, params, signal }, reply) => {
+      const report = await createProjectReport(
+        callerContext,
+        loadTask => poolsByFormat.pdf.runTask(loadTask, signal),
+        params.id,
+      );
+      return sendReport(reply, report);
+    },
   );
 }

@@ -16,7 +16,7 @@ function readPrintImage(filePath: string): Promise<Buffer> {
     .toBuffer();
 }
 
-/** Takes as many photos as one update can hold from the approved updates, newest capture first. */
+/** Loads up to `MAX_PHOTO_COUNT` photos of approved updates, newest capture first. */
 export async function loadLatestPhotos(
   { stores, mediaStorage }: ServerContext,
   projectId: string,
@@ -41,6 +41,6 @@ export async function loadLatestPhotos(
       jpeg: await readPrintImage(mediaStorage.getFilePath(photo.attachment.remoteKey)),
     })),
   );
-  // A missing or damaged file costs the report only that photo.
+  // A photo whose file is missing or corrupt is omitted instead of failing the report.
   return loadedPhotos.flatMap(result => (result.status === 'fulfilled' ? [result.value] : []));
 }

@@ -93,7 +93,7 @@ describe.each(PERSISTENCE_KINDS)('the figures of GET /reports/monthly on %s', ki
     });
   });
 
-  test('April opens a financial year under the revised sanction', async () => {
+  test('April starts a financial year under the revised sanction', async () => {
     await recordMarchAndApril();
 
     expect(await downloadProjectRow(officer, '2026-04', project)).toMatchObject({

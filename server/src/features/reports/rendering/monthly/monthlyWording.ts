@@ -17,8 +17,16 @@ export function formatTitle({ month }: ReportPeriod): string {
   return `Monthly progress report, ${formatMonth(month)}`;
 }
 
-export function formatWorkCount(workCount: number): string {
+function formatWorkCount(workCount: number): string {
   return workCount === 1 ? '1 work' : `${workCount} works`;
+}
+
+export function formatSubtotalLabel(workCount: number): string {
+  return `Subtotal, ${formatWorkCount(workCount)}`;
+}
+
+export function formatGrandTotalLabel(workCount: number): string {
+  return `Grand total, ${formatWorkCount(workCount)}`;
 }
 
 export function listSubtitles(period: ReportPeriod, origin: ReportOrigin): string[] {

@@ -16,8 +16,9 @@ import type { PdfElement, Section } from '../pdf/elements';
 import { PAGE_FORMATS, renderPdf } from '../pdf/renderPdf';
 import { COLORS } from '../reportStyle';
 import {
+  formatGrandTotalLabel,
+  formatSubtotalLabel,
   formatTitle,
-  formatWorkCount,
   listNotes,
   listSubtitles,
   NO_WORKS_MESSAGE,
@@ -47,7 +48,7 @@ function buildClosing({ period, projectCount, total }: MonthlyReport): PdfElemen
     color: COLORS.secondaryText,
   }));
   return [
-    buildTotalRow(`Grand total, ${formatWorkCount(projectCount)}`, total, COLORS.accentFill),
+    buildTotalRow(formatGrandTotalLabel(projectCount), total, COLORS.accentFill),
     buildSpacer(8),
     buildTextBlock(WIDTH, 6.5, notes),
     buildSignatureLines(WIDTH),
@@ -60,11 +61,7 @@ function buildSchemeSection(
   closing: PdfElement[],
 ): Section {
   const projectRows = rows.map(buildProjectRow);
-  const subtotalRow = buildTotalRow(
-    `Subtotal, ${formatWorkCount(rows.length)}`,
-    subtotal,
-    COLORS.subtleFill,
-  );
+  const subtotalRow = buildTotalRow(formatSubtotalLabel(rows.length), subtotal, COLORS.subtleFill);
   return {
     header: [
       buildSpacer(9),

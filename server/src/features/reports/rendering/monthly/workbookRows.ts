@@ -4,8 +4,9 @@ import type { Format } from 'wasm-xlsxwriter';
 import type { ReportOrigin } from '../../application/ReportTask';
 import { DEPARTMENT_NAME, formatOrigin, SIGNATURE_LABELS } from '../reportStyle';
 import {
+  formatGrandTotalLabel,
+  formatSubtotalLabel,
   formatTitle,
-  formatWorkCount,
   listNotes,
   listSubtitles,
   NO_WORKS_MESSAGE,
@@ -13,7 +14,7 @@ import {
 import { WORKBOOK_COLUMNS, type TableCell } from './workbookColumns';
 import { FORMATS, type TableFormats } from './workbookFormats';
 
-const COLUMNS_PER_SIGNATURE = 7;
+const SIGNATURE_COLUMN_INDEXES = [2, 10, 18];
 
 // In points. The maximum is Excel's.
 const LINE_HEIGHT = 13;
@@ -71,14 +72,15 @@ function buildGroupRows({ scheme, rows, subtotal }: SchemeGroup): WorkbookRow[] 
   return [
     buildUniformRow(schemeValues, FORMATS.scheme, 20),
     ...rows.map(buildProjectRow),
-    buildTotalRow(`Subtotal, ${formatWorkCount(rows.length)}`, subtotal, FORMATS.subtotal),
+    buildTotalRow(formatSubtotalLabel(rows.length), subtotal, FORMATS.subtotal),
   ];
 }
 
 function buildSignatureRow(): WorkbookRow {
-  const gap = Array<undefined>(COLUMNS_PER_SIGNATURE).fill(undefined);
-  const values = [undefined, undefined, ...SIGNATURE_LABELS.flatMap(label => [label, ...gap])];
-  return buildUniformRow(values.slice(0, WORKBOOK_COLUMNS.length), FORMATS.signature, 70);
+  const values = WORKBOOK_COLUMNS.map(
+    (_column, columnIndex) => SIGNATURE_LABELS[SIGNATURE_COLUMN_INDEXES.indexOf(columnIndex)],
+  );
+  return buildUniformRow(values, FORMATS.signature, 70);
 }
 
 /** The last row holds the column titles. */
@@ -103,7 +105,7 @@ export function buildBodyRows(
   }
   return [
     ...groups.flatMap(buildGroupRows),
-    buildTotalRow(`Grand total, ${formatWorkCount(projectCount)}`, total, FORMATS.total),
+    buildTotalRow(formatGrandTotalLabel(projectCount), total, FORMATS.total),
     buildNoteRow(),
     ...listNotes(period).map(buildNoteRow),
     buildSignatureRow(),

@@ -15,7 +15,8 @@ export function buildTextBlock(width: number, fontSize: number, paragraphs: Para
 }
 
 export function insertGaps(cells: Cell[], gapWidth: number): Cell[] {
-  return cells.flatMap(cell => [{ width: gapWidth, paragraphs: [] }, cell]).slice(1);
+  const gap: Cell = { width: gapWidth, paragraphs: [] };
+  return cells.flatMap((cell, index) => (index === 0 ? [cell] : [gap, cell]));
 }
 
 export function buildLetterhead(width: number, title: string, details: string[]): PdfElement[] {

@@ -19,6 +19,14 @@ import { TABLE_STYLE } from './sections';
 
 type Fact = [label: string, value: string];
 
+interface FactWidths {
+  label: number;
+  value: number;
+}
+
+const WORK_FACT_WIDTHS: FactWidths = { label: 66, value: 214 };
+const TERM_FACT_WIDTHS: FactWidths = { label: 85, value: 150 };
+
 function appendOriginal(currentValue: string, originalValue: string): string {
   return currentValue === originalValue
     ? currentValue
@@ -60,21 +68,24 @@ function listTermFacts(project: Project): Fact[] {
   ];
 }
 
-function buildFactCells([label, value]: Fact, labelWidth: number, valueWidth: number): Cell[] {
+function buildFactCells([label, value]: Fact, widths: FactWidths): Cell[] {
   return [
     {
-      width: labelWidth,
+      width: widths.label,
       paragraphs: [{ text: label, color: COLORS.secondaryText }],
       fillColor: COLORS.subtleFill,
     },
-    { width: valueWidth, paragraphs: [{ text: value }] },
+    { width: widths.value, paragraphs: [{ text: value }] },
   ];
 }
 
 export function buildFactSection(project: Project): Section {
   const rows = zipWith(listWorkFacts(project), listTermFacts(project), (workFact, termFact) => ({
     ...TABLE_STYLE,
-    cells: [...buildFactCells(workFact, 66, 214), ...buildFactCells(termFact, 85, 150)],
+    cells: [
+      ...buildFactCells(workFact, WORK_FACT_WIDTHS),
+      ...buildFactCells(termFact, TERM_FACT_WIDTHS),
+    ],
   }));
   return { groups: rows.map(row => [row]) };
 }
