@@ -30,3 +30,27 @@ test('a timeline of 100 updates mounts fewer than 20 rows', async ({ openPhone, 
 
   expect(await page.getByText(remarks).count()).toBeLessThan(20);
 });
+
+test('a timeline does not repeat the request for a page that failed', async ({
+  openPhone,
+  server,
+}) => {
+  const admin = await server.createUser('admin');
+  const officer = await server.createUser('field');
+  const project = await createTestProject(admin, { assignedOfficerIds: [officer.id] });
+  await forEachAsync(range(21), () => submitTestUpdate(officer, project));
+  const { page } = await openPhone({ user: admin });
+  let requestCount = 0;
+  await page.route('**/updates?*cursor=*', route => {
+    requestCount += 1;
+    return route.fulfill({ status: 503 });
+  });
+  await openProject(page, project.code, 'Progress');
+  await waitForText(page, 'Sub-base laid');
+
+  await page.mouse.wheel(0, 10_000);
+  // A request loop shows only as time passes.
+  await page.waitForTimeout(2_000);
+
+  expect(requestCount).toBe(1);
+});

@@ -4,6 +4,7 @@ export {
   useApiQuery,
   usePagedApiQuery,
   type ListState,
+  type NextPage,
   type QueryState,
 } from './useApiQuery';
 export { useAsyncAction, type ActionState, type AsyncAction } from './useAsyncAction';

@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { ApiClient, QueryStore, type ApiQuery, type PagedApiQuery } from '../infrastructure';
 import { useService } from './useService';
@@ -15,11 +15,15 @@ export interface QueryState<Data> extends LoadState {
   error: Error | null;
 }
 
+export interface NextPage {
+  status: 'idle' | 'loading' | 'error';
+  loadPage: () => void;
+}
+
 export interface ListState<Item> extends LoadState {
   items: Item[];
   /** Set while another page exists. */
-  loadNextPage?: () => void;
-  isLoadingNextPage?: boolean;
+  nextPage?: NextPage;
 }
 
 function getLoadStatus(result: { data: unknown; isError: boolean }): LoadState['status'] {
@@ -48,6 +52,13 @@ export function useApiList<Item>(query: ApiQuery<Item[]>): ListState<Item> {
   return { items, status, refetchData };
 }
 
+function getNextPageStatus(result: UseInfiniteQueryResult): NextPage['status'] {
+  if (result.isFetchingNextPage) {
+    return 'loading';
+  }
+  return result.isFetchNextPageError ? 'error' : 'idle';
+}
+
 export function usePagedApiQuery<Item>(query: PagedApiQuery<Item>): ListState<Item> {
   const result = useInfiniteQuery(useService(QueryStore).getPagedQueryOptions(query));
   const items = useMemo(() => result.data?.pages.flatMap(page => page.items) ?? [], [result.data]);
@@ -55,9 +66,11 @@ export function usePagedApiQuery<Item>(query: PagedApiQuery<Item>): ListState<It
     items,
     status: getLoadStatus(result),
     refetchData: () => result.refetch(),
-    loadNextPage: result.hasNextPage
-      ? () => void result.fetchNextPage({ cancelRefetch: false })
+    nextPage: result.hasNextPage
+      ? {
+          status: getNextPageStatus(result),
+          loadPage: () => void result.fetchNextPage({ cancelRefetch: false }),
+        }
       : undefined,
-    isLoadingNextPage: result.isFetchingNextPage,
   };
 }

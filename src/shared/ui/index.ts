@@ -34,6 +34,7 @@ export * from './layout/useIsKeyboardVisible';
 export * from './lists/DataList';
 export * from './lists/Filters';
 export * from './lists/GroupedRow';
+export * from './lists/NextPagePlaceholder';
 export * from './lists/SingleOptionFilter';
 export * from './lists/TabContent';
 export * from './lists/useRefreshControl';

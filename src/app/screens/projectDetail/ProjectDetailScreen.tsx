@@ -7,7 +7,12 @@ import { ProjectGuard } from '../../../features/projects';
 import { ShareProjectReportButton } from '../../../features/reports';
 import { useCurrentUser, useSync } from '../../../shared/hooks';
 import type { ProjectTab, ScreenProps } from '../../../shared/navigation';
-import { StackScreen, SyncBanner, useRefreshControl } from '../../../shared/ui';
+import {
+  getEndReachedHandler,
+  StackScreen,
+  SyncBanner,
+  useRefreshControl,
+} from '../../../shared/ui';
 import { ProjectHeading } from './ProjectHeading';
 import { ProjectTabBar } from './ProjectTabBar';
 import { useProjectTabs } from './useProjectTabs';
@@ -46,7 +51,7 @@ function ProjectDetail({ project, selectedTab, onSelectTab }: ProjectDetailProps
         }
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
-        onEndReached={content.loadNextPage}
+        onEndReached={getEndReachedHandler(content.nextPage)}
       />
     </StackScreen>
   );

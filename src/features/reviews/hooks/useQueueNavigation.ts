@@ -17,7 +17,7 @@ export function useQueueNavigation(
   queueFilter: QueueFilter,
 ): QueueNavigation {
   const navigation = useAppNavigation();
-  const { items, loadNextPage } = usePagedApiQuery(createQueueQuery(queueFilter));
+  const { items, nextPage } = usePagedApiQuery(createQueueQuery(queueFilter));
   const nextUpdate = findNextUpdate(items, update, useCurrentUser());
   const index = items.findIndex(({ id }) => id === update.id);
 
@@ -35,7 +35,7 @@ export function useQueueNavigation(
   }
 
   return {
-    positionText: index < 0 ? null : `${index + 1} of ${items.length}${loadNextPage ? '+' : ''}`,
+    positionText: index < 0 ? null : `${index + 1} of ${items.length}${nextPage ? '+' : ''}`,
     hasNextUpdate: nextUpdate !== undefined,
     openNextUpdate,
   };

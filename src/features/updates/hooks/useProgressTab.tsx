@@ -1,9 +1,15 @@
 import { canAddUpdate, canReviewUpdate, type ProgressUpdate, type Project } from '@kosmark/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useCurrentUser, usePagedApiQuery } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
-import { EmptyState, ListPlaceholder, SkeletonList, type TabContent } from '../../../shared/ui';
+import {
+  EmptyState,
+  ListPlaceholder,
+  NextPagePlaceholder,
+  type TabContent,
+} from '../../../shared/ui';
 import { useOutboxItems, type OutboxItem } from '../../outbox';
 import { buildTimeline } from '../application/buildTimeline';
 import { TimelineRow, TimelineRowSkeleton } from '../components/TimelineRow';
@@ -66,8 +72,16 @@ export function useProgressTab(project: Project): Omit<TabContent, 'footer'> {
       />,
     );
   }
-  if (timeline.isLoadingNextPage) {
-    rows.push(<SkeletonList key="timeline-next-page" item={<TimelineRowSkeleton />} count={1} />);
+  if (timeline.nextPage) {
+    rows.push(
+      <View key="timeline-next-page" className="pb-3">
+        <NextPagePlaceholder
+          nextPage={timeline.nextPage}
+          subject="the updates"
+          skeleton={<TimelineRowSkeleton />}
+        />
+      </View>,
+    );
   }
-  return { rows, loadNextPage: timeline.loadNextPage };
+  return { rows, nextPage: timeline.nextPage };
 }

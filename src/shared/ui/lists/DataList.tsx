@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ListState } from '../../hooks';
 import { ErrorState } from '../feedback/EmptyState';
 import { SkeletonList } from '../feedback/Skeleton';
+import { getEndReachedHandler, NextPagePlaceholder } from './NextPagePlaceholder';
 import { useRefreshControl } from './useRefreshControl';
 
 const styles = StyleSheet.create({ content: { paddingHorizontal: 16 } });
@@ -15,6 +16,7 @@ interface ListPlaceholderProps {
   emptyState: ReactElement;
   /** The placeholder of one item. */
   skeleton?: ReactElement;
+  skeletonCount?: number;
 }
 
 /** What a list without items shows: skeletons, the error state or `emptyState`. */
@@ -23,10 +25,11 @@ export function ListPlaceholder({
   subject,
   emptyState,
   skeleton,
+  skeletonCount,
 }: ListPlaceholderProps): ReactElement {
   switch (list.status) {
     case 'loading':
-      return <SkeletonList item={skeleton} />;
+      return <SkeletonList item={skeleton} count={skeletonCount} />;
     case 'error':
       return <ErrorState subject={subject} onRetry={list.refetchData} />;
     case 'ready':
@@ -52,7 +55,7 @@ export function DataList<Item extends { id: string }>({
   scrollResetKey,
   ...placeholderProps
 }: DataListProps<Item>): ReactElement {
-  const { list, skeleton } = placeholderProps;
+  const { list, subject, skeleton } = placeholderProps;
   const refreshControl = useRefreshControl(list.refetchData);
   const listRef = useRef<FlashListRef<Item>>(null);
 
@@ -72,12 +75,14 @@ export function DataList<Item extends { id: string }>({
       // By default, an item that arrives at the top would be inserted above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
-      onEndReached={list.loadNextPage}
+      onEndReached={getEndReachedHandler(list.nextPage)}
       ListHeaderComponent={header && <View className="pb-3">{header}</View>}
       ListEmptyComponent={<ListPlaceholder {...placeholderProps} />}
       ListFooterComponent={
         <View className={hasFloatingButton ? 'pb-20' : 'pb-2'}>
-          {list.isLoadingNextPage && <SkeletonList item={skeleton} count={1} />}
+          {list.nextPage && (
+            <NextPagePlaceholder nextPage={list.nextPage} subject={subject} skeleton={skeleton} />
+          )}
         </View>
       }
     />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { NextPage } from '../../hooks';
 
 /** What a feature contributes to the project detail, which shows its tabs in one virtualised list. */
 export interface TabContent {
@@ -6,5 +7,5 @@ export interface TabContent {
   rows: ReactElement[];
   /** The tab's primary action, pinned at the bottom. */
   footer: ReactElement | null;
-  loadNextPage?: () => void;
+  nextPage?: NextPage;
 }

@@ -1,0 +1,43 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { useIsOnline, type NextPage } from '../../hooks';
+import { Notice } from '../feedback/Notice';
+import { SkeletonList } from '../feedback/Skeleton';
+
+/** FlashList calls `onEndReached` again for each new `data`, which would repeat a failed request without end. */
+export function getEndReachedHandler(nextPage: NextPage | undefined): (() => void) | undefined {
+  return nextPage?.status === 'idle' ? nextPage.loadPage : undefined;
+}
+
+interface NextPagePlaceholderProps {
+  nextPage: NextPage;
+  /** Names the content, such as `the updates`. */
+  subject: string;
+  /** The placeholder of one item. */
+  skeleton?: ReactElement;
+}
+
+/** Ends a list that has another page, so that the list never looks complete when it is not. */
+export function NextPagePlaceholder({
+  nextPage,
+  subject,
+  skeleton,
+}: NextPagePlaceholderProps): ReactElement {
+  const isOnline = useIsOnline();
+  if (nextPage.status !== 'error') {
+    return <SkeletonList item={skeleton} count={1} />;
+  }
+  return (
+    <Notice
+      tone="warning"
+      icon={isOnline ? CloudAlert : CloudOff}
+      message={
+        isOnline
+          ? `Could not load the rest of ${subject}.`
+          : `Connect to the internet to load the rest of ${subject}.`
+      }
+      action={{ label: 'Retry', onPress: nextPage.loadPage }}
+    />
+  );
+}
