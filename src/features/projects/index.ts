@@ -11,5 +11,6 @@ export { WORK_TYPE_ICONS } from './components/workTypeIcons';
 export { useCanContribute } from './hooks/useCanContribute';
 export { useProject, useProjects } from './hooks/useProjects';
 export { useProjectsWhileFocused } from './hooks/useProjectsWhileFocused';
+export { useWriteRefusal } from './hooks/useWriteRefusal';
 export { FilteredProjectsScreen } from './screens/FilteredProjectsScreen';
 export { ProjectListScreen } from './screens/ProjectListScreen';

@@ -1,4 +1,9 @@
-import { ENTRY_TYPE_LABELS, type FinancialEntry, type Project } from '@kosmark/domain';
+import {
+  ENTRY_TYPE_LABELS,
+  isOfficeUser,
+  type FinancialEntry,
+  type Project,
+} from '@kosmark/domain';
 import type { ReactElement } from 'react';
 import { useApiList, useToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
@@ -16,7 +21,7 @@ import {
   SubmitFooter,
   TextField,
 } from '../../../shared/ui';
-import { ProjectGuard } from '../../projects';
+import { ProjectGuard, useWriteRefusal } from '../../projects';
 import { describeEntry } from '../application/entryEffects';
 import { DeleteEntryButton } from '../components/DeleteEntryButton';
 import { ENTRY_TYPE_STYLES } from '../components/EntryRow';
@@ -39,11 +44,20 @@ function EntryForm({ project, entries, editedEntry }: EntryFormProps): ReactElem
   const today = useToday();
   const { form, mutation, otherEntries, resultingSpentAmount, submitForm, closeForm } =
     useEntryForm(project.id, entries, editedEntry);
+  const refusalMessage = useWriteRefusal(project, isOfficeUser);
   return (
     <StackScreen
       isForm
       title={editedEntry ? 'Edit financial entry' : 'New financial entry'}
-      footer={<SubmitFooter label="Save entry" mutation={mutation} onPress={submitForm} />}
+      footer={
+        <SubmitFooter
+          label="Save entry"
+          mutation={mutation}
+          fieldErrors={form.formState.errors}
+          refusalMessage={refusalMessage}
+          onPress={submitForm}
+        />
+      }
     >
       <ScrollBody>
         <ProjectCaption project={project} />
@@ -74,7 +88,7 @@ function EntryForm({ project, entries, editedEntry }: EntryFormProps): ReactElem
             sanctionedCost={project.sanctionedCost}
           />
         )}
-        {editedEntry && (
+        {editedEntry && !refusalMessage && (
           <DeleteEntryButton
             entry={editedEntry}
             otherEntries={otherEntries}

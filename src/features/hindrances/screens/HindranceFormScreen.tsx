@@ -1,4 +1,5 @@
 import {
+  canContributeToProject,
   formatDate,
   HINDRANCE_CAUSE_LABELS,
   MAX_REMARKS_LENGTH,
@@ -22,7 +23,7 @@ import {
   SubmitFooter,
   TextField,
 } from '../../../shared/ui';
-import { ProjectGuard } from '../../projects';
+import { ProjectGuard, useWriteRefusal } from '../../projects';
 import { HINDRANCE_CAUSE_ICONS } from '../components/hindranceCauseIcons';
 import { useHindranceForm, type HindranceFormOptions } from '../hooks/useHindranceForm';
 import { createHindrancesQuery } from '../infrastructure/hindrancesApi';
@@ -39,12 +40,21 @@ function HindranceForm({
   const today = useToday();
   const { form, mutation, submitForm } = useHindranceForm(project.id, options);
   const clearedDate = useWatch({ control: form.control, name: 'clearedDate' });
+  const refusalMessage = useWriteRefusal(project, canContributeToProject);
   const conflict = mutation.conflictingRecord;
   return (
     <StackScreen
       isForm
       title={options.editedHindrance ? 'Edit hindrance' : 'New hindrance'}
-      footer={<SubmitFooter label="Save hindrance" mutation={mutation} onPress={submitForm} />}
+      footer={
+        <SubmitFooter
+          label="Save hindrance"
+          mutation={mutation}
+          fieldErrors={form.formState.errors}
+          refusalMessage={refusalMessage}
+          onPress={submitForm}
+        />
+      }
     >
       <ScrollBody>
         <ProjectCaption project={project} />

@@ -1,4 +1,4 @@
-import { hasErrorCode, type Project } from '@kosmark/domain';
+import { canAdminister, hasErrorCode, type Project } from '@kosmark/domain';
 import { useRecordMutation, useToday, type RecordMutation } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import {
@@ -7,6 +7,7 @@ import {
   useToast,
   useZodForm,
 } from '../../../shared/ui';
+import { useProject, useWriteRefusal } from '../../projects';
 import { createProjectFormSchema, type ProjectForm } from '../application/projectForm';
 import { createInitialValues, createProjectRequest } from '../application/projectFormValues';
 import { PROJECT_COLLECTION } from '../infrastructure/projectEditorApi';
@@ -14,6 +15,7 @@ import { PROJECT_COLLECTION } from '../infrastructure/projectEditorApi';
 interface ProjectEditorViewModel {
   form: ProjectForm;
   mutation: RecordMutation<Project>;
+  refusalMessage: string | null;
   submitForm: () => void;
 }
 
@@ -24,6 +26,7 @@ export function useProjectEditor(
   const navigation = useAppNavigation();
   const showToast = useToast();
   const today = useToday();
+  const refusalMessage = useWriteRefusal(useProject(editedProject?.id), canAdminister);
   const form = useZodForm(
     createProjectFormSchema(editedProject, today),
     createInitialValues(editedProject, today),
@@ -49,5 +52,5 @@ export function useProjectEditor(
   });
   const saveProject = form.handleSubmit(values => mutation.runAction(createProjectRequest(values)));
 
-  return { form, mutation, submitForm: () => void saveProject() };
+  return { form, mutation, refusalMessage, submitForm: () => void saveProject() };
 }

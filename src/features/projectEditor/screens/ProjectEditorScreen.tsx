@@ -35,7 +35,7 @@ function ProjectEditor({
   projects: Project[];
   editedProject: Project | undefined;
 }): ReactElement {
-  const { form, mutation, submitForm } = useProjectEditor(projects, editedProject);
+  const { form, mutation, refusalMessage, submitForm } = useProjectEditor(projects, editedProject);
   const conflict = mutation.conflictingRecord;
   return (
     <StackScreen
@@ -46,6 +46,7 @@ function ProjectEditor({
           label="Save project"
           mutation={mutation}
           fieldErrors={form.formState.errors}
+          refusalMessage={refusalMessage}
           onPress={submitForm}
         />
       }
@@ -60,11 +61,19 @@ function ProjectEditor({
           form={form}
           name="code"
           label="Code"
+          placeholder="Work or job number"
           autoCapitalize="characters"
           autoCorrect={false}
           nextField="name"
         />
-        <TextField form={form} name="name" label="Name of work" multiline nextField="scheme" />
+        <TextField
+          form={form}
+          name="name"
+          label="Name of work"
+          placeholder="As in the sanction order"
+          multiline
+          nextField="scheme"
+        />
         <SelectField form={form} name="workType" label="Work type" options={WORK_TYPE_OPTIONS} />
         <SuggestionField
           form={form}

@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit/function';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
 import {
   createContext,
   use,
@@ -21,6 +22,7 @@ import { useAnnouncement } from './useAnnouncement';
 
 const TOAST_KINDS = {
   success: { icon: CircleCheck, durationMs: 3_000 },
+  info: { icon: Info, durationMs: 6_000 },
   error: { icon: CircleAlert, durationMs: 6_000 },
 };
 

@@ -1,4 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useIsOnline, type ActionState } from '../../hooks';
 import { ErrorNotice } from '../feedback/ErrorNotice';
@@ -34,16 +35,27 @@ interface SubmitFooterProps extends Action {
   mutation: ActionState;
   /** The `formState.errors` of the form. */
   fieldErrors?: object;
+  /** Why the user may no longer make this write. It disables the button. */
+  refusalMessage?: string | null;
 }
 
 /** The footer of a form that writes to the server. */
 export function SubmitFooter({
   mutation,
   fieldErrors = {},
+  refusalMessage,
   ...action
 }: SubmitFooterProps): ReactElement {
   const isOnline = useIsOnline();
   const hasFieldErrors = Object.keys(fieldErrors).length > 0;
+  if (refusalMessage) {
+    return (
+      <>
+        <Notice tone="warning" icon={Lock} message={refusalMessage} />
+        <Button {...action} isDisabled />
+      </>
+    );
+  }
   return (
     <>
       {hasFieldErrors && isOnline ? <FieldErrorPrompt /> : <WriteNotice error={mutation.error} />}
