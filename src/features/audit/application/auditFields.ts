@@ -113,7 +113,7 @@ const AUDIT_FIELDS: Record<string, AuditField> = {
     () => 'Allowed by the reviewer',
   ),
   returnReason: defineField('Reason for returning', z.string()),
-  state: defineField('Update', z.string(), capitalize),
+  state: defineField('Update status', z.string(), capitalize),
   remarks: defineField('Remarks', z.string()),
   capturedAt: defineField('Captured', z.string(), formatDateTime),
   distanceM: defineField('Distance from site', z.number(), formatDistance),

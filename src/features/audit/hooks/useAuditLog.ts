@@ -9,7 +9,7 @@ interface AuditLogViewModel {
   entries: ListState<AuditEntry>;
   /** Undefined for the log of the whole division. */
   project: Project | undefined;
-  users: User[];
+  users: ListState<User>;
   filter: AuditFilter;
   selectedEntry: AuditEntry | null;
   setFilter: (filter: AuditFilter) => void;
@@ -20,7 +20,7 @@ export function useAuditLog(projectId: string | undefined): AuditLogViewModel {
   const [filter, setFilter] = useState<AuditFilter>({});
   const [selectedEntry, setSelectedEntry] = useState<AuditEntry | null>(null);
   const project = useProject(projectId);
-  const users = useUsers().items;
+  const users = useUsers();
   const entries = usePagedApiQuery(createAuditLogQuery({ ...filter, projectId }));
   return { entries, project, users, filter, selectedEntry, setFilter, setSelectedEntry };
 }

@@ -11,7 +11,7 @@ import {
   StackScreen,
   SyncBanner,
 } from '../../../shared/ui';
-import { createUserOption } from '../../users';
+import { createUserOption, UsersPlaceholder } from '../../users';
 import { AuditCard } from '../components/AuditCard';
 import { AuditEntrySheet } from '../components/AuditEntrySheet';
 import { useAuditLog } from '../hooks/useAuditLog';
@@ -43,7 +43,8 @@ export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>): ReactElement
         <SingleOptionFilter
           label="User"
           unfilteredLabel="All users"
-          options={users.map(createUserOption)}
+          options={users.items.map(createUserOption)}
+          placeholder={users.status === 'ready' ? null : <UsersPlaceholder users={users} />}
           selectedValue={filter.userId}
           onChange={userId => setFilter({ ...filter, userId })}
         />
@@ -54,14 +55,14 @@ export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>): ReactElement
         scrollResetKey={JSON.stringify(filter)}
         header={project && <ProjectCaption project={project} />}
         renderItem={entry => (
-          <AuditCard entry={entry} users={users} onPress={() => setSelectedEntry(entry)} />
+          <AuditCard entry={entry} users={users.items} onPress={() => setSelectedEntry(entry)} />
         )}
         emptyState={<NoMatchesState subject="entries" onClearFilters={() => setFilter({})} />}
       />
       {selectedEntry && (
         <AuditEntrySheet
           entry={selectedEntry}
-          users={users}
+          users={users.items}
           onClose={() => setSelectedEntry(null)}
         />
       )}

@@ -38,7 +38,7 @@ export function UpdateForm({ getInitialDraft }: UpdateFormProps): ReactElement {
       title={draft.replacesUpdateId ? 'Correct and resend' : 'New progress update'}
       headerRight={
         saveStatus === 'saved' && (
-          <Text size="label" color="secondary" maxFontSizeMultiplier={1.5} className="pr-3">
+          <Text size="caption" color="secondary" maxFontSizeMultiplier={1.5} className="pr-3">
             Draft saved
           </Text>
         )

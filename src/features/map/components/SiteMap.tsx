@@ -26,7 +26,7 @@ export function SiteMap({
   site,
   position,
   onMapPress,
-  className = 'min-h-48 rounded-2xl border border-border',
+  className = 'rounded-2xl border border-border',
 }: SiteMapProps): ReactElement {
   const tiles = useMapTiles();
   const projectStore = useService(ProjectCache).store;
@@ -53,20 +53,24 @@ export function SiteMap({
 
   return (
     <View className={clsx('overflow-hidden', className)}>
-      <MapCanvas
-        tiles={tiles}
-        accessibilityLabel="Site map"
-        bounds={bounds}
-        pins={pins}
-        circle={getSiteCircle(site)}
-        linePoints={site.alignmentPoints}
-        position={position}
-        isStatic={!isEditable}
-        onMapPress={handleMapPress}
-      />
-      <View className="m-2">
-        <MapFailureNotice tiles={tiles} />
+      <View className="min-h-48 grow">
+        <MapCanvas
+          tiles={tiles}
+          accessibilityLabel="Site map"
+          bounds={bounds}
+          pins={pins}
+          circle={getSiteCircle(site)}
+          linePoints={site.alignmentPoints}
+          position={position}
+          isStatic={!isEditable}
+          onMapPress={handleMapPress}
+        />
       </View>
+      {tiles.failure && (
+        <View className="bg-card p-2">
+          <MapFailureNotice tiles={tiles} />
+        </View>
+      )}
     </View>
   );
 }

@@ -61,6 +61,7 @@ export function LocationFields({ form }: { form: ProjectForm }): ReactElement {
         form={form}
         name="coordinates"
         label="Latitude, longitude"
+        placeholder="Such as 17.6805, 74.0183"
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
         nextField="siteRadiusM"

@@ -2,7 +2,7 @@ import { canBeAssigned } from '@kosmark/domain';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Field, formatCount, MultipleOptionSheet, PickerButton } from '../../../shared/ui';
-import { createUserOption, useUsers } from '../../users';
+import { createUserOption, UsersPlaceholder, useUsers } from '../../users';
 import type { ProjectForm } from '../application/projectForm';
 
 const LABEL = 'Assigned officers';
@@ -24,11 +24,7 @@ export function OfficerField({ form }: { form: ProjectForm }): ReactElement {
   return (
     <Field
       label={LABEL}
-      hint={
-        users.status === 'error'
-          ? 'The list of officers needs a connection.'
-          : 'Only they can add progress updates.'
-      }
+      hint="Only they can add progress updates."
       errorMessage={fieldState.error?.message}
     >
       <PickerButton
@@ -47,6 +43,7 @@ export function OfficerField({ form }: { form: ProjectForm }): ReactElement {
           isSearchable
           title={LABEL}
           options={candidates.map(createUserOption)}
+          placeholder={users.status === 'ready' ? null : <UsersPlaceholder users={users} />}
           selectedValues={field.value}
           onChange={field.onChange}
           onClose={() => setIsOpen(false)}

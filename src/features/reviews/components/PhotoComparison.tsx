@@ -10,7 +10,7 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useApiQuery } from '../../../shared/hooks';
-import { Icon, Text } from '../../../shared/ui';
+import { Button, Icon, Text } from '../../../shared/ui';
 import { listPhotos, PhotoGrid, PhotoTile } from '../../updates';
 import { createLatestApprovalsQuery } from '../infrastructure/reviewsApi';
 
@@ -21,7 +21,11 @@ const PLACEHOLDER_TEXTS = {
 };
 
 function PreviousPhoto({ update }: { update: ProgressUpdate }): ReactElement {
-  const { data: approvals, status } = useApiQuery(createLatestApprovalsQuery(update.projectId));
+  const {
+    data: approvals,
+    status,
+    refetchData,
+  } = useApiQuery(createLatestApprovalsQuery(update.projectId));
   const previousUpdate = approvals?.find(({ id }) => id !== update.id);
   const photo = previousUpdate && listPhotos(previousUpdate)[0];
   if (!photo) {
@@ -31,6 +35,15 @@ function PreviousPhoto({ update }: { update: ProgressUpdate }): ReactElement {
         <Text size="label" color="secondary" className="px-4 text-center">
           {PLACEHOLDER_TEXTS[status]}
         </Text>
+        {status === 'error' && (
+          <Button
+            variant="link"
+            label="Retry"
+            accessibilityLabel="Retry loading the earlier photo"
+            className="-my-3"
+            onPress={refetchData}
+          />
+        )}
       </View>
     );
   }

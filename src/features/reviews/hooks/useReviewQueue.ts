@@ -19,9 +19,13 @@ function listOfficerOptions(projects: Project[], updates: ProgressUpdate[]): Opt
 function listProjectOptions(projects: Project[]): Option<string>[] {
   return sortBy(projects, ['code']).map(({ id, code, name, pendingUpdateCount }) => ({
     value: id,
-    label: `${code} · ${name}`,
-    description: `${formatCount(pendingUpdateCount, 'update')} waiting`,
+    label: name,
+    description: `${code} · ${formatCount(pendingUpdateCount, 'update')} waiting`,
   }));
+}
+
+function formatSubtitle(pendingCount: number): string {
+  return pendingCount > 0 ? `${pendingCount} waiting · oldest first` : 'No updates waiting';
 }
 
 interface ReviewQueueViewModel {
@@ -40,10 +44,11 @@ export function useReviewQueue(): ReviewQueueViewModel {
   const [filter, setFilter] = useState<QueueFilter>({});
   const queue = usePagedApiQuery(createQueueQuery(filter));
   const pendingCount = usePendingUpdateCount();
-  const pendingProjects = useProjects().items.filter(project => project.pendingUpdateCount > 0);
+  const projects = useProjects();
+  const pendingProjects = projects.items.filter(project => project.pendingUpdateCount > 0);
 
   return {
-    subtitle: pendingCount > 0 ? `${pendingCount} waiting · oldest first` : 'No updates waiting',
+    subtitle: projects.status === 'ready' ? formatSubtitle(pendingCount) : 'Not synced yet',
     queue,
     filter,
     isFiltered: Object.values(filter).some(Boolean),

@@ -4,8 +4,6 @@ import {
   type PortfolioSummary,
 } from '@kosmark/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Card, Skeleton } from '../../../shared/ui';
 import { HINDRANCE_CAUSE_ICONS } from '../../hindrances';
 import { ATTENTION_FLAG_STYLES } from '../../projects';
 import { CountTiles, type CountTileProps } from './CountTiles';
@@ -39,18 +37,5 @@ export function SummaryFigures({ summary }: { summary: PortfolioSummary }): Reac
         <CountTiles title="Works with open hindrances" tiles={hindranceTiles} />
       )}
     </>
-  );
-}
-
-export function SummarySkeleton(): ReactElement {
-  return (
-    <Card className="gap-3">
-      <View className="flex-row justify-between">
-        <Skeleton className="h-4 w-36" />
-        <Skeleton className="h-4 w-14" />
-      </View>
-      <Skeleton className="h-8 w-44" />
-      <Skeleton className="h-2.5 w-full" />
-    </Card>
   );
 }

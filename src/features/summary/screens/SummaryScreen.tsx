@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { DataList, TabScreen } from '../../../shared/ui';
 import { NoProjectsState } from '../../projects';
 import { BreakdownCard, BreakdownHeader } from '../components/Breakdown';
-import { SummaryFigures, SummarySkeleton } from '../components/SummaryFigures';
+import { SummaryFigures } from '../components/SummaryFigures';
+import { SummarySkeleton } from '../components/SummarySkeleton';
 import { useSummary } from '../hooks/useSummary';
 
 export function SummaryScreen(): ReactElement {
@@ -21,6 +22,7 @@ export function SummaryScreen(): ReactElement {
         subject="the summary"
         header={summary.totals.projectCount > 0 ? header : null}
         skeleton={<SummarySkeleton />}
+        skeletonCount={1}
         emptyState={<NoProjectsState />}
         renderItem={group => <BreakdownCard group={group} />}
       />

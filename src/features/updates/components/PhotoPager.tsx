@@ -1,10 +1,12 @@
 import type { Attachment } from '@kosmark/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Download from 'lucide-react-native/icons/download';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
-import { IconButton } from '../../../shared/ui';
+import { useMediaFile } from '../../../shared/hooks';
+import { Chip, IconButton } from '../../../shared/ui';
 import { FullSizePhoto, type ViewportSize } from './FullSizePhoto';
 
 /** The current photo and its two neighbours; each one downloads its original. */
@@ -18,10 +20,24 @@ interface PhotoPagerProps {
   onIndexChange: (index: number) => void;
 }
 
+/** Explains why the photo is blurred or absent while its original downloads. */
+function DownloadIndicator({ photo }: { photo: Attachment }): ReactElement | null {
+  const { localFile, hasFailed } = useMediaFile(photo, 'original');
+  if (localFile || hasFailed) {
+    return null;
+  }
+  return (
+    <View className="pointer-events-none absolute inset-x-3 top-3 items-center">
+      <Chip label="Loading the full-size photo" tone="neutral" icon={Download} />
+    </View>
+  );
+}
+
 /** Swipe and pinch, with buttons for those who cannot swipe. */
 export function PhotoPager({ photos, photoIndex, onIndexChange }: PhotoPagerProps): ReactElement {
   const galleryRef = useRef<GalleryRefType>(null);
   const [viewportSize, setViewportSize] = useState<ViewportSize>({ width: 0, height: 0 });
+  const currentPhoto = photos[photoIndex];
 
   function showPhoto(index: number): void {
     galleryRef.current?.setIndex(index);
@@ -46,6 +62,7 @@ export function PhotoPager({ photos, photoIndex, onIndexChange }: PhotoPagerProp
         renderItem={photo => <FullSizePhoto photo={photo} viewportSize={viewportSize} />}
         onIndexChange={onIndexChange}
       />
+      {currentPhoto && <DownloadIndicator photo={currentPhoto} />}
       {photoIndex > 0 && (
         <View className="absolute bottom-3 left-3 rounded-full bg-card">
           <IconButton

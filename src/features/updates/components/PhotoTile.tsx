@@ -9,18 +9,16 @@ import { getSourceWarning } from '../application/photos';
 
 function PhotoBadge({ text, className }: { text: string; className: string }): ReactElement {
   return (
-    <View className={clsx('absolute inset-x-1 flex-row', className)}>
-      <View className="shrink rounded-full bg-slate-900/80 px-2 py-0.5">
-        <Text
-          size="caption"
-          weight="semibold"
-          color="on-primary"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {text}
-        </Text>
-      </View>
+    <View className={clsx('absolute left-0 max-w-full bg-slate-900/80', className)}>
+      <Text
+        size="caption"
+        weight="medium"
+        color="on-primary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {text}
+      </Text>
     </View>
   );
 }
@@ -55,8 +53,12 @@ export function PhotoTile({
     >
       <Thumbnail photo={photo} className={clsx('w-full', className)} />
       {children}
-      {sourceWarning ? <PhotoBadge text={sourceWarning} className="top-1" /> : null}
-      {caption ? <PhotoBadge text={caption} className="bottom-1" /> : null}
+      {sourceWarning ? (
+        <PhotoBadge text={sourceWarning} className="top-0 rounded-br-lg rounded-tl-xl px-1.5" />
+      ) : null}
+      {caption ? (
+        <PhotoBadge text={caption} className="bottom-0 rounded-bl-xl rounded-tr-lg px-2 py-0.5" />
+      ) : null}
     </Pressable>
   );
 }

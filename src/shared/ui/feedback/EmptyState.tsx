@@ -62,7 +62,7 @@ export function ErrorState({
       icon={CloudAlert}
       tone="danger"
       title={`Could not load ${subject}`}
-      message="The server did not answer. Try again in a moment."
+      message="The server did not answer. Try again."
       action={action}
     />
   ) : (
@@ -89,7 +89,7 @@ export function NoMatchesState({
       icon={SearchX}
       tone="neutral"
       title={`No matching ${subject}`}
-      message="Nothing fits your search and filters."
+      message="Try fewer words or filters."
       action={{ label: 'Clear filters', onPress: onClearFilters }}
     />
   );

@@ -6,7 +6,7 @@ import { Card } from '../primitives/Card';
 
 /** One placeholder block. `className` gives its size. */
 export function Skeleton({ className }: { className: string }): ReactElement {
-  return <View className={clsx('rounded-lg bg-muted', className)} />;
+  return <View className={clsx('rounded-lg bg-border opacity-60', className)} />;
 }
 
 function RowSkeleton(): ReactElement {

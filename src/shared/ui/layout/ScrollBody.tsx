@@ -2,6 +2,8 @@ import { noop } from 'es-toolkit/function';
 import { createContext, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { ScrollView, View, type HostInstance, type LayoutChangeEvent } from 'react-native';
 
+/** Leaves room for the label above a field. */
+const INPUT_TOP_MARGIN = 36;
 /** Leaves room for the hint or error under a field. */
 const INPUT_BOTTOM_MARGIN = 32;
 
@@ -29,7 +31,12 @@ export function ScrollBody({
     if (input && contentRef.current) {
       input.measureLayout(contentRef.current, (_left, top, _width, height) => {
         const requiredTop = top + height + INPUT_BOTTOM_MARGIN - viewportRef.current.height;
-        if (requiredTop > viewportRef.current.top) {
+        if (top < viewportRef.current.top + INPUT_TOP_MARGIN) {
+          scrollViewRef.current?.scrollTo({
+            y: Math.max(0, top - INPUT_TOP_MARGIN),
+            animated: false,
+          });
+        } else if (requiredTop > viewportRef.current.top) {
           scrollViewRef.current?.scrollTo({ y: Math.min(requiredTop, top), animated: false });
         }
       });

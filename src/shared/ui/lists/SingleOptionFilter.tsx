@@ -11,6 +11,8 @@ interface SingleOptionFilterProps<Value extends string> {
   /** Names the option that clears the filter, such as `All officers`. */
   unfilteredLabel: string;
   options: Option<Value>[];
+  /** Replaces the list while `options` are loading or have failed to load. */
+  placeholder?: ReactElement | null;
   selectedValue: Value | undefined;
   onChange: (value: Value | undefined) => void;
 }
@@ -20,6 +22,7 @@ export function SingleOptionFilter<Value extends string>({
   label,
   unfilteredLabel,
   options,
+  placeholder,
   selectedValue,
   onChange,
 }: SingleOptionFilterProps<Value>): ReactElement {
@@ -37,6 +40,7 @@ export function SingleOptionFilter<Value extends string>({
         <SingleOptionSheet
           title={label}
           options={[{ value: UNFILTERED_VALUE, label: unfilteredLabel }, ...options]}
+          placeholder={placeholder}
           selectedValue={selectedValue ?? UNFILTERED_VALUE}
           onSelect={value => onChange(options.find(option => option.value === value)?.value)}
           onClose={() => setIsOpen(false)}

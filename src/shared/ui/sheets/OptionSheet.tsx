@@ -1,6 +1,6 @@
 import { xor } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, ScrollView, View } from 'react-native';
 import { SearchField } from '../forms/SearchField';
 import { Button } from '../primitives/Button';
 import { Text } from '../primitives/Text';
@@ -13,6 +13,8 @@ interface OptionSourceProps<Value extends string> {
   options: Option<Value>[];
   /** Defaults to true for a long list. */
   isSearchable?: boolean;
+  /** Replaces the list while `options` are loading or have failed to load. */
+  placeholder?: ReactElement | null;
 }
 
 interface OptionListProps<Value extends string> extends OptionSourceProps<Value> {
@@ -21,8 +23,13 @@ interface OptionListProps<Value extends string> extends OptionSourceProps<Value>
   onPress: (value: Value) => void;
 }
 
+function matchesSearch({ label, description = '' }: Option<string>, searchTerm: string): boolean {
+  return `${label} ${description}`.toLowerCase().includes(searchTerm);
+}
+
 function OptionList<Value extends string>({
   options,
+  placeholder,
   isSearchable = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH,
   role,
   selectedValues,
@@ -30,6 +37,9 @@ function OptionList<Value extends string>({
 }: OptionListProps<Value>): ReactElement {
   const [searchText, setSearchText] = useState('');
   const searchTerm = searchText.trim().toLowerCase();
+  if (placeholder) {
+    return <ScrollView contentContainerClassName="px-4">{placeholder}</ScrollView>;
+  }
   // FlatList rather than FlashList, because the sheet takes its height from the content.
   return (
     <>
@@ -39,7 +49,7 @@ function OptionList<Value extends string>({
         </View>
       )}
       <FlatList
-        data={options.filter(option => option.label.toLowerCase().includes(searchTerm))}
+        data={options.filter(option => matchesSearch(option, searchTerm))}
         initialNumToRender={14}
         keyboardShouldPersistTaps="handled"
         keyExtractor={option => option.value}
