@@ -9,7 +9,7 @@
   <body>
     <div id="root"></div>
     <div class="status-bar" aria-hidden="true">
-      <span>9:41</span>
+      <span id="status-time"></span>
       <i class="network-icon"></i>
       <i class="battery-icon"></i>
     </div>

@@ -18,6 +18,11 @@ test('sign-in', async ({ openPhone }) => {
   await waitForText(phone.page, 'Account disabled');
   await phone.captureScreenshot('sign-in-disabled');
 
+  await enterCredentials(phone.page, 'anil@satara.example', 'incorrect');
+  await phone.stallRequests('/auth/login');
+  await pressButton(phone.page, 'Sign in');
+  await phone.captureScreenshot('sign-in-busy');
+
   await phone.changeSettings({ isOnline: false });
   await pressButton(phone.page, 'Sign in');
   await phone.captureScreenshot('sign-in-offline');
@@ -31,8 +36,12 @@ test('sign-in after session expiry and lockout', async ({ openPhone, server }) =
   await waitForText(phone.page, 'Your session has expired');
   await phone.captureScreenshot('sign-in-expired');
 
-  await failSignIn(server.api, user.email, 5);
   await enterCredentials(phone.page, user.email, 'incorrect');
+  await pressButton(phone.page, 'Sign in');
+  await waitForText(phone.page, 'The email or password is not correct');
+  await phone.captureScreenshot('sign-in-wrong-password');
+
+  await failSignIn(server.api, user.email, 4);
   await pressButton(phone.page, 'Sign in');
   await waitForText(phone.page, 'Account locked');
   await phone.captureScreenshot('sign-in-locked');

@@ -20,6 +20,7 @@ import {
   returnTestUpdate,
   submitTestUpdate,
 } from '../testing/server/updateBuilders';
+import { createDivision } from './createDivision';
 
 const NEAR_SITE = { lat: 17.9012, lng: 73.9485 };
 const REMARKS = 'Bituminous macadam laid from km 4/200 to 5/600. Side drains in progress.';
@@ -30,17 +31,10 @@ const OTHER_WORKS = {
   'BL/2026/004': 'Repairs to the rest house at Medha',
 };
 
-async function createDivision(server: TestServer) {
-  const admin = await server.createUser('admin', { name: 'Meera Kulkarni' });
-  const officer = await server.createUser('field', { name: 'Anil Patil' });
-  const project = await createTestProject(admin, {
-    code: 'RD/2026/014',
-    name: 'Widening and strengthening of Wai–Pachwad road, km 4/200 to 11/600',
-    assignedOfficerIds: [officer.id],
-    milestones: [{ name: 'Bituminous layers', date: '2027-02-28', cumulativePct: 70 }],
-  });
-  await createApprovedUpdate(officer, admin, project);
-  return { admin, officer, project };
+async function createStartedProject(server: TestServer) {
+  const division = await createDivision(server);
+  await createApprovedUpdate(division.officer, division.admin, division.project);
+  return division;
 }
 
 async function openForm(page: Page, code: string) {
@@ -57,7 +51,7 @@ async function fillForm(page: Page) {
 }
 
 test('progress update form', async ({ openPhone, server }) => {
-  const { officer, project } = await createDivision(server);
+  const { officer, project } = await createStartedProject(server);
   const phone = await openPhone({ user: officer, position: null });
   const { page } = phone;
   await openForm(page, project.code);
@@ -77,6 +71,9 @@ test('progress update form', async ({ openPhone, server }) => {
   await getButton(page, 'View photo 1').click({ position: { x: 16, y: 64 } });
   await phone.captureScreenshot('update-form-photo');
   await pressButton(page, 'Close');
+  await pressButton(page, 'Remove photo 1');
+  await phone.captureScreenshot('update-form-remove-photo');
+  await pressButton(page, 'Cancel');
 
   const photos = range(8).map(async seed => ({
     fileName: `${seed}.jpg`,
@@ -100,7 +97,7 @@ test('progress update form', async ({ openPhone, server }) => {
 });
 
 test('correction with permissions denied', async ({ openPhone, server }) => {
-  const { admin, officer, project } = await createDivision(server);
+  const { admin, officer, project } = await createStartedProject(server);
   const content = await createSitePhoto({ workType: 'road', physicalPct: 50, seed: 1 }, '');
   const overrides = { physicalPct: 100, lat: null, lng: null, photos: [{ content }] };
   await returnTestUpdate(admin, await submitTestUpdate(officer, project, overrides));
@@ -117,7 +114,7 @@ test('correction with permissions denied', async ({ openPhone, server }) => {
 });
 
 test('outbox', async ({ openPhone, server }) => {
-  const { admin, officer, project } = await createDivision(server);
+  const { admin, officer, project } = await createStartedProject(server);
   const [drain, closedRoad, building] = await Promise.all(
     Object.entries(OTHER_WORKS).map(([code, name]) =>
       createTestProject(admin, { code, name, assignedOfficerIds: [officer.id] }),
@@ -156,6 +153,12 @@ test('outbox', async ({ openPhone, server }) => {
   await phone.captureScreenshot('outbox');
   await scrollToText(page, 'Move to drafts');
   await phone.captureScreenshot('outbox-failed-and-draft');
+  await pressButton(page, /^Delete,/);
+  await phone.captureScreenshot('outbox-delete-draft');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Profile');
+  await pressButton(page, 'Sign out');
+  await phone.captureScreenshot('profile-sign-out-unsent');
 });
 
 test('outbox with damaged storage', async ({ openPhone, server }) => {

@@ -1,7 +1,14 @@
 import writeWorkbook from 'write-excel-file/universal';
 import type { NamedFile } from '../adapters/SystemMedia';
 import { test } from '../testing/browser/fixtures';
-import { enterText, getButton, getVisibleText, pressButton } from '../testing/browser/pageActions';
+import {
+  enterText,
+  getButton,
+  getVisibleText,
+  openProject,
+  openTimelineUpdate,
+  pressButton,
+} from '../testing/browser/pageActions';
 
 const REGISTER = `Roads and Buildings Division, Satara: works in progress (Rs. in lakh)
 Work code|Name of work|Type|Sanctioned cost|Start date|Date of completion|Physical %|Expenditure|
@@ -37,6 +44,13 @@ test('import', async ({ openPhone, server }) => {
   ]);
   await captureStep('old .xls file', 'file-refused');
 
+  await phone.stallRequests('/imports');
+  await phone.chooseFiles(getButton(page, 'Choose file'), [await buildRegisterFile()]);
+  await captureStep('Reading the file', 'file-busy');
+  await phone.changeSettings({ isOnline: false });
+  await captureStep('You are offline', 'file-offline');
+  await phone.restoreRequests();
+  await phone.changeSettings({ isOnline: true });
   await phone.chooseFiles(getButton(page, 'Choose file'), [await buildRegisterFile()]);
   await captureStep('Confirm the headings', 'header');
   await pressButton(page, 'Continue');
@@ -57,8 +71,18 @@ test('import', async ({ openPhone, server }) => {
   await phone.changeSettings({ isOnline: false });
   await captureStep('has the same code', 'preview-offline');
   await phone.changeSettings({ isOnline: true });
+  await phone.failRequests('/imports');
+  await pressButton(page, 'Import 2 projects');
+  await captureStep('The server could not be reached', 'preview-error');
+  await phone.restoreRequests();
   await pressButton(page, 'Import 2 projects');
   await getVisibleText(page, '2 projects imported').waitFor();
   await pressButton(page, 'New · 2');
   await captureStep('2 projects imported', 'result');
+
+  await pressButton(page, 'View projects');
+  await openProject(page, 'RD/2024/031', 'Progress');
+  await phone.captureScreenshot('progress-imported');
+  await openTimelineUpdate(page);
+  await phone.captureScreenshot('update-imported');
 });

@@ -1,7 +1,7 @@
 import { DEMO_CODES } from '../seed/demoCodes';
 import { test } from '../testing/browser/fixtures';
 import { openProject, pressButton, waitForText } from '../testing/browser/pageActions';
-import { createTestProject, editTestProject } from '../testing/server/projectBuilders';
+import { captureLoadStates } from './captureStates';
 
 const CODES_BY_SCREENSHOT_NAME = {
   overview: DEMO_CODES.featured,
@@ -11,6 +11,7 @@ const CODES_BY_SCREENSHOT_NAME = {
   'overview-not-started': DEMO_CODES.notStarted,
   'overview-stalled': DEMO_CODES.stalled,
   'overview-over-budget': DEMO_CODES.overBudget,
+  'overview-closed': DEMO_CODES.closed,
   'overview-location-not-set': DEMO_CODES.withoutLocation,
 };
 
@@ -36,20 +37,7 @@ test('overview with orders', async ({ openPhone }) => {
 test('overview without its history', async ({ openPhone }) => {
   const phone = await openPhone({ role: 'viewer' });
   await waitForText(phone.page, DEMO_CODES.featured);
-  await phone.stallRequests('/projects/');
-  await openProject(phone.page, DEMO_CODES.featured);
-  await phone.captureScreenshot('overview-loading');
-  await phone.changeSettings({ isOnline: false });
-  await phone.captureScreenshot('overview-offline');
-});
-
-test('overview after access is lost', async ({ openPhone, server }) => {
-  const admin = await server.createUser('admin');
-  const officer = await server.createUser('field');
-  const project = await createTestProject(admin, { assignedOfficerIds: [officer.id] });
-  const phone = await openPhone({ user: officer });
-  await openProject(phone.page, project.code);
-  await editTestProject(admin, project, { assignedOfficerIds: [] });
-  await waitForText(phone.page, 'This project is no longer available');
-  await phone.captureScreenshot('overview-access-lost');
+  await captureLoadStates(phone, { name: 'overview', pathPrefix: '/projects/' }, () =>
+    openProject(phone.page, DEMO_CODES.featured),
+  );
 });

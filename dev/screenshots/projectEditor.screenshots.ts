@@ -7,7 +7,11 @@ import {
   pressRadio,
   scrollToText,
   selectDate,
+  waitForText,
 } from '../testing/browser/pageActions';
+import { createApprovedUpdate, submitTestUpdate } from '../testing/server/updateBuilders';
+import { captureLoadStates, captureWriteStates } from './captureStates';
+import { createDivision } from './createDivision';
 
 test('new project', async ({ openPhone }) => {
   const phone = await openPhone({ role: 'admin', locationPermission: 'blocked' });
@@ -52,4 +56,33 @@ test('existing project', async ({ openPhone }) => {
   await pressButton(page, 'Done');
   await scrollToText(page, /^Milestones/);
   await phone.captureScreenshot('editor-milestones');
+});
+
+test('officer list without stored data', async ({ openPhone }) => {
+  const phone = await openPhone({ role: 'admin' });
+  await captureLoadStates(phone, { name: 'editor-officers', pathPrefix: '/users' }, async () => {
+    await pressButton(phone.page, 'New project');
+    await pressButton(phone.page, /^Assigned officers:/);
+  });
+});
+
+test('saving a project', async ({ openPhone }) => {
+  const phone = await openPhone({ role: 'admin' });
+  await openProject(phone.page, DEMO_CODES.longName);
+  await pressButton(phone.page, 'Edit project');
+  await captureWriteStates(phone, { name: 'editor', pathPrefix: '/projects/' }, 'Save project');
+});
+
+test('closing a project with a pending update', async ({ openPhone, server }) => {
+  const { admin, officer, project } = await createDivision(server);
+  await submitTestUpdate(officer, project, { physicalPct: 90 });
+  await createApprovedUpdate(officer, admin, project, { physicalPct: 100 });
+  const phone = await openPhone({ user: admin });
+  await openProject(phone.page, project.code);
+  await pressButton(phone.page, 'Project actions');
+  await pressButton(phone.page, /^Close project/);
+  await waitForText(phone.page, '90% by Anil Patil');
+  await phone.captureScreenshot('project-close');
+  const options = { name: 'project-close', pathPrefix: `/projects/${project.id}/close` };
+  await captureWriteStates(phone, options, 'Close project');
 });

@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 import { DEMO_CODES } from '../seed/demoCodes';
-import { createSitePhoto } from '../seed/demoFiles';
 import { test } from '../testing/browser/fixtures';
 import {
   enterText,
@@ -15,11 +14,8 @@ import {
   returnTestUpdate,
   submitTestUpdate,
 } from '../testing/server/updateBuilders';
-
-async function buildIllustratedUpdate(physicalPct: number) {
-  const content = await createSitePhoto({ workType: 'road', physicalPct, seed: physicalPct }, '');
-  return { physicalPct, photos: [{ source: 'camera' as const, content }] };
-}
+import { captureLoadStates, captureWriteStates } from './captureStates';
+import { buildIllustratedUpdate } from './createDivision';
 
 async function openReview(page: Page, code: string) {
   await pressTab(page, 'Review');
@@ -32,6 +28,9 @@ test('review queue', async ({ openPhone }) => {
   const { page } = phone;
   await pressTab(page, 'Review');
   await phone.captureScreenshot('review-queue');
+  await phone.changeSettings({ isOnline: false });
+  await phone.captureScreenshot('review-queue-stored');
+  await phone.changeSettings({ isOnline: true });
 
   await pressButton(page, 'Flagged');
   await pressButton(page, 'Project');
@@ -43,17 +42,10 @@ test('review queue', async ({ openPhone }) => {
 
 test('review queue without data', async ({ openPhone, server }) => {
   const phone = await openPhone({ user: await server.createUser('reviewer') });
-  await phone.failRequests('/updates');
-  await pressTab(phone.page, 'Review');
-  await phone.captureScreenshot('review-queue-error');
-
-  await phone.restoreRequests();
-  await pressButton(phone.page, 'Retry');
+  await captureLoadStates(phone, { name: 'review-queue', pathPrefix: '/updates' }, () =>
+    pressTab(phone.page, 'Review'),
+  );
   await phone.captureScreenshot('review-queue-empty');
-
-  await phone.stallRequests('/updates');
-  await pressButton(phone.page, 'Flagged');
-  await phone.captureScreenshot('review-queue-loading');
 });
 
 test('review of an off-site update', async ({ openPhone }) => {
@@ -125,4 +117,13 @@ test('review without an approval', async ({ openPhone, server }) => {
   await returnTestUpdate(admin, update);
   await waitForText(phone.page, 'Returned by');
   await phone.captureScreenshot('review-already-decided');
+});
+
+test('approval', async ({ openPhone }) => {
+  const phone = await openPhone({ role: 'reviewer' });
+  await pressTab(phone.page, 'Review');
+  await waitForText(phone.page, 'Off-site');
+  await phone.failRequests('/updates?projectId');
+  await openReview(phone.page, DEMO_CODES.offSite);
+  await captureWriteStates(phone, { name: 'review-approval', pathPrefix: '/updates/' }, 'Approve');
 });

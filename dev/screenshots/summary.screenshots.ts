@@ -1,5 +1,6 @@
 import { test } from '../testing/browser/fixtures';
-import { pressButton, pressTab } from '../testing/browser/pageActions';
+import { enterSearchText, pressButton, pressTab } from '../testing/browser/pageActions';
+import { createDivision } from './createDivision';
 
 test('summary', async ({ openPhone }) => {
   const phone = await openPhone({ role: 'reviewer' });
@@ -19,5 +20,17 @@ test('summary', async ({ openPhone }) => {
   await phone.captureScreenshot('summary-by-contractor');
 
   await pressButton(page, /^Overdue/);
-  await phone.captureScreenshot('summary-overdue-projects');
+  await phone.captureScreenshot('filtered-projects');
+  await enterSearchText(page, 'metro station');
+  await phone.captureScreenshot('filtered-projects-no-matches');
+  await pressButton(page, 'Clear filters');
+  await phone.changeSettings({ isOnline: false });
+  await phone.captureScreenshot('filtered-projects-offline');
+});
+
+test('a count without projects', async ({ openPhone, server }) => {
+  const phone = await openPhone({ user: (await createDivision(server)).reviewer });
+  await pressTab(phone.page, 'Summary');
+  await pressButton(phone.page, /^Stalled/);
+  await phone.captureScreenshot('filtered-projects-empty');
 });

@@ -1,14 +1,18 @@
-import type { Page } from '@playwright/test';
+import { range } from 'es-toolkit';
 import { DEMO_CODES } from '../seed/demoCodes';
 import { test } from '../testing/browser/fixtures';
-import { enterText, openProject, pressButton } from '../testing/browser/pageActions';
-
-function getUpdateButtons(page: Page) {
-  return page.getByRole('button', { name: /^Open the \d+% update/ });
-}
-
-/** The centre of a card can be a photo, which opens the viewer. */
-const CARD_CORNER = { position: { x: 20, y: 20 } };
+import {
+  enterText,
+  getButton,
+  openProject,
+  openTimelineUpdate,
+  pressButton,
+  scrollToEnd,
+  waitForText,
+} from '../testing/browser/pageActions';
+import { submitTestUpdate } from '../testing/server/updateBuilders';
+import { captureLoadStates } from './captureStates';
+import { buildIllustratedUpdate, createDivision } from './createDivision';
 
 test('timeline with a returned update', async ({ openPhone }) => {
   const phone = await openPhone({ role: 'field' });
@@ -16,7 +20,7 @@ test('timeline with a returned update', async ({ openPhone }) => {
   await openProject(page, DEMO_CODES.featured, 'Progress');
   await phone.captureScreenshot('progress');
 
-  await getUpdateButtons(page).nth(1).click(CARD_CORNER);
+  await openTimelineUpdate(page, 1);
   await phone.captureScreenshot('update-returned');
 
   await phone.changeSettings({ isOnline: false });
@@ -32,7 +36,7 @@ test('update with ten photos and comments', async ({ openPhone }) => {
   await openProject(page, DEMO_CODES.tenPhotos, 'Progress');
   await phone.captureScreenshot('progress-ten-photos');
 
-  await getUpdateButtons(page).first().click(CARD_CORNER);
+  await openTimelineUpdate(page);
   await phone.captureScreenshot('update-ten-photos');
 
   await pressButton(page, 'Photo 2 of 10');
@@ -66,20 +70,44 @@ test('gallery photos', async ({ openPhone }) => {
   await phone.captureScreenshot('photo-viewer-gallery');
 });
 
-test('timeline without updates', async ({ openPhone }) => {
+test('timeline without stored data', async ({ openPhone }) => {
   const phone = await openPhone({ role: 'viewer' });
-  await phone.failRequests('/updates');
-  await openProject(phone.page, DEMO_CODES.notStarted, 'Progress');
-  await phone.captureScreenshot('progress-error');
-
-  await phone.restoreRequests();
-  await pressButton(phone.page, 'Retry');
+  await captureLoadStates(phone, { name: 'progress', pathPrefix: '/updates' }, () =>
+    openProject(phone.page, DEMO_CODES.notStarted, 'Progress'),
+  );
   await phone.captureScreenshot('progress-empty');
 });
 
-test('loading timeline', async ({ openPhone }) => {
+test('timeline whose next page is not stored', async ({ openPhone, server }) => {
+  const { reviewer, officer, project } = await createDivision(server);
+  const { photos } = await buildIllustratedUpdate(20);
+  for (const physicalPct of range(1, 22)) {
+    await submitTestUpdate(officer, project, { physicalPct, photos });
+  }
+  const phone = await openPhone({ user: reviewer });
+  await openProject(phone.page, project.code, 'Progress');
+  await waitForText(phone.page, '21%');
+  await phone.changeSettings({ isOnline: false });
+  await scrollToEnd(phone.page, /load the rest of the updates/);
+  await phone.captureScreenshot('progress-next-page-offline');
+});
+
+test('corrected update without its stored comments', async ({ openPhone }) => {
   const phone = await openPhone({ role: 'viewer' });
-  await phone.stallRequests('/updates');
+  const { page } = phone;
+  await openProject(page, DEMO_CODES.corrected, 'Progress');
+  await openTimelineUpdate(page);
+  await phone.captureScreenshot('update-correction');
+  await captureLoadStates(phone, { name: 'comments', pathPrefix: '/comments' }, () =>
+    pressButton(page, 'Open the returned update'),
+  );
+});
+
+test('photo viewer during a download', async ({ openPhone }) => {
+  const phone = await openPhone({ role: 'viewer' });
   await openProject(phone.page, DEMO_CODES.featured, 'Progress');
-  await phone.captureScreenshot('progress-loading');
+  await getButton(phone.page, 'Photo 1 of 3').locator('img').waitFor({ state: 'attached' });
+  await phone.stallRequests('/attachments');
+  await pressButton(phone.page, 'Photo 1 of 3');
+  await phone.captureScreenshot('photo-viewer-loading');
 });

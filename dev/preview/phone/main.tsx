@@ -1,8 +1,10 @@
 import 'reflect-metadata';
+import { formatTime, MINUTE_MS } from '@kosmark/domain';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../../App';
 import '../../../global.css';
 import { createContainer } from '../../../src/app/bootstrap/createContainer';
+import type { Clock } from '../../../src/shared/application/ports';
 import { BrowserPdfView } from '../../adapters/browser/BrowserPdfView';
 import { LeafletMapView } from '../../adapters/browser/map/LeafletMapView';
 import { applyMapCondition } from '../../adapters/views/applyMapCondition';
@@ -13,10 +15,16 @@ import { loadPhoneSettings, PROXIED_API_URL, savePhoneSettings } from '../phoneS
 import { applyPhoneSettings, createBrowserDevice } from './createBrowserDevice';
 import './phone.css';
 
+function startStatusBarClock(clock: Clock): void {
+  (document.getElementById('status-time') as HTMLElement).textContent = formatTime(clock.getTime());
+  clock.startTimer(() => startStatusBarClock(clock), MINUTE_MS - (clock.getTime() % MINUTE_MS));
+}
+
 async function launchApp(options: LaunchOptions): Promise<PhoneControls> {
   const device = await createBrowserDevice();
   let settings = loadPhoneSettings(options.settings);
   applyPhoneSettings(device, settings);
+  startStatusBarClock(device.clock);
 
   const container = createContainer(
     {

@@ -1,9 +1,10 @@
 import type { Credentials } from '@kosmark/domain';
-import { test, type Locator, type Page } from '@playwright/test';
+import { expect, test, type Locator, type Page } from '@playwright/test';
 import path from 'node:path';
 import type { NamedFile } from '../../adapters/SystemMedia';
 import type { PhoneSettings } from '../../preview/phoneSettings';
 import { ROOT_DIRECTORY } from './baseConfig';
+import { listControlDefects } from './listControlDefects';
 
 const STABLE_DOM_MS = 400;
 const STABLE_DOM_TIMEOUT_MS = 4_000;
@@ -68,13 +69,14 @@ export class Phone {
     await this.page.unrouteAll();
   }
 
-  /** Writes build/screenshots/<variant>/<name>.png. */
+  /** Writes build/screenshots/<variant>/<name>.png, and fails the test for an inaccessible control. */
   async captureScreenshot(name: string): Promise<void> {
     await this.waitForStableDom();
     await this.page.screenshot({
       path: path.join(ROOT_DIRECTORY, 'build/screenshots', test.info().project.name, `${name}.png`),
       animations: 'disabled',
     });
+    expect.soft(await listControlDefects(this.page), `Controls of ${name}`).toEqual([]);
   }
 
   private matchPath(pathPrefix: string): (url: URL) => boolean {

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 type Name = string | RegExp;
 
@@ -17,6 +17,14 @@ export function waitForText(page: Page, text: Name): Promise<void> {
 
 export function scrollToText(page: Page, text: Name): Promise<void> {
   return getVisibleText(page, text).evaluate(element => element.scrollIntoView());
+}
+
+/** Scrolls the list under the pointer, which grows as its rows are measured, until `text` shows. */
+export function scrollToEnd(page: Page, text: Name): Promise<void> {
+  return expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    await expect(getVisibleText(page, text)).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass({ timeout: 20_000 });
 }
 
 export function pressButton(page: Page, name: Name): Promise<void> {
@@ -69,4 +77,18 @@ export async function openProject(page: Page, code: string, tabName?: string): P
   if (tabName) {
     await pressTab(page, tabName);
   }
+}
+
+/** Starts on the Progress tab. Presses the card's corner, because its centre can be a photo. */
+export function openTimelineUpdate(page: Page, index = 0): Promise<void> {
+  return page
+    .getByRole('button', { name: /^Open the \d+% update/ })
+    .nth(index)
+    .click({ position: { x: 20, y: 20 } });
+}
+
+/** Starts on the Overview tab, whose rows mount only near the viewport. */
+export async function openHindranceRegister(page: Page): Promise<void> {
+  await page.mouse.wheel(0, 700);
+  await pressButton(page, /Hindrance register/);
 }
