@@ -16,6 +16,7 @@ import { MonthlyReportScreen } from '../../features/reports';
 import { ReviewUpdateScreen } from '../../features/reviews';
 import { PhotoViewerScreen, UpdateDetailScreen } from '../../features/updates';
 import {
+  AssignProjectsScreen,
   TransferProjectsScreen,
   UserDetailScreen,
   UserFormScreen,
@@ -26,6 +27,7 @@ import type { StackParams } from '../../shared/navigation';
 import { useTheme } from '../../shared/ui';
 import { ProjectDetailScreen } from '../screens/projectDetail/ProjectDetailScreen';
 import { TabNavigator } from './TabNavigator';
+import { useRoleChangeToast } from './useRoleChangeToast';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -34,6 +36,7 @@ const PHOTO_VIEWER_OPTIONS = { animation: 'fade', gestureEnabled: false } as con
 
 export function RootNavigator(): ReactElement {
   const user = useCurrentUser();
+  useRoleChangeToast();
   const { colors, colorScheme } = useTheme();
   const navigationTheme = {
     ...DefaultTheme,
@@ -68,6 +71,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Users" component={UserListScreen} />
             <Stack.Screen name="UserDetail" component={UserDetailScreen} />
             <Stack.Screen name="UserForm" component={UserFormScreen} />
+            <Stack.Screen name="AssignProjects" component={AssignProjectsScreen} />
             <Stack.Screen name="TransferProjects" component={TransferProjectsScreen} />
             <Stack.Screen name="ImportProjects" component={ImportProjectsScreen} />
             <Stack.Screen name="AuditLog" component={AuditLogScreen} />

@@ -44,6 +44,7 @@ export type StackParams = {
   UserDetail: { userId: string };
   /** Without `userId` it creates a user. */
   UserForm: { userId?: string };
+  AssignProjects: { userId: string };
   TransferProjects: { userId: string };
   ImportProjects: undefined;
   AuditLog: { projectId?: string };

@@ -60,7 +60,7 @@ export function ResultStep({ summary }: { summary: ImportSummary }): ReactElemen
     rowCount > 0
       ? {
           title: `${formatCount(rowCount, 'project')} imported`,
-          message: 'Field officers see a project once you assign it to them.',
+          message: 'Next, open each officer under Users and tap Assign projects.',
         }
       : {
           title: 'Already imported',

@@ -14,8 +14,22 @@ import {
   FilterChip,
   OptionFilter,
   SearchField,
+  type Option,
 } from '../../../shared/ui';
 import { createOfficerOptions } from './createOfficerOptions';
+
+const NO_OFFICER_OPTION = { value: 'none', label: 'No officer' };
+
+function listOfficerOptions(projects: Project[]): Option<string>[] {
+  const options = createOfficerOptions(projects.flatMap(project => project.assignedOfficers));
+  const hasUnassignedProject = projects.some(project => project.assignedOfficers.length === 0);
+  return hasUnassignedProject ? [NO_OFFICER_OPTION, ...options] : options;
+}
+
+/** In `ProjectFilter.officerIds`, null selects the projects without an officer. */
+function parseOfficerId(optionValue: string): string | null {
+  return optionValue === NO_OFFICER_OPTION.value ? null : optionValue;
+}
 
 interface ProjectFiltersProps {
   /** The unfiltered projects, which determine the choices. */
@@ -32,10 +46,7 @@ export function ProjectFilters({
   onChange,
   trailing,
 }: ProjectFiltersProps): ReactElement {
-  const officerOptions = useMemo(
-    () => createOfficerOptions(projects.flatMap(project => project.assignedOfficers)),
-    [projects],
-  );
+  const officerOptions = useMemo(() => listOfficerOptions(projects), [projects]);
   const hasUnlocatedProject = useMemo(() => !projects.every(getCoordinates), [projects]);
   const { isLocationMissing = false } = filter;
   return (
@@ -66,8 +77,8 @@ export function ProjectFilters({
         <OptionFilter
           label="Officer"
           options={officerOptions}
-          selectedValues={filter.officerIds?.filter(id => id !== null)}
-          onChange={officerIds => onChange({ ...filter, officerIds })}
+          selectedValues={filter.officerIds?.map(id => id ?? NO_OFFICER_OPTION.value)}
+          onChange={values => onChange({ ...filter, officerIds: values.map(parseOfficerId) })}
         />
         <OptionFilter
           label="Attention"

@@ -1,5 +1,6 @@
-import type { User } from '@kosmark/domain';
+import { canBeAssigned, type User } from '@kosmark/domain';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
@@ -38,6 +39,14 @@ export function UserActions({
             isOwnAccount ? navigation.navigate('ChangePassword') : setIsResettingPassword(true)
           }
         />
+        {canBeAssigned(user) && (
+          <ListRow
+            leading={<IconTile icon={FolderPlus} tone="success" />}
+            title="Assign projects"
+            subtitle="Choose several at once"
+            onPress={() => navigation.navigate('AssignProjects', { userId: user.id })}
+          />
+        )}
         {projectCount > 0 && (
           <ListRow
             leading={<IconTile icon={ArrowRightLeft} tone="accent" />}

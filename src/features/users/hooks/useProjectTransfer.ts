@@ -11,7 +11,7 @@ import { useApiMutation, type AsyncAction, type ListState } from '../../../share
 import { formatCount, useFormExit, useZodForm, type ZodForm } from '../../../shared/ui';
 import { transferProjects } from '../infrastructure/usersApi';
 import { useTransferableProjects } from './useTransferableProjects';
-import { useUsers } from './useUsers';
+import { useUserName, useUsers } from './useUsers';
 
 const recipientSchema = transferProjectsSchema.pick({ toUserId: true });
 
@@ -30,6 +30,7 @@ interface ProjectTransferViewModel {
 
 export function useProjectTransfer(userId: string): ProjectTransferViewModel {
   const users = useUsers().items;
+  const officerName = useUserName(userId);
   const projects = useTransferableProjects(userId);
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
   const projectIds = projects.items.map(project => project.id);
@@ -48,7 +49,7 @@ export function useProjectTransfer(userId: string): ProjectTransferViewModel {
   return {
     form,
     mutation,
-    officerName: users.find(user => user.id === userId)?.name ?? 'this officer',
+    officerName,
     recipients: users.filter(user => user.id !== userId && canBeAssigned(user)),
     projects,
     selectedIds,

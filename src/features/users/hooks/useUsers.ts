@@ -6,3 +6,8 @@ import { USERS_QUERY } from '../infrastructure/usersApi';
 export function useUsers(): ListState<User> {
   return useApiList(USERS_QUERY);
 }
+
+/** Returns a phrase that fits the same sentences while the users are not loaded. */
+export function useUserName(userId: string): string {
+  return useUsers().items.find(user => user.id === userId)?.name ?? 'this officer';
+}

@@ -1,4 +1,9 @@
-import { userSchema, type TransferProjectsInput, type User } from '@kosmark/domain';
+import {
+  userSchema,
+  type AssignProjectsInput,
+  type TransferProjectsInput,
+  type User,
+} from '@kosmark/domain';
 import { sortBy } from 'es-toolkit/array';
 import {
   createDivisionKey,
@@ -25,6 +30,14 @@ export function setUserActive(api: ApiClient, userId: string, isActive: boolean)
 
 export function resetPassword(api: ApiClient, userId: string, password: string): Promise<User> {
   return api.post(`/users/${userId}/password`, userSchema, { password });
+}
+
+export function assignProjects(
+  api: ApiClient,
+  userId: string,
+  input: AssignProjectsInput,
+): Promise<void> {
+  return api.sendCommand('POST', `/users/${userId}/assign-projects`, input);
 }
 
 export function transferProjects(

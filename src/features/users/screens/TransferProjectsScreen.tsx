@@ -7,14 +7,13 @@ import {
   DataList,
   EmptyState,
   formatCount,
-  OptionRow,
-  RowGroup,
   SectionHeader,
   SelectField,
   StackScreen,
   SubmitFooter,
 } from '../../../shared/ui';
 import { createUserOption } from '../components/createUserOption';
+import { ProjectCheckbox } from '../components/ProjectCheckbox';
 import { useProjectTransfer } from '../hooks/useProjectTransfer';
 
 export function TransferProjectsScreen({ route }: ScreenProps<'TransferProjects'>): ReactElement {
@@ -30,6 +29,25 @@ export function TransferProjectsScreen({ route }: ScreenProps<'TransferProjects'
     toggleAllProjects,
     submitForm,
   } = useProjectTransfer(route.params.userId);
+  const header = (
+    <View className="gap-3">
+      <SelectField
+        form={form}
+        name="toUserId"
+        label="Transfer to"
+        placeholder="Choose an officer"
+        options={recipients.map(createUserOption)}
+      />
+      <SectionHeader
+        title={`From ${officerName}`}
+        action={{
+          label: isAllSelected ? 'Select none' : 'Select all',
+          onPress: toggleAllProjects,
+        }}
+      />
+    </View>
+  );
+
   return (
     <StackScreen
       isForm
@@ -48,34 +66,14 @@ export function TransferProjectsScreen({ route }: ScreenProps<'TransferProjects'
       <DataList
         list={projects}
         subject="the projects"
-        header={
-          <View className="gap-3">
-            <SelectField
-              form={form}
-              name="toUserId"
-              label="Transfer to"
-              placeholder="Choose an officer"
-              options={recipients.map(createUserOption)}
-            />
-            <SectionHeader
-              title={`From ${officerName}`}
-              action={{
-                label: isAllSelected ? 'Select none' : 'Select all',
-                onPress: toggleAllProjects,
-              }}
-            />
-          </View>
-        }
-        renderItem={({ id, name, code, status }) => (
-          <RowGroup>
-            <OptionRow
-              role="checkbox"
-              label={name}
-              description={`${code} · ${PROJECT_STATUS_LABELS[status]}`}
-              isSelected={selectedIds.includes(id)}
-              onPress={() => toggleProject(id)}
-            />
-          </RowGroup>
+        header={projects.items.length > 0 ? header : null}
+        renderItem={project => (
+          <ProjectCheckbox
+            project={project}
+            detail={PROJECT_STATUS_LABELS[project.status]}
+            isSelected={selectedIds.includes(project.id)}
+            onPress={() => toggleProject(project.id)}
+          />
         )}
         emptyState={
           <EmptyState
