@@ -28,7 +28,9 @@ async function buildRegisterFile(): Promise<NamedFile> {
 }
 
 test('import', async ({ openPhone, server }) => {
-  const phone = await openPhone({ user: await server.createUser('admin') });
+  const phone = await openPhone({
+    user: await server.createUser('admin', { name: 'Sanjay Deshmukh' }),
+  });
   const { page } = phone;
 
   async function captureStep(text: string, name: string): Promise<void> {

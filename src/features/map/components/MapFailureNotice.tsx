@@ -18,7 +18,7 @@ export function MapFailureNotice({ tiles }: { tiles: MapTiles }): ReactElement |
         icon={CloudAlert}
         title="The map could not load"
         message={FAILURE_MESSAGES[tiles.failure]}
-        action={canRetry ? { label: 'Retry', onPress: tiles.retryLoading } : undefined}
+        onRetry={canRetry ? tiles.retryLoading : undefined}
       />
     )
   );

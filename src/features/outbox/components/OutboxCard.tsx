@@ -42,7 +42,7 @@ export function OutboxCard({ item, actions }: OutboxCardProps): ReactElement {
   const buttons = listButtons({ item, actions });
   const isDraft = item.state === 'draft';
   const details = isDraft
-    ? `edited ${formatRelativeDateTime(item.editedAt, today)}`
+    ? `Edited ${formatRelativeDateTime(item.editedAt, today)}`
     : `${item.physicalPct}% · ${formatCount(item.attachments.length, 'file')}`;
   return (
     <Card className="gap-3">
@@ -50,18 +50,21 @@ export function OutboxCard({ item, actions }: OutboxCardProps): ReactElement {
         <OutboxPhoto
           projectId={item.projectId}
           photo={item.attachments.find(({ kind }) => kind === 'photo')}
-          className="h-12 w-12 self-start"
+          className="h-14 w-14 self-start"
         />
         <View className="flex-1 gap-1">
-          <Text size="detail" weight="semibold" numberOfLines={3}>
-            {item.projectName}
-          </Text>
-          <View className="flex-row flex-wrap items-center gap-1">
-            <Text size="caption" color="secondary" className="min-w-24 flex-1">
-              {item.projectCode} · {details}
+          <View className="flex-row flex-wrap items-center justify-between gap-1">
+            <Text size="caption" weight="semibold" color="secondary" className="shrink">
+              {item.projectCode}
             </Text>
             <OutboxStateChip state={item.state} />
           </View>
+          <Text size="detail" weight="semibold" numberOfLines={3}>
+            {item.projectName}
+          </Text>
+          <Text size="caption" color="secondary">
+            {details}
+          </Text>
         </View>
       </View>
       {!isDraft && <OutboxStatus item={item} />}

@@ -27,7 +27,7 @@ interface OutboxViewModel {
 
 function formatSubtitle(unsentCount: number, draftCount: number): string {
   if (unsentCount > 0) {
-    return `${unsentCount} to send · all saved on this phone`;
+    return `${unsentCount} to send · saved on this phone`;
   }
   return draftCount > 0
     ? `${formatCount(draftCount, 'draft')} saved on this phone`

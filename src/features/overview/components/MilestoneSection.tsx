@@ -10,7 +10,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useToday } from '../../../shared/hooks';
-import { IconTile, ListRow, RowGroup, SectionHeader, Text } from '../../../shared/ui';
+import { IconTile, ListRow, RowGroup, SectionHeader } from '../../../shared/ui';
 
 const MILESTONE_STATES = {
   reached: { label: 'Reached', icon: Check, tone: 'success' },
@@ -47,7 +47,7 @@ export function MilestoneSection({ project }: { project: Project }): ReactElemen
               title={milestone.name}
               subtitle={`${label} · due ${formatDate(milestone.date)}`}
               leading={<IconTile {...tile} />}
-              trailing={<Text weight="semibold">{milestone.cumulativePct}%</Text>}
+              value={`${milestone.cumulativePct}%`}
             />
           );
         })}

@@ -7,10 +7,13 @@ import {
 import { clsx } from 'clsx';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useIsOnline, useToday, type QueryState } from '../../../shared/hooks';
 import { Button, Card, Skeleton, SkeletonList, Text } from '../../../shared/ui';
 import { ProgressChart } from './ProgressChart';
+
+/** On a narrower screen, three figures of 100% at the display size would touch. */
+const MIN_LARGE_FIGURE_WIDTH_DP = 360;
 
 interface FigureProps {
   label: string;
@@ -20,6 +23,7 @@ interface FigureProps {
 }
 
 function Figure({ label, value, dotClassName }: FigureProps): ReactElement {
+  const { width } = useWindowDimensions();
   return (
     <View accessible aria-label={`${label} ${value}`} className="grow">
       <View className="flex-row items-center gap-1.5">
@@ -28,7 +32,7 @@ function Figure({ label, value, dotClassName }: FigureProps): ReactElement {
           {label}
         </Text>
       </View>
-      <Text size="display" weight="bold">
+      <Text size={width >= MIN_LARGE_FIGURE_WIDTH_DP ? 'display' : 'heading'} weight="bold">
         {value}
       </Text>
     </View>

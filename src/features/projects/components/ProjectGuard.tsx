@@ -21,7 +21,7 @@ function MissingProjectState(): ReactElement {
       icon={Lock}
       tone="neutral"
       title="This project is no longer available"
-      message="It is not assigned to you any more. Ask your administrator if you need it."
+      message="It is not assigned to you any more. Your administrator can assign it again."
       action={{
         label: 'Back to projects',
         onPress: () => navigation.popTo('Tabs', { screen: 'Projects' }),

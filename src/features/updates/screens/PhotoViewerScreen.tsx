@@ -22,7 +22,7 @@ function DownloadFailureNotice({ photo }: { photo: Attachment }): ReactElement |
       tone="warning"
       icon={CloudOff}
       message="The full-size photo could not be downloaded. Check your connection."
-      action={{ label: 'Retry', onPress: retryDownload }}
+      onRetry={retryDownload}
     />
   );
 }

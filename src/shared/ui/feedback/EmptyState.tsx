@@ -27,7 +27,7 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactElement {
   return (
-    <View className="items-center gap-2 px-6 py-10">
+    <View className="items-center gap-2 px-3 py-10">
       <View
         className={clsx(
           'mb-2 h-16 w-16 items-center justify-center rounded-[20px]',
@@ -62,7 +62,7 @@ export function ErrorState({
       icon={CloudAlert}
       tone="danger"
       title={`Could not load ${subject}`}
-      message="The server did not answer. Try again."
+      message="The server did not answer."
       action={action}
     />
   ) : (
@@ -89,7 +89,7 @@ export function NoMatchesState({
       icon={SearchX}
       tone="neutral"
       title={`No matching ${subject}`}
-      message="Try fewer words or filters."
+      message="Change what you are looking for."
       action={{ label: 'Clear filters', onPress: onClearFilters }}
     />
   );

@@ -13,10 +13,32 @@ export interface NoticeProps {
   icon: IconComponent;
   title?: string;
   message: string;
+  /** A link under the message. */
   action?: Action;
+  /** Adds a Retry link beside the message. */
+  onRetry?: () => void;
 }
 
-export function Notice({ tone, icon, title, message, action }: NoticeProps): ReactElement {
+function NoticeLink({
+  label,
+  onPress,
+  tone,
+  className,
+}: Action & { tone: Tone; className: string }): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className={clsx('min-h-12 min-w-12 justify-center active:opacity-70', className)}
+    >
+      <Text size="detail" weight="semibold" color={TONES[tone].color} className="underline">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function Notice({ tone, icon, title, message, action, onRetry }: NoticeProps): ReactElement {
   const { color, fillClass } = TONES[tone];
   useAnnouncement(tone === 'danger' ? compact([title, message]).join('. ') : undefined);
   return (
@@ -35,18 +57,11 @@ export function Notice({ tone, icon, title, message, action }: NoticeProps): Rea
             {message}
           </Text>
         </View>
-        {action && (
-          <Pressable
-            role="button"
-            onPress={() => action.onPress()}
-            className="-mt-1.5 min-h-12 min-w-12 justify-center self-start active:opacity-70"
-          >
-            <Text size="detail" weight="semibold" color={color} className="underline">
-              {action.label}
-            </Text>
-          </Pressable>
-        )}
+        {action && <NoticeLink {...action} tone={tone} className="-mt-1.5 self-start" />}
       </View>
+      {onRetry && (
+        <NoticeLink label="Retry" onPress={onRetry} tone={tone} className="-my-2.5 items-center" />
+      )}
     </View>
   );
 }

@@ -1,11 +1,22 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import type { ListState } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
 import { EmptyState } from '../feedback/EmptyState';
+import { Skeleton } from '../feedback/Skeleton';
 import { ScrollBody } from '../layout/ScrollBody';
 import { StackScreen } from '../layout/StackScreen';
 import { ListPlaceholder } from '../lists/DataList';
+
+function FieldSkeleton(): ReactElement {
+  return (
+    <View className="gap-2 pt-2">
+      <Skeleton className="h-4 w-28" />
+      <Skeleton className="h-12 w-full" />
+    </View>
+  );
+}
 
 interface RecordFormLoaderProps<StoredRecord> {
   title: string;
@@ -38,6 +49,7 @@ export function RecordFormLoader<StoredRecord extends { id: string }>({
         <ListPlaceholder
           list={list}
           subject="this form"
+          skeleton={<FieldSkeleton />}
           emptyState={
             <EmptyState
               icon={FileX}

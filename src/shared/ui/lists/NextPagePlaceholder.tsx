@@ -37,7 +37,7 @@ export function NextPagePlaceholder({
           ? `Could not load the rest of ${subject}.`
           : `Connect to the internet to load the rest of ${subject}.`
       }
-      action={{ label: 'Retry', onPress: nextPage.loadPage }}
+      onRetry={nextPage.loadPage}
     />
   );
 }

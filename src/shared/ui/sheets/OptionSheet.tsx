@@ -120,7 +120,14 @@ export function MultipleOptionSheet<Value extends string>({
       onClose={onClose}
       footer={
         <View className="flex-row gap-3">
-          <Button variant="outline" label="Clear" className="flex-1" onPress={() => onChange([])} />
+          {!listProps.placeholder && (
+            <Button
+              variant="outline"
+              label="Clear"
+              className="flex-1"
+              onPress={() => onChange([])}
+            />
+          )}
           <Button label="Done" className="flex-1" onPress={onClose} />
         </View>
       }
