@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { pressButton, waitForText } from '../testing/browser/pageActions';
 import type { Phone } from '../testing/browser/Phone';
 
@@ -13,9 +13,10 @@ function getRetryButton(page: Page): Locator {
   return page.getByRole('button', { name: /^Retry/ }).last();
 }
 
+/** Repeats, because a refetch replaces the button with skeletons until it fails too. */
 async function revealRetryButton(page: Page, message: RegExp): Promise<void> {
   await waitForText(page, message);
-  await getRetryButton(page).scrollIntoViewIfNeeded();
+  await expect(() => getRetryButton(page).scrollIntoViewIfNeeded()).toPass();
 }
 
 /** Captures the loading, offline and error states of a screen without stored data, then loads it. */

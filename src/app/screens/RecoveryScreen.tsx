@@ -1,7 +1,7 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useService } from '../../shared/hooks';
 import { DEVICE_ADAPTERS } from '../../shared/infrastructure';
 import { Button, EmptyState } from '../../shared/ui';
@@ -19,7 +19,7 @@ export function RecoveryScreen({ onRetry, onDiscardSession }: RecoveryScreenProp
   useEffect(() => void appLifecycle.hideSplashScreen(), [appLifecycle]);
 
   return (
-    <View className="flex-1 justify-center bg-background">
+    <ScrollView className="bg-background" contentContainerClassName="grow justify-center p-4">
       <EmptyState
         icon={TriangleAlert}
         tone="danger"
@@ -35,6 +35,6 @@ export function RecoveryScreen({ onRetry, onDiscardSession }: RecoveryScreenProp
           onPress={onDiscardSession}
         />
       )}
-    </View>
+    </ScrollView>
   );
 }

@@ -2,19 +2,20 @@ import type { FlaggedProject } from '@kosmark/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AttentionChip, StatusChip } from '../../../features/projects';
-import { Text } from '../../../shared/ui';
+import { Text, useIsTextOversized } from '../../../shared/ui';
 
 /** A longer name would fill a small screen at the heading size. */
 const MAX_LARGE_NAME_LENGTH = 140;
 
 export function ProjectHeading({ project }: { project: FlaggedProject }): ReactElement {
-  const isLongName = project.name.length > MAX_LARGE_NAME_LENGTH;
+  const isTextOversized = useIsTextOversized();
+  const isCompact = isTextOversized || project.name.length > MAX_LARGE_NAME_LENGTH;
   return (
     <View className="gap-2.5 px-4 pb-1">
       <Text
         role="heading"
-        size={isLongName ? 'body' : 'heading'}
-        weight={isLongName ? 'semibold' : 'bold'}
+        size={isCompact ? 'body' : 'heading'}
+        weight={isCompact ? 'semibold' : 'bold'}
       >
         {project.name}
       </Text>

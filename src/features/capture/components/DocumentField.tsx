@@ -35,7 +35,7 @@ export function DocumentField({ attachments }: { attachments: DraftAttachments }
                   title={pdf.fileName}
                   subtitle={formatFileSize(pdf.sizeBytes)}
                   leading={<IconTile icon={FileText} tone="danger" />}
-                  trailing={null}
+                  hasChevron={false}
                   onPress={() => openDocument(pdf)}
                 />
               </View>

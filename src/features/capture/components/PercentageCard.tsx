@@ -39,8 +39,8 @@ export function PercentageCard({ form, project, physicalPct }: PercentageCardPro
 
   return (
     <Card className="py-3">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <View className="shrink">
           <Text weight="semibold">Physical progress</Text>
           {project && (
             <Text size="label" color="secondary">

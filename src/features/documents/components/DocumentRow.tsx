@@ -23,7 +23,7 @@ export function DocumentRow({ document, action }: DocumentRowProps): ReactElemen
             leading={<IconTile icon={FileText} tone="danger" />}
             title={fileName}
             subtitle={`${uploaderName}\n${formatDate(getCalendarDate(createdAt))} · ${formatFileSize(sizeBytes)}`}
-            trailing={action ? null : undefined}
+            hasChevron={!action}
             onPress={() => navigation.navigate('PdfViewer', { fileName, remoteFile: document })}
           />
         </View>

@@ -37,13 +37,15 @@ export function LocalPdfViewer({
       headerRight={<IconButton icon={Share} label="Share" onPress={shareFile} />}
     >
       {hasFailed ? (
-        <EmptyState
-          icon={FileX}
-          tone="danger"
-          title="This PDF cannot be shown here"
-          message="It may be damaged or protected by a password."
-          action={{ label: 'Open in another app', icon: Share, onPress: shareFile }}
-        />
+        <ScrollBody>
+          <EmptyState
+            icon={FileX}
+            tone="danger"
+            title="This PDF cannot be shown here"
+            message="It may be damaged or protected by a password."
+            action={{ label: 'Open in another app', icon: Share, onPress: shareFile }}
+          />
+        </ScrollBody>
       ) : (
         <>
           <View className="flex-1 bg-muted">

@@ -33,7 +33,7 @@ export function EntryRow({
       title={entry.isImported ? 'Imported expenditure' : ENTRY_TYPE_LABELS[entry.type]}
       value={formatRupees(getSignedAmount(entry))}
       subtitle={`${entry.refNo} · ${formatDate(entry.date)}`}
-      trailing={null}
+      hasChevron={false}
       onPress={onPress}
     />
   );

@@ -18,7 +18,7 @@ export function FinancialYearHeader({
   return (
     <View className="flex-row flex-wrap justify-between gap-x-3 pb-3 pt-2">
       <Overline text={`Payments · ${formatFinancialYear(startYear)}`} />
-      <Text size="caption" weight="semibold" color="secondary">
+      <Text size="caption" weight="semibold" color="secondary" className="shrink">
         Net {formatRupees(calculateSpentAmount(entries))}
       </Text>
     </View>

@@ -30,7 +30,7 @@ export function SpendingCard({
   const spentText = formatRupees(spentAmount);
   return (
     <Card className="gap-2">
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Overline text={title} />
         <Text size="detail" weight="semibold">
           {formatFinancialPct(financialPct)}

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
-import { StackScreen, Text } from '../../../shared/ui';
+import { HeaderCaption, StackScreen, Text } from '../../../shared/ui';
 
 const STEP_NUMBERS = [1, 2, 3, 4] as const;
 
@@ -17,9 +17,9 @@ export function StepScreen({
   children,
 }: PropsWithChildren<StepScreenProps>): ReactElement {
   const counter = stepNumber && (
-    <Text color="secondary" maxFontSizeMultiplier={1.5} className="pr-3">
+    <HeaderCaption>
       {stepNumber} of {STEP_NUMBERS.length}
-    </Text>
+    </HeaderCaption>
   );
   return (
     <StackScreen title="Import projects" headerRight={counter} footer={footer}>

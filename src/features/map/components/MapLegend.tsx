@@ -28,7 +28,7 @@ export function MapLegend({ filter, unlocatedCount }: MapLegendProps): ReactElem
         {createOptions(PROJECT_STATUS_LABELS).map(({ value, label }) => (
           <View key={value} className="flex-row items-center gap-1.5">
             <StatusDot status={value} />
-            <Text size="caption" color="secondary">
+            <Text size="caption" color="secondary" maxFontSizeMultiplier={1.5}>
               {label}
             </Text>
           </View>

@@ -38,8 +38,8 @@ export function NotificationCard({
       <IconTile icon={icon} tone={isUnread ? tone : 'neutral'} />
       <View className="flex-1 gap-1.5">
         <View>
-          <View className="flex-row items-start gap-2">
-            <Text weight={isUnread ? 'semibold' : 'medium'} className="flex-1">
+          <View className="flex-row flex-wrap items-start justify-between gap-x-2">
+            <Text weight={isUnread ? 'semibold' : 'medium'} className="shrink">
               {title}
             </Text>
             {isUnread && <Chip label="New" tone="info" />}

@@ -1,8 +1,26 @@
 import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
-import { Button, DataList, EmptyState, StackScreen, SyncBanner } from '../../../shared/ui';
+import {
+  Button,
+  DataList,
+  EmptyState,
+  IconButton,
+  StackScreen,
+  SyncBanner,
+  useIsTextOversized,
+} from '../../../shared/ui';
 import { NotificationCard } from '../components/NotificationCard';
 import { useNotifications } from '../hooks/useNotifications';
+
+function MarkAllReadButton(props: { isBusy: boolean; onPress: () => unknown }): ReactElement {
+  const label = 'Mark all read';
+  return useIsTextOversized() ? (
+    <IconButton icon={CheckCheck} label={label} color="info" {...props} />
+  ) : (
+    <Button variant="link" label={label} className="max-w-40 px-3" {...props} />
+  );
+}
 
 export function NotificationsScreen(): ReactElement {
   const { notifications, hasUnread, isMarkingAllRead, markAllRead, openNotification } =
@@ -11,15 +29,7 @@ export function NotificationsScreen(): ReactElement {
     <StackScreen
       title="Notifications"
       headerRight={
-        hasUnread && (
-          <Button
-            variant="link"
-            label="Mark all read"
-            className="max-w-40 px-3"
-            isBusy={isMarkingAllRead}
-            onPress={markAllRead}
-          />
-        )
+        hasUnread && <MarkAllReadButton isBusy={isMarkingAllRead} onPress={markAllRead} />
       }
     >
       <SyncBanner />

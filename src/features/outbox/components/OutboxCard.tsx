@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useToday } from '../../../shared/hooks';
-import { Button, Card, formatCount, Text } from '../../../shared/ui';
+import { Button, Card, formatCount, Text, useIsTextOversized } from '../../../shared/ui';
 import type { OutboxItem } from '../application/outboxItem';
 import type { OutboxActions } from '../hooks/useOutboxScreen';
 import { OutboxPhoto } from './OutboxPhoto';
@@ -39,6 +39,7 @@ function listButtons({ item, actions }: OutboxCardProps): ComponentProps<typeof 
 
 export function OutboxCard({ item, actions }: OutboxCardProps): ReactElement {
   const today = useToday();
+  const isTextOversized = useIsTextOversized();
   const buttons = listButtons({ item, actions });
   const isDraft = item.state === 'draft';
   const details = isDraft
@@ -47,11 +48,13 @@ export function OutboxCard({ item, actions }: OutboxCardProps): ReactElement {
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <OutboxPhoto
-          projectId={item.projectId}
-          photo={item.attachments.find(({ kind }) => kind === 'photo')}
-          className="h-14 w-14 self-start"
-        />
+        {!isTextOversized && (
+          <OutboxPhoto
+            projectId={item.projectId}
+            photo={item.attachments.find(({ kind }) => kind === 'photo')}
+            className="h-14 w-14 self-start"
+          />
+        )}
         <View className="flex-1 gap-1">
           <View className="flex-row flex-wrap items-center justify-between gap-1">
             <Text size="caption" weight="semibold" color="secondary" className="shrink">

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
-import { DataList, EmptyState, TabScreen } from '../../../shared/ui';
+import { DataList, EmptyState, ScrollBody, TabScreen } from '../../../shared/ui';
 import { OutboxCard } from '../components/OutboxCard';
 import { UnreadableRowCard } from '../components/UnreadableRowCard';
 import { useOutboxScreen } from '../hooks/useOutboxScreen';
@@ -12,13 +12,15 @@ export function OutboxScreen(): ReactElement {
   return (
     <TabScreen title="Outbox" subtitle={subtitle}>
       {list.status === 'error' ? (
-        <EmptyState
-          icon={CircleAlert}
-          tone="danger"
-          title="Could not open the Outbox"
-          message="The phone’s storage could not be read. Nothing has been deleted."
-          action={{ label: 'Retry', icon: RotateCw, onPress: list.refetchData }}
-        />
+        <ScrollBody>
+          <EmptyState
+            icon={CircleAlert}
+            tone="danger"
+            title="Could not open the Outbox"
+            message="The phone’s storage could not be read. Nothing has been deleted."
+            action={{ label: 'Retry', icon: RotateCw, onPress: list.refetchData }}
+          />
+        </ScrollBody>
       ) : (
         <DataList
           list={list}

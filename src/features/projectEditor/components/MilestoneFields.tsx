@@ -1,11 +1,20 @@
 import { createTemplateMilestones, MAX_MILESTONE_COUNT } from '@kosmark/domain';
+import { clsx } from 'clsx';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { Button, Card, DateField, IconButton, Text, TextField } from '../../../shared/ui';
+import {
+  Button,
+  Card,
+  DateField,
+  IconButton,
+  Text,
+  TextField,
+  useIsTextOversized,
+} from '../../../shared/ui';
 import type { ProjectForm } from '../application/projectForm';
 import { formatMilestones } from '../application/projectFormValues';
 
@@ -16,6 +25,7 @@ export function MilestoneFields({ form }: { form: ProjectForm }): ReactElement {
     control,
     name: ['workType', 'startDate', 'targetDate'],
   });
+  const isRow = !useIsTextOversized();
   const canUseTemplate = Boolean(workType && startDate) && startDate < targetDate;
 
   return (
@@ -53,11 +63,11 @@ export function MilestoneFields({ form }: { form: ProjectForm }): ReactElement {
               />
             }
           />
-          <View className="flex-row gap-3">
-            <View className="flex-[5]">
+          <View className={clsx('gap-3', isRow && 'flex-row')}>
+            <View className={clsx(isRow && 'flex-[5]')}>
               <DateField form={form} name={`milestones.${index}.date`} label="Due by" />
             </View>
-            <View className="flex-[3]">
+            <View className={clsx(isRow && 'flex-[3]')}>
               <TextField
                 form={form}
                 name={`milestones.${index}.cumulativePct`}

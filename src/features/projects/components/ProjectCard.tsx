@@ -17,11 +17,13 @@ import { WORK_TYPE_ICONS } from './workTypeIcons';
 export function ProjectCardBody({ project }: { project: Project }): ReactElement {
   return (
     <>
-      <View className="flex-row items-center gap-1.5">
-        <Icon icon={WORK_TYPE_ICONS[project.workType]} size={15} />
-        <Text size="caption" weight="semibold" color="secondary" className="flex-1">
-          {project.code}
-        </Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-1.5">
+        <View className="shrink flex-row items-center gap-1.5">
+          <Icon icon={WORK_TYPE_ICONS[project.workType]} size={15} />
+          <Text size="caption" weight="semibold" color="secondary" className="shrink">
+            {project.code}
+          </Text>
+        </View>
         <StatusChip status={project.status} />
       </View>
       <Text size="title" weight="semibold" numberOfLines={3}>

@@ -1,7 +1,13 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../../shared/navigation';
-import { EmptyState, formatCount, StackScreen, SyncBanner, Text } from '../../../shared/ui';
+import {
+  EmptyState,
+  formatCount,
+  HeaderCaption,
+  StackScreen,
+  SyncBanner,
+} from '../../../shared/ui';
 import { ProjectList } from '../components/ProjectList';
 import { useProjectList } from '../hooks/useProjectList';
 
@@ -16,9 +22,9 @@ export function FilteredProjectsScreen({
     <StackScreen
       title={title}
       headerRight={
-        <Text size="label" color="secondary" className="px-3">
+        <HeaderCaption>
           {formatCount(viewModel.matchingProjects.items.length, 'project')}
-        </Text>
+        </HeaderCaption>
       }
     >
       <SyncBanner />

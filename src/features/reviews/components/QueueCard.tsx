@@ -2,7 +2,7 @@ import { formatRelativeDateTime, isProjectClosed, type ProgressUpdate } from '@k
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCurrentUser, useToday } from '../../../shared/hooks';
-import { Card, Skeleton, Text, Thumbnail } from '../../../shared/ui';
+import { Card, Skeleton, Text, Thumbnail, useIsTextOversized } from '../../../shared/ui';
 import { StatusChip, useProject } from '../../projects';
 import { EvidenceChips, listPhotos, ProgressChange } from '../../updates';
 
@@ -16,6 +16,7 @@ export function QueueCard({
   const project = useProject(update.projectId);
   const isOwnUpdate = useCurrentUser().id === update.authorId;
   const today = useToday();
+  const isTextOversized = useIsTextOversized();
   const [photo] = listPhotos(update);
   // During the first sync, the queue can arrive before its projects.
   if (!project) {
@@ -24,10 +25,10 @@ export function QueueCard({
   return (
     <Card onPress={onPress} className="gap-3">
       <View className="flex-row gap-3">
-        {photo && <Thumbnail photo={photo} className="h-[72px] w-[72px]" />}
+        {photo && !isTextOversized && <Thumbnail photo={photo} className="h-[72px] w-[72px]" />}
         <View className="flex-1 gap-0.5">
-          <View className="flex-row items-center gap-2">
-            <Text size="caption" weight="semibold" color="secondary" className="flex-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text size="caption" weight="semibold" color="secondary" className="shrink">
               {project.code}
             </Text>
             {isProjectClosed(project) && <StatusChip status={project.status} />}

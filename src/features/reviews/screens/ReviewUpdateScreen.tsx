@@ -1,7 +1,7 @@
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../shared/navigation';
-import { ScrollBody, StackScreen, SyncBanner, Text } from '../../../shared/ui';
+import { HeaderCaption, ScrollBody, StackScreen, SyncBanner } from '../../../shared/ui';
 import { CommentComposer, CommentThread } from '../../comments';
 import { useCanContribute } from '../../projects';
 import { UpdateGuard, UpdateHeader, UpdateSections, type UpdateProps } from '../../updates';
@@ -31,11 +31,7 @@ function ReviewUpdate({
   return (
     <StackScreen
       title={TITLE}
-      headerRight={
-        <Text size="detail" color="secondary" className="px-3">
-          {queue.positionText}
-        </Text>
-      }
+      headerRight={<HeaderCaption>{queue.positionText}</HeaderCaption>}
       footer={
         composerState === 'open' ? (
           <CommentComposer update={update} onClose={() => setComposerState('closed')} />

@@ -50,8 +50,8 @@ export function BreakdownCard({ group }: { group: BreakdownGroup }): ReactElemen
   return (
     <Card onPress={() => openProjectList(group.label, group.filter)} className="gap-2.5">
       <View>
-        <View className="flex-row items-baseline gap-3">
-          <Text weight="semibold" numberOfLines={3} className="flex-1">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text weight="semibold" numberOfLines={3} className="shrink">
             {group.label}
           </Text>
           <Text size="caption" color="secondary">

@@ -25,7 +25,7 @@ function Spending({ totals }: Pick<PortfolioSummary, 'totals'>): ReactElement {
       onPress={() => openProjectList('All projects', {})}
       className="p-4 active:bg-muted"
     >
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Overline text="Spent of sanctioned" />
         <Text size="detail" weight="semibold">
           {formatFinancialPct(totals.financialPct)}

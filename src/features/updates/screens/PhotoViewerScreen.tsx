@@ -2,7 +2,7 @@ import type { Attachment } from '@kosmark/domain';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Share from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
-import { StatusBar } from 'react-native';
+import { ScrollView, StatusBar } from 'react-native';
 import { useMediaFile } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
 import { IconButton, Notice, StackScreen, ThemeProvider } from '../../../shared/ui';
@@ -51,10 +51,14 @@ function PhotoViewer({
         />
       }
       footer={
-        <>
+        <ScrollView
+          className="max-h-56"
+          contentContainerClassName="gap-2"
+          alwaysBounceVertical={false}
+        >
           <DownloadFailureNotice photo={photo} />
           <PhotoProvenance photo={photo} site={project} />
-        </>
+        </ScrollView>
       }
     >
       <PhotoPager photos={photos} photoIndex={photoIndex} onIndexChange={setPhotoIndex} />

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { compact } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsTextOversized } from '../layout/useIsTextOversized';
 import type { Action } from '../primitives/Button';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
@@ -40,13 +41,19 @@ function NoticeLink({
 
 export function Notice({ tone, icon, title, message, action, onRetry }: NoticeProps): ReactElement {
   const { color, fillClass } = TONES[tone];
+  const isTextOversized = useIsTextOversized();
   useAnnouncement(tone === 'danger' ? compact([title, message]).join('. ') : undefined);
   return (
     <View
-      className={clsx('flex-row gap-2.5 rounded-xl px-3 pt-2.5', !action && 'pb-2.5', fillClass)}
+      className={clsx(
+        'gap-2.5 rounded-xl px-3 pt-2.5',
+        isTextOversized ? 'items-start' : 'flex-row',
+        !action && 'pb-2.5',
+        fillClass,
+      )}
     >
-      <Icon icon={icon} size={18} color={color} />
-      <View className="flex-1">
+      {!isTextOversized && <Icon icon={icon} size={18} color={color} />}
+      <View className={isTextOversized ? 'self-stretch' : 'flex-1'}>
         <View accessible role={tone === 'danger' ? 'alert' : undefined}>
           {title ? (
             <Text size="detail" weight="semibold" color={color}>

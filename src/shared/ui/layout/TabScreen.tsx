@@ -27,7 +27,7 @@ export function TabScreen({
           <Text role="heading" size="display" weight="bold" maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
-          <Text size="label" color="secondary">
+          <Text size="label" color="secondary" maxFontSizeMultiplier={1.5}>
             {subtitle}
           </Text>
         </View>

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsTextOversized } from '../layout/useIsTextOversized';
 import type { ColorToken } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { TONES, type Tone } from '../theme/tones';
@@ -23,7 +24,11 @@ export function Icon({ icon: Glyph, size = 20, color = 'secondary' }: IconProps)
   );
 }
 
-export function IconTile({ icon, tone }: { icon: IconComponent; tone: Tone }): ReactElement {
+/** Decorative, so it leaves its width to oversized text. */
+export function IconTile({ icon, tone }: { icon: IconComponent; tone: Tone }): ReactElement | null {
+  if (useIsTextOversized()) {
+    return null;
+  }
   return (
     <View
       className={clsx('h-10 w-10 items-center justify-center rounded-xl', TONES[tone].fillClass)}

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsTextOversized } from '../layout/useIsTextOversized';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -13,8 +14,10 @@ interface ListRowProps {
   subtitle?: string;
   /** Usually an `IconTile` or an `Avatar`. */
   leading?: ReactNode;
-  /** Defaults to a chevron when the row is pressable. */
+  /** A link or a chip, in place of the chevron. It moves under oversized text. */
   trailing?: ReactNode;
+  /** Defaults to true for a pressable row without `trailing`. */
+  hasChevron?: boolean;
   onPress?: () => unknown;
 }
 
@@ -24,8 +27,10 @@ export function ListRow({
   subtitle,
   leading,
   onPress,
-  trailing = onPress && <Icon icon={ChevronRight} />,
+  trailing,
+  hasChevron = onPress !== undefined && !trailing,
 }: ListRowProps): ReactElement {
+  const isTextOversized = useIsTextOversized();
   const content = (
     <>
       {leading}
@@ -34,15 +39,21 @@ export function ListRow({
           <Text weight="semibold" numberOfLines={3} className="shrink">
             {title}
           </Text>
-          {value ? <Text weight="semibold">{value}</Text> : null}
+          {value ? (
+            <Text weight="semibold" numberOfLines={1} adjustsFontSizeToFit className="shrink">
+              {value}
+            </Text>
+          ) : null}
         </View>
         {subtitle ? (
           <Text size="label" color="secondary">
             {subtitle}
           </Text>
         ) : null}
+        {isTextOversized && trailing ? <View className="items-start pt-1">{trailing}</View> : null}
       </View>
-      {trailing}
+      {!isTextOversized && trailing}
+      {hasChevron && <Icon icon={ChevronRight} />}
     </>
   );
   if (!onPress) {

@@ -56,6 +56,7 @@ export function Sheet({
                 size="heading"
                 weight="bold"
                 numberOfLines={3}
+                maxFontSizeMultiplier={1.5}
                 className="flex-1 py-2"
               >
                 {title}
