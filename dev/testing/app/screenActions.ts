@@ -23,10 +23,6 @@ export async function pressCheckbox(name: Name): Promise<void> {
   fireEvent.press(await screen.findByRole('checkbox', { name }));
 }
 
-export async function pressText(text: Name, view: AppQueries = screen): Promise<void> {
-  fireEvent.press(await view.findByText(text));
-}
-
 export async function enterText(
   label: string,
   text: string,

@@ -11,6 +11,7 @@ import { orderSchema } from './revisions';
 
 export const DEFAULT_SITE_RADIUS_M = 300;
 export const MAX_ALIGNMENT_POINT_COUNT = 500;
+export const MAX_OFFICER_COUNT = 50;
 
 /** The rules of single fields. `findScheduleViolations` holds the rules between the dates. */
 export const projectFieldsSchema = z.object({
@@ -32,7 +33,7 @@ export const projectFieldsSchema = z.object({
     .max(MAX_ALIGNMENT_POINT_COUNT)
     .refine(points => points.length !== 1, createRuleOptions('alignment_too_short')),
   milestones: z.array(milestoneSchema).max(MAX_MILESTONE_COUNT),
-  assignedOfficerIds: idListSchema.max(50),
+  assignedOfficerIds: idListSchema.max(MAX_OFFICER_COUNT),
 });
 
 const { shape } = projectFieldsSchema;

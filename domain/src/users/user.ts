@@ -46,8 +46,8 @@ export type EditUserInput = z.infer<typeof editUserSchema>;
 
 export const resetPasswordSchema = createUserSchema.pick({ password: true });
 
-export const transferProjectsSchema = z.object({
-  toUserId: idSchema,
-  projectIds: idListSchema.min(1).max(20_000),
-});
+export const assignProjectsSchema = z.object({ projectIds: idListSchema.min(1).max(20_000) });
+export type AssignProjectsInput = z.infer<typeof assignProjectsSchema>;
+
+export const transferProjectsSchema = assignProjectsSchema.extend({ toUserId: idSchema });
 export type TransferProjectsInput = z.infer<typeof transferProjectsSchema>;

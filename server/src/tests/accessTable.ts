@@ -75,6 +75,11 @@ export const ACCESS_TABLE = [
     { arrange: createUserId, createBody: () => ({ password: randomUUID() }) },
   ],
   [
+    'POST /users/:id/assign-projects',
+    ADMINS,
+    { arrange: createUserId, createBody: ({ project }) => ({ projectIds: [project.id] }) },
+  ],
+  [
     'POST /users/:id/transfer-projects',
     ADMINS,
     {

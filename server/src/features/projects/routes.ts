@@ -1,4 +1,5 @@
 import {
+  assignProjectsSchema,
   createPageSchema,
   createProjectSchema,
   editProjectSchema,
@@ -13,6 +14,7 @@ import {
 import etag from '@fastify/etag';
 import { capitalize } from 'es-toolkit';
 import { sendCreation, type Router } from '../../shared/http/routing';
+import { assignProjects } from './application/assignProjects';
 import { changeProjectStatus } from './application/changeProjectStatus';
 import { createProject } from './application/createProject';
 import { editProject } from './application/editProject';
@@ -104,6 +106,21 @@ export function registerProjectRoutes(router: Router): void {
       request => changeProjectStatus(request.callerContext, request.params.id, transition, null),
     );
   }
+
+  router.post(
+    '/users/:id/assign-projects',
+    {
+      schema: {
+        summary: 'Add a user to the officers of several projects',
+        params: idParamsSchema,
+        body: assignProjectsSchema,
+      },
+    },
+    async (request, reply) => {
+      await assignProjects(request.callerContext, request.params.id, request.body);
+      return reply.status(204).send();
+    },
+  );
 
   router.post(
     '/users/:id/transfer-projects',

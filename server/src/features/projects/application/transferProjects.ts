@@ -1,18 +1,10 @@
-import {
-  canAdminister,
-  canBeAssigned,
-  type Project,
-  type TransferProjectsInput,
-} from '@kosmark/domain';
+import { canAdminister, canBeAssigned, type TransferProjectsInput } from '@kosmark/domain';
 import { uniq } from 'es-toolkit';
-import type { Caller, RequestContext } from '../../../Context';
+import type { RequestContext } from '../../../Context';
 import { assertPermitted, createNotFoundError } from '../../../shared/errors/assertions';
 import { createValidationError } from '../../../shared/errors/validation';
 import type { Transaction } from '../../../Stores';
-import { diffFields, recordAudit } from '../../audit';
-import { notifyAssignedOfficers } from './officerAssignments';
-import { assertProjectOpen, lockReadableProject } from './projectAccess';
-import { saveProjectChanges } from './saveProjectChanges';
+import { reassignProjects } from './reassignProjects';
 
 interface Transfer {
   fromUserId: string;
@@ -31,31 +23,7 @@ async function assertValidTransfer(transaction: Transaction, transfer: Transfer)
   }
 }
 
-async function replaceOfficer(
-  transaction: Transaction,
-  caller: Caller,
-  project: Project,
-  { fromUserId, toUserId }: Transfer,
-): Promise<void> {
-  assertProjectOpen(project);
-  const assignedOfficerIds = uniq(
-    project.assignedOfficerIds.map(id => (id === fromUserId ? toUserId : id)),
-  );
-  await saveProjectChanges(transaction, project, { assignedOfficerIds, updatedAt: caller.now });
-  await recordAudit(transaction, caller, {
-    action: 'edit',
-    entity: 'project',
-    entityId: project.id,
-    entityLabel: project.code,
-    projectId: project.id,
-    ...diffFields(project, { assignedOfficerIds }),
-  });
-  if (!project.assignedOfficerIds.includes(toUserId)) {
-    await notifyAssignedOfficers(transaction, caller, project.id, [toUserId]);
-  }
-}
-
-/** Skips the projects that `fromUserId` is not assigned to, so a replay changes nothing. */
+/** Replaces `fromUserId` with `toUserId` among the officers of each project. */
 export async function transferProjects(
   context: RequestContext,
   fromUserId: string,
@@ -67,12 +35,8 @@ export async function transferProjects(
 
   await context.runInTransaction(async transaction => {
     await assertValidTransfer(transaction, transfer);
-    // A fixed lock order prevents a deadlock between concurrent transfers.
-    for (const projectId of projectIds.toSorted()) {
-      const project = await lockReadableProject(transaction, actor, projectId);
-      if (project.assignedOfficerIds.includes(fromUserId)) {
-        await replaceOfficer(transaction, context, project, transfer);
-      }
-    }
+    await reassignProjects(transaction, context, projectIds, officerIds =>
+      uniq(officerIds.map(id => (id === fromUserId ? toUserId : id))),
+    );
   });
 }
