@@ -40,7 +40,7 @@ export function ListRow({
             {title}
           </Text>
           {value ? (
-            <Text weight="semibold" numberOfLines={1} adjustsFontSizeToFit className="shrink">
+            <Text weight="semibold" className="shrink">
               {value}
             </Text>
           ) : null}
