@@ -16,11 +16,7 @@ export function StepScreen({
   footer,
   children,
 }: PropsWithChildren<StepScreenProps>): ReactElement {
-  const counter = stepNumber && (
-    <HeaderCaption>
-      {stepNumber} of {STEP_NUMBERS.length}
-    </HeaderCaption>
-  );
+  const counter = stepNumber && <HeaderCaption text={`${stepNumber} of ${STEP_NUMBERS.length}`} />;
   return (
     <StackScreen title="Import projects" headerRight={counter} footer={footer}>
       {stepNumber && (

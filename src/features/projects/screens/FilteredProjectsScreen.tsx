@@ -22,9 +22,7 @@ export function FilteredProjectsScreen({
     <StackScreen
       title={title}
       headerRight={
-        <HeaderCaption>
-          {formatCount(viewModel.matchingProjects.items.length, 'project')}
-        </HeaderCaption>
+        <HeaderCaption text={formatCount(viewModel.matchingProjects.items.length, 'project')} />
       }
     >
       <SyncBanner />

@@ -31,7 +31,7 @@ function ReviewUpdate({
   return (
     <StackScreen
       title={TITLE}
-      headerRight={<HeaderCaption>{queue.positionText}</HeaderCaption>}
+      headerRight={queue.positionText !== null && <HeaderCaption text={queue.positionText} />}
       footer={
         composerState === 'open' ? (
           <CommentComposer update={update} onClose={() => setComposerState('closed')} />

@@ -1,11 +1,11 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Text } from '../primitives/Text';
 
 /** A count or a status for the `headerRight` of a `StackScreen`. */
-export function HeaderCaption({ children }: PropsWithChildren): ReactElement {
+export function HeaderCaption({ text }: { text: string }): ReactElement {
   return (
     <Text size="label" color="secondary" maxFontSizeMultiplier={1.5} className="pr-3">
-      {children}
+      {text}
     </Text>
   );
 }
