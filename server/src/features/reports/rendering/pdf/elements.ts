@@ -2,6 +2,7 @@
 
 export type PdfDocument = PDFKit.PDFDocument;
 export type Alignment = 'left' | 'center' | 'right';
+export type TextDirection = 'ltr' | 'rtl';
 
 export interface TextStyle {
   fontSize: number;

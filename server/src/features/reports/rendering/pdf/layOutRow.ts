@@ -1,7 +1,8 @@
 import { range, sumBy } from 'es-toolkit';
 import { COLORS } from '../reportStyle';
-import type { Cell, Drawing, PdfDocument, Row, TextStyle } from './elements';
+import type { Cell, Drawing, PdfDocument, Row, TextDirection, TextStyle } from './elements';
 import { ALIGNMENT_FRACTIONS, drawTextLine, measureTextWidth } from './text';
+import { getTextDirection } from './textDirection';
 import { wrapText } from './wrapText';
 
 const LINE_HEIGHT_RATIO = 1.3;
@@ -11,6 +12,7 @@ const MAX_LINES_PER_DRAWING = 40;
 
 interface WrappedLine {
   text: string;
+  direction: TextDirection;
   style: TextStyle;
 }
 
@@ -29,7 +31,12 @@ function wrapCell(document: PdfDocument, row: Row, cell: Cell): WrappedCell {
     const { fontSize = row.fontSize, isBold = row.isBold, color = row.color } = paragraph;
     const style = { fontSize, isBold, color };
     const measureWidth = (text: string): number => measureTextWidth(document, text, style);
-    return wrapText(paragraph.text, maxWidth, measureWidth).map(text => ({ text, style }));
+    const direction = getTextDirection(paragraph.text);
+    return wrapText(paragraph.text, maxWidth, measureWidth).map(text => ({
+      text,
+      direction,
+      style,
+    }));
   });
   return { cell, lines };
 }
@@ -45,8 +52,9 @@ function drawCellText(
   const x = left + paddingX + (width - 2 * paddingX) * ALIGNMENT_FRACTIONS[alignment];
   let top = paddingY;
   for (const line of lines) {
-    const { text, style } = line;
-    drawTextLine(document, { text, alignment, x, baselineY: top + style.fontSize, ...style });
+    const { text, direction, style } = line;
+    const baselineY = top + style.fontSize;
+    drawTextLine(document, { text, direction, alignment, x, baselineY, ...style });
     top += getLineHeight(line);
   }
 }

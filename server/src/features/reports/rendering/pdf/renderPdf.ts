@@ -3,6 +3,7 @@ import PDFDocument from 'pdfkit';
 import type { ReportOrigin } from '../../application/ReportTask';
 import { COLORS, formatOrigin } from '../reportStyle';
 import type { Drawing, PdfDocument, PdfElement, Row, Section } from './elements';
+import { loadHarfBuzz } from './harfBuzzFonts';
 import { layOutRow } from './layOutRow';
 import { paginateSections } from './paginateSections';
 
@@ -52,7 +53,8 @@ function drawStack(document: PdfDocument, drawings: Drawing[], left: number, top
 }
 
 /** Paginates before drawing, so that only one page's drawing commands are in memory at a time. */
-export function renderPdf(content: PdfContent): Promise<Buffer> {
+export async function renderPdf(content: PdfContent): Promise<Buffer> {
+  await loadHarfBuzz();
   const { height, margin, contentWidth } = PAGE_FORMATS[content.orientation];
   const document = new PDFDocument({
     size: 'A4',
