@@ -119,6 +119,15 @@ test('review without an approval', async ({ openPhone, server }) => {
   await phone.captureScreenshot('review-already-decided');
 });
 
+test('return', async ({ openPhone }) => {
+  const phone = await openPhone({ role: 'reviewer' });
+  await openReview(phone.page, DEMO_CODES.offSite);
+  await pressButton(phone.page, 'Return');
+  await enterText(phone.page, 'Reason', 'Please take the photos at the site.');
+  const options = { name: 'review-return', pathPrefix: '/updates/' };
+  await captureWriteStates(phone, options, 'Return update');
+});
+
 test('approval', async ({ openPhone }) => {
   const phone = await openPhone({ role: 'reviewer' });
   await pressTab(phone.page, 'Review');

@@ -11,7 +11,7 @@ import {
   waitForText,
 } from '../testing/browser/pageActions';
 import { submitTestUpdate } from '../testing/server/updateBuilders';
-import { captureLoadStates } from './captureStates';
+import { captureLoadStates, captureWriteStates } from './captureStates';
 import { buildIllustratedUpdate, createDivision } from './createDivision';
 
 test('timeline with a returned update', async ({ openPhone }) => {
@@ -52,11 +52,21 @@ test('update with ten photos and comments', async ({ openPhone }) => {
 
   await pressButton(page, 'Back');
   await phone.changeSettings({ isOnline: false });
-  await enterText(page, 'Comment', 'The cube results are due on Friday.');
-  await phone.captureScreenshot('update-comment-offline');
 
   await pressButton(page, 'Photo 9 of 10');
   await phone.captureScreenshot('photo-viewer-offline');
+});
+
+test('comment', async ({ openPhone }) => {
+  const phone = await openPhone({ role: 'field' });
+  await openProject(phone.page, DEMO_CODES.tenPhotos, 'Progress');
+  await openTimelineUpdate(phone.page);
+  await enterText(phone.page, 'Comment', 'The cube results are due on Friday.');
+  await captureWriteStates(
+    phone,
+    { name: 'update-comment', pathPrefix: '/comments' },
+    'Send comment',
+  );
 });
 
 test('gallery photos', async ({ openPhone }) => {

@@ -57,6 +57,14 @@ test('password reset', async ({ openPhone, server }) => {
   await phone.captureScreenshot('user-reset-password-done');
 });
 
+test('failing password reset', async ({ openPhone }) => {
+  const phone = await openPhone({ role: 'admin' });
+  await openOfficer(phone.page);
+  await pressButton(phone.page, /^Reset password/);
+  const options = { name: 'user-reset-password', pathPrefix: '/users/' };
+  await captureWriteStates(phone, options, 'Set this password');
+});
+
 test('new user', async ({ openPhone, server }) => {
   const phone = await openPhone({ user: await server.createUser('admin') });
   const { page } = phone;

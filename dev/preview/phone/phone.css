@@ -40,6 +40,15 @@ body > [style*='safe-area-inset'] {
   padding-bottom: var(--inset-bottom) !important;
 }
 
+/*
+ * On a phone, a covered screen keeps its layout. The web navigator removes it, so a list there
+ * would measure rows of no height and mount all of them.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .status-bar,
 .home-indicator {
   position: fixed;

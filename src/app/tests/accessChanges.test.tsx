@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../dev/testing/app/renderApp';
 import { enterText, openProject, pressButton } from '../../../dev/testing/app/screenActions';
 import { startAppDivision, type AppDivision } from '../../../dev/testing/app/startAppDivision';
-import { closeTestProject } from '../../../dev/testing/server/updateBuilders';
+import { closeTestProject, submitTestUpdate } from '../../../dev/testing/server/updateBuilders';
 
 const CLOSED_MESSAGE = 'This project has been closed. An administrator can reopen it.';
 
@@ -74,6 +74,21 @@ describe('when the project closes', () => {
     await closeProject();
 
     expect(await screen.findByText(CLOSED_MESSAGE)).toBeVisible();
+  });
+
+  test('a typed comment stays', async () => {
+    await submitTestUpdate(division.officer, division.project);
+    await renderApp(division.server, { user: division.officer });
+    await openProject(division.project.code, 'Progress');
+    await pressButton(/^Open the 40% update/);
+    await enterText('Comment', 'The cube results are due on Friday.');
+
+    await closeProject();
+    await screen.findByText(CLOSED_MESSAGE);
+
+    expect(screen.getByLabelText('Comment')).toHaveDisplayValue(
+      'The cube results are due on Friday.',
+    );
   });
 
   test('an open project editor says so', async () => {

@@ -53,7 +53,7 @@ export function useApiList<Item>(query: ApiQuery<Item[]>): ListState<Item> {
 }
 
 function getNextPageStatus(result: UseInfiniteQueryResult): NextPage['status'] {
-  if (result.isFetchingNextPage) {
+  if (result.isFetching) {
     return 'loading';
   }
   return result.isFetchNextPageError ? 'error' : 'idle';

@@ -1,16 +1,16 @@
 import { MAX_REMARKS_LENGTH } from '@kosmark/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import Lock from 'lucide-react-native/icons/lock';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import {
   Button,
   FieldErrorPrompt,
+  HeaderCaption,
   Notice,
+  RefusalNotice,
   ScrollBody,
   StackScreen,
-  Text,
   TextField,
 } from '../../../shared/ui';
 import { STORAGE_FAILURE_MESSAGE, type OutboxRecord } from '../../outbox';
@@ -36,13 +36,7 @@ export function UpdateForm({ getInitialDraft }: UpdateFormProps): ReactElement {
     <StackScreen
       isForm
       title={draft.replacesUpdateId ? 'Correct and resend' : 'New progress update'}
-      headerRight={
-        saveStatus === 'saved' && (
-          <Text size="caption" color="secondary" maxFontSizeMultiplier={1.5} className="pr-3">
-            Draft saved
-          </Text>
-        )
-      }
+      headerRight={saveStatus === 'saved' && <HeaderCaption text="Draft saved" />}
       footer={
         <>
           {saveStatus === 'failed' && (
@@ -67,7 +61,7 @@ export function UpdateForm({ getInitialDraft }: UpdateFormProps): ReactElement {
             message="The phone closed Kosmark while you were adding a file. Add that file again."
           />
         )}
-        {refusal && <Notice tone="warning" icon={Lock} message={REFUSAL_MESSAGES[refusal]} />}
+        {refusal && <RefusalNotice message={REFUSAL_MESSAGES[refusal]} />}
         {draft.returnReason ? (
           <Notice
             tone="danger"

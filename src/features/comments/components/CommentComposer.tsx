@@ -1,12 +1,13 @@
-import type { ProgressUpdate } from '@kosmark/domain';
+import type { ProgressUpdate, Project } from '@kosmark/domain';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { FieldError, IconButton, Input, WriteNotice } from '../../../shared/ui';
+import { FieldError, IconButton, Input, RefusalNotice, WriteNotice } from '../../../shared/ui';
 import { useCommentComposer } from '../hooks/useCommentComposer';
 
 interface CommentComposerProps {
+  project: Project;
   update: ProgressUpdate;
   onFocus?: () => void;
   /** Makes the composer temporary: it takes focus, and closes after sending or, while empty, on request. */
@@ -14,11 +15,18 @@ interface CommentComposerProps {
 }
 
 /** Belongs in a screen's footer, where the keyboard cannot cover it. */
-export function CommentComposer({ update, onFocus, onClose }: CommentComposerProps): ReactElement {
-  const composer = useCommentComposer(update, onClose);
+export function CommentComposer({
+  project,
+  update,
+  onFocus,
+  onClose,
+}: CommentComposerProps): ReactElement {
+  const composer = useCommentComposer(project, update, onClose);
+  const { hasText, refusalMessage, requestError } = composer;
   return (
     <>
-      {composer.hasText && <WriteNotice error={composer.requestError} />}
+      {refusalMessage !== null && <RefusalNotice message={refusalMessage} />}
+      {refusalMessage === null && hasText && <WriteNotice error={requestError} />}
       <View className="-mr-2 flex-row items-end gap-1">
         <View className="flex-1">
           <Input
@@ -34,7 +42,7 @@ export function CommentComposer({ update, onFocus, onClose }: CommentComposerPro
             hasError={composer.validationMessage !== undefined}
           />
         </View>
-        {onClose && !composer.hasText ? (
+        {onClose && !hasText ? (
           <IconButton icon={X} label="Cancel comment" color="secondary" onPress={onClose} />
         ) : (
           <IconButton

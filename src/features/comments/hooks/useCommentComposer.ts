@@ -1,9 +1,16 @@
-import { createCommentSchema, hasErrorCode, type ProgressUpdate } from '@kosmark/domain';
+import {
+  canContributeToProject,
+  createCommentSchema,
+  hasErrorCode,
+  type ProgressUpdate,
+  type Project,
+} from '@kosmark/domain';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { v4 as createId } from 'uuid';
 import { useApiMutation, useIsOnline } from '../../../shared/hooks';
 import { useDiscardConfirmation, useZodForm } from '../../../shared/ui';
+import { useWriteRefusal } from '../../projects';
 import { createComment } from '../infrastructure/commentsApi';
 
 const commentFormSchema = createCommentSchema.pick({ text: true });
@@ -15,15 +22,18 @@ interface CommentComposerViewModel {
   canSend: boolean;
   isSending: boolean;
   validationMessage: string | undefined;
+  refusalMessage: string | null;
   requestError: unknown;
   sendComment: () => Promise<void>;
 }
 
 export function useCommentComposer(
+  project: Project,
   update: ProgressUpdate,
   onSent?: () => void,
 ): CommentComposerViewModel {
   const isOnline = useIsOnline();
+  const refusalMessage = useWriteRefusal(project, canContributeToProject);
   const [commentId, setCommentId] = useState(() => createId());
   const form = useZodForm(commentFormSchema, { text: '' });
   const { field, fieldState } = useController({ control: form.control, name: 'text' });
@@ -51,9 +61,10 @@ export function useCommentComposer(
     text: field.value,
     setText: field.onChange,
     hasText,
-    canSend: hasText && isOnline,
+    canSend: hasText && isOnline && refusalMessage === null,
     isSending: mutation.isPending,
     validationMessage: hasText ? fieldState.error?.message : undefined,
+    refusalMessage,
     requestError: mutation.error,
     sendComment: () => form.handleSubmit(mutation.runAction)(),
   };

@@ -14,7 +14,7 @@ export function NotificationBell(): ReactElement {
       label={unreadCount > 0 ? `Notifications, ${unreadCount} unread` : 'Notifications'}
       onPress={() => navigation.navigate('Notifications')}
     >
-      <CountBadge count={unreadCount} className="left-6 top-1.5" />
+      <CountBadge count={unreadCount} className="right-1 top-1.5" />
     </IconButton>
   );
 }

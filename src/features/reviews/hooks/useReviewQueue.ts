@@ -20,6 +20,7 @@ function listProjectOptions(projects: Project[]): Option<string>[] {
   return sortBy(projects, ['code']).map(({ id, code, name, pendingUpdateCount }) => ({
     value: id,
     label: name,
+    searchText: `${code} ${name}`,
     description: `${code} · ${formatCount(pendingUpdateCount, 'update')} waiting`,
   }));
 }

@@ -34,7 +34,11 @@ function ReviewUpdate({
       headerRight={queue.positionText !== null && <HeaderCaption text={queue.positionText} />}
       footer={
         composerState === 'open' ? (
-          <CommentComposer update={update} onClose={() => setComposerState('closed')} />
+          <CommentComposer
+            project={project}
+            update={update}
+            onClose={() => setComposerState('closed')}
+          />
         ) : (
           <DecisionFooter project={project} update={update} queue={queue} decision={decision} />
         )

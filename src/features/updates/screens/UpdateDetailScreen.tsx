@@ -39,12 +39,20 @@ function UpdateDetail({
   shouldShowComments = false,
 }: UpdateProps & { shouldShowComments?: boolean }): ReactElement {
   const canComment = useCanContribute(project);
+  // A composer that has been shown stays, so that closing the project does not discard its text.
+  const [hasOpenedWithComposer] = useState(canComment);
   const [shouldScrollToEnd, setShouldScrollToEnd] = useState(shouldShowComments);
   return (
     <StackScreen
       title={TITLE}
       footer={
-        canComment && <CommentComposer update={update} onFocus={() => setShouldScrollToEnd(true)} />
+        (canComment || hasOpenedWithComposer) && (
+          <CommentComposer
+            project={project}
+            update={update}
+            onFocus={() => setShouldScrollToEnd(true)}
+          />
+        )
       }
     >
       <SyncBanner />

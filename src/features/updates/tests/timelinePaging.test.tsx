@@ -1,23 +1,36 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
-import { renderApp } from '../../../../dev/testing/app/renderApp';
+import { renderSyncedApp } from '../../../../dev/testing/app/renderApp';
 import { openProject, pressButton } from '../../../../dev/testing/app/screenActions';
 import { startAppDivision } from '../../../../dev/testing/app/startAppDivision';
 import { submitTestUpdate } from '../../../../dev/testing/server/updateBuilders';
 
-/** Opens a timeline of 21 updates, and reaches the end of its first page while the server fails. */
-async function failSecondPage() {
+/** The first page holds 20 of the 21 updates. */
+async function openLongTimeline() {
   const { server, officer, reviewer, project } = await startAppDivision();
   for (const physicalPct of range(1, 22)) {
     await submitTestUpdate(officer, project, { physicalPct });
   }
-  await renderApp(server, { user: reviewer });
+  await renderSyncedApp(server, { user: reviewer });
   await openProject(project.code, 'Progress');
-  const newestUpdate = await screen.findByText('21%');
-  await server.setFaults({ status: 503, pathPrefix: '/updates' });
-  fireEvent(newestUpdate, 'endReached');
+  await screen.findByRole('button', { name: 'Show more' });
   return server;
 }
+
+async function failSecondPage() {
+  const server = await openLongTimeline();
+  await server.setFaults({ status: 503, pathPrefix: '/updates' });
+  fireEvent(screen.getByText('21%'), 'endReached');
+  return server;
+}
+
+test('Show more loads the second page of the timeline', async () => {
+  await openLongTimeline();
+
+  await pressButton('Show more');
+
+  expect(await screen.findByText('1%')).toBeVisible();
+});
 
 describe('when the second page of the timeline fails to load', () => {
   test('the end of the list says so', async () => {

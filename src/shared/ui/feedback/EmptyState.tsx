@@ -89,7 +89,7 @@ export function NoMatchesState({
       icon={SearchX}
       tone="neutral"
       title={`No matching ${subject}`}
-      message="Change what you are looking for."
+      message="Clear the filters to see the rest."
       action={{ label: 'Clear filters', onPress: onClearFilters }}
     />
   );

@@ -22,6 +22,11 @@ export function WriteNotice({ error }: { error: unknown }): ReactElement {
   );
 }
 
+/** Says why the user may no longer make a write. */
+export function RefusalNotice({ message }: { message: string }): ReactElement {
+  return <Notice tone="warning" icon={Lock} message={message} />;
+}
+
 /** Points to invalid fields, because they can be scrolled out of view. */
 export function FieldErrorPrompt(): ReactElement {
   return (
@@ -51,7 +56,7 @@ export function SubmitFooter({
   if (refusalMessage) {
     return (
       <>
-        <Notice tone="warning" icon={Lock} message={refusalMessage} />
+        <RefusalNotice message={refusalMessage} />
         <Button {...action} isDisabled />
       </>
     );

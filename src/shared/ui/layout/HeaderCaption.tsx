@@ -4,7 +4,7 @@ import { Text } from '../primitives/Text';
 /** A count or a status for the `headerRight` of a `StackScreen`. */
 export function HeaderCaption({ text }: { text: string }): ReactElement {
   return (
-    <Text size="label" color="secondary" maxFontSizeMultiplier={1.5} className="pr-3">
+    <Text size="caption" color="secondary" maxFontSizeMultiplier={1.5} className="pr-3">
       {text}
     </Text>
   );

@@ -25,22 +25,33 @@ export function ScrollBody({
   const focusedInputRef = useRef<HostInstance | null>(null);
   const viewportRef = useRef({ top: 0, height: 0 });
 
-  // iOS does not scroll to the focused input when the keyboard shrinks the viewport.
-  function scrollToInput(input: HostInstance | null): void {
-    focusedInputRef.current = input;
-    if (input && contentRef.current) {
-      input.measureLayout(contentRef.current, (_left, top, _width, height) => {
-        const requiredTop = top + height + INPUT_BOTTOM_MARGIN - viewportRef.current.height;
-        if (top < viewportRef.current.top + INPUT_TOP_MARGIN) {
-          scrollViewRef.current?.scrollTo({
-            y: Math.max(0, top - INPUT_TOP_MARGIN),
-            animated: false,
-          });
-        } else if (requiredTop > viewportRef.current.top) {
-          scrollViewRef.current?.scrollTo({ y: Math.min(requiredTop, top), animated: false });
-        }
-      });
+  function measureFocusedInput(onMeasure: (top: number, height: number) => void): void {
+    if (contentRef.current) {
+      focusedInputRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) =>
+        onMeasure(top, height),
+      );
     }
+  }
+
+  // iOS does not scroll to the focused input when the keyboard shrinks the viewport.
+  function scrollDownToInput(top: number, height: number): void {
+    const requiredTop = top + height + INPUT_BOTTOM_MARGIN - viewportRef.current.height;
+    if (requiredTop > viewportRef.current.top) {
+      scrollViewRef.current?.scrollTo({ y: Math.min(requiredTop, top), animated: false });
+    }
+  }
+
+  // Only a new focus scrolls up, because the user may since have scrolled past the input.
+  function handleFocus(input: HostInstance | null): void {
+    focusedInputRef.current = input;
+    measureFocusedInput((top, height) => {
+      const labelTop = Math.max(0, top - INPUT_TOP_MARGIN);
+      if (labelTop < viewportRef.current.top) {
+        scrollViewRef.current?.scrollTo({ y: labelTop, animated: false });
+      } else {
+        scrollDownToInput(top, height);
+      }
+    });
   }
 
   function handleResize(): void {
@@ -51,7 +62,7 @@ export function ScrollBody({
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     viewportRef.current.height = nativeEvent.layout.height;
-    scrollToInput(focusedInputRef.current);
+    measureFocusedInput(scrollDownToInput);
     handleResize();
   }
 
@@ -67,7 +78,7 @@ export function ScrollBody({
       }}
     >
       <View ref={contentRef} collapsable={false} className="gap-3 px-4 pb-6 pt-1">
-        <FocusedInputContext value={scrollToInput}>{children}</FocusedInputContext>
+        <FocusedInputContext value={handleFocus}>{children}</FocusedInputContext>
       </View>
     </ScrollView>
   );

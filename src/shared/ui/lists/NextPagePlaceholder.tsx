@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useIsOnline, type NextPage } from '../../hooks';
 import { Notice } from '../feedback/Notice';
 import { SkeletonList } from '../feedback/Skeleton';
+import { Button } from '../primitives/Button';
 
 /** FlashList calls `onEndReached` again for each new `data`, which would repeat a failed request without end. */
 export function getEndReachedHandler(nextPage: NextPage | undefined): (() => void) | undefined {
@@ -25,8 +26,12 @@ export function NextPagePlaceholder({
   skeleton,
 }: NextPagePlaceholderProps): ReactElement {
   const isOnline = useIsOnline();
-  if (nextPage.status !== 'error') {
+  if (nextPage.status === 'loading') {
     return <SkeletonList item={skeleton} count={1} />;
+  }
+  // Scrolling loads the page, except when the list reached its end during a refetch.
+  if (nextPage.status === 'idle') {
+    return <Button variant="outline" label="Show more" onPress={nextPage.loadPage} />;
   }
   return (
     <Notice

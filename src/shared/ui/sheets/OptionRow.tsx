@@ -10,9 +10,11 @@ export interface Option<Value extends string> {
   label: string;
   description?: string;
   leading?: ReactNode;
+  /** What a search of the options matches. Defaults to `label`. */
+  searchText?: string;
 }
 
-interface OptionRowProps extends Omit<Option<string>, 'value'> {
+interface OptionRowProps extends Omit<Option<string>, 'value' | 'searchText'> {
   role: 'radio' | 'checkbox';
   isSelected: boolean;
   onPress: () => void;

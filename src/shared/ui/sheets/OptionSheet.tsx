@@ -23,8 +23,8 @@ interface OptionListProps<Value extends string> extends OptionSourceProps<Value>
   onPress: (value: Value) => void;
 }
 
-function matchesSearch({ label, description = '' }: Option<string>, searchTerm: string): boolean {
-  return `${label} ${description}`.toLowerCase().includes(searchTerm);
+function matchesSearch({ label, searchText = label }: Option<string>, searchTerm: string): boolean {
+  return searchText.toLowerCase().includes(searchTerm);
 }
 
 function OptionList<Value extends string>({
