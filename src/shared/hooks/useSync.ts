@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { Synchronizer, type SyncState } from '../infrastructure';
 import { useService } from './useService';
 
@@ -8,5 +9,10 @@ interface SyncViewModel extends SyncState {
 
 export function useSync(): SyncViewModel {
   const synchronizer = useService(Synchronizer);
-  return { ...useStore(synchronizer.store), runFullSync: () => synchronizer.runFullSync() };
+  // Each live event sets the state again, and a burst must not render every screen for each one.
+  const syncState = useStore(
+    synchronizer.store,
+    useShallow(state => state),
+  );
+  return { ...syncState, runFullSync: () => synchronizer.runFullSync() };
 }
