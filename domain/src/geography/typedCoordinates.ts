@@ -1,5 +1,5 @@
 import { isSexagesimal, sexagesimalToDecimal } from 'geolib';
-import { convertDevanagariDigits } from '../money/amount';
+import { convertDevanagariDigits } from '../validation/digits';
 import { coordinatesSchema, type Coordinates } from './coordinates';
 
 /** About 0.1 m. */

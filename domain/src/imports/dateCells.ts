@@ -1,5 +1,5 @@
 import { calendarDateSchema, getCalendarDate, type CalendarDate } from '../dates/calendar';
-import { convertDevanagariDigits } from '../money/amount';
+import { convertDevanagariDigits } from '../validation/digits';
 import { timestampInputSchema } from '../validation/fields';
 import type { CellResult } from './importSummary';
 import { getCellExcerpt, type Cell } from './sheet';

@@ -1,5 +1,5 @@
 import { round } from 'es-toolkit/math';
-import { convertDevanagariDigits } from '../money/amount';
+import { convertDevanagariDigits } from '../validation/digits';
 import { percentageSchema } from '../validation/fields';
 import type { PercentageScale } from './importSettings';
 import type { CellResult } from './importSummary';

@@ -1,5 +1,6 @@
 import Decimal from 'decimal.js';
 import { z } from 'zod';
+import { convertDevanagariDigits } from '../validation/digits';
 import { createRuleOptions } from '../validation/rules';
 
 /** Rupees as a decimal string with two decimals. */
@@ -23,12 +24,7 @@ export const amountSchema = z
   )
   .transform(text => new Decimal(text).toFixed(2));
 
-const DEVANAGARI_DIGITS = '०१२३४५६७८९';
 const INDIAN_OR_WESTERN_GROUPING = /^-?\d{1,3}(,\d{2,3})*,\d{3}(\.\d+)?$/;
-
-export function convertDevanagariDigits(text: string): string {
-  return text.replace(/[०-९]/g, digit => String(DEVANAGARI_DIGITS.indexOf(digit)));
-}
 
 /**
  * Removes the currency sign and digit grouping from `text`, such as `₹ 30,00,000/-`.

@@ -1,4 +1,3 @@
-export * from './bounds';
 export * from './progressChart';
 export * from './projectFilter';
 export * from './projectList';

@@ -1,5 +1,5 @@
-import { convertDevanagariDigits } from '../money/amount';
 import type { Project } from '../projects/project';
+import { convertDevanagariDigits } from '../validation/digits';
 
 type SearchableProject = Pick<Project, 'code' | 'name'>;
 

@@ -1,5 +1,5 @@
 import type { MonthlyReport, ReportFigures, ReportRow, SchemeGroup } from '@kosmark/domain';
-import { sumBy } from 'es-toolkit';
+import { sumBy, zip } from 'es-toolkit';
 import type { Format } from 'wasm-xlsxwriter';
 import type { ReportOrigin } from '../../application/ReportTask';
 import { DEPARTMENT_NAME, formatOrigin, SIGNATURE_LABELS } from '../reportStyle';
@@ -77,9 +77,8 @@ function buildGroupRows({ scheme, rows, subtotal }: SchemeGroup): WorkbookRow[] 
 }
 
 function buildSignatureRow(): WorkbookRow {
-  const values = WORKBOOK_COLUMNS.map(
-    (_column, columnIndex) => SIGNATURE_LABELS[SIGNATURE_COLUMN_INDEXES.indexOf(columnIndex)],
-  );
+  const labelsByColumn = new Map(zip(SIGNATURE_COLUMN_INDEXES, SIGNATURE_LABELS));
+  const values = WORKBOOK_COLUMNS.map((_column, columnIndex) => labelsByColumn.get(columnIndex));
   return buildUniformRow(values, FORMATS.signature, 70);
 }
 

@@ -1,5 +1,5 @@
 import { getBoundsOfDistance } from 'geolib';
-import type { Coordinates } from '../geography/coordinates';
+import type { Coordinates } from './coordinates';
 
 interface Bounds {
   southWest: Coordinates;
