@@ -16,7 +16,7 @@ import {
   Text,
   useTheme,
 } from '../../../shared/ui';
-import type { DraftForm } from '../hooks/useDraftFields';
+import { percentageTextSchema, type DraftForm } from '../hooks/useDraftFields';
 
 /** Fits three digits at the default text size. */
 const INPUT_WIDTH_DP = 48;
@@ -26,14 +26,13 @@ const styles = StyleSheet.create({ slider: { height: 48 } });
 interface PercentageCardProps {
   form: DraftForm;
   project: Project | undefined;
-  /** Null while the field holds no valid percentage. */
-  physicalPct: number | null;
 }
 
-export function PercentageCard({ form, project, physicalPct }: PercentageCardProps): ReactElement {
+export function PercentageCard({ form, project }: PercentageCardProps): ReactElement {
   const { colors, colorScheme } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { field, fieldState } = useController({ control: form.control, name: 'physicalPct' });
+  const { data: physicalPct } = percentageTextSchema.safeParse(field.value);
   const sliderPct = clamp(Math.round(Number(field.value)) || 0, 0, 100);
   const milestone = project && findNextMilestone(project.milestones, project.physicalPct);
 
@@ -98,7 +97,7 @@ export function PercentageCard({ form, project, physicalPct }: PercentageCardPro
           </View>
         </View>
       )}
-      {project && physicalPct !== null && isLowerThanApproved({ physicalPct }, project) && (
+      {project && physicalPct !== undefined && isLowerThanApproved({ physicalPct }, project) && (
         <View className="pt-2">
           <Notice
             tone="warning"

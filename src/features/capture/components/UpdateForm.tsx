@@ -71,7 +71,7 @@ export function UpdateForm({ getInitialDraft }: UpdateFormProps): ReactElement {
           />
         ) : null}
         <LocationCard editor={viewModel.editor} />
-        <PercentageCard form={form} project={project} physicalPct={draft.physicalPct} />
+        <PercentageCard form={form} project={project} />
         <PhotoField
           projectId={draft.projectId}
           attachments={attachments}

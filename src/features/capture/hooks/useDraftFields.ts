@@ -4,7 +4,12 @@ import { z } from 'zod';
 import { useZodForm, type ZodForm } from '../../../shared/ui';
 import type { DraftEditor } from '../application/DraftEditor';
 
-const percentageTextSchema = z.string().trim().min(1).transform(Number).pipe(percentageSchema);
+export const percentageTextSchema = z
+  .string()
+  .trim()
+  .min(1)
+  .transform(Number)
+  .pipe(percentageSchema);
 const formSchema = updateFieldsSchema.extend({ physicalPct: percentageTextSchema });
 
 export type DraftForm = ZodForm<typeof formSchema>;

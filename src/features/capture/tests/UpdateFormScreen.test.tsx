@@ -60,6 +60,14 @@ describe('a percentage below the approved one', () => {
     expect(screen.getByText(/^This is lower than the approved 55%/)).toBeVisible();
   });
 
+  test('shows a warning when a later approval exceeds the unedited value', async () => {
+    const { officer, reviewer, project } = await openUpdateForm();
+
+    await createApprovedUpdate(officer, reviewer, project, { physicalPct: 55 });
+
+    expect(await screen.findByText(/^This is lower than the approved 55%/)).toBeVisible();
+  });
+
   test('can be submitted', async () => {
     const { reviewer } = await enterLowerPercentage();
 
