@@ -46,7 +46,7 @@ function createDot(center: Coordinates, imageName: string, size: number): Marker
 
 function createClusterGroup(onPinsPress: (pinIds: string[]) => void): FeatureGroup {
   const group = leaflet.markerClusterGroup({
-    maxClusterRadius: 60,
+    maxClusterRadius: 80,
     showCoverageOnHover: false,
     spiderfyOnMaxZoom: false,
     zoomToBoundsOnClick: false,

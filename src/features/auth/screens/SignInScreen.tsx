@@ -68,7 +68,7 @@ export function SignInScreen(): ReactElement {
             Contact your administrator
           </Text>
         </View>
-        <View className="flex-row flex-wrap items-center justify-center gap-x-2 gap-y-1">
+        <View className="-mx-3 flex-row flex-wrap items-center justify-center gap-x-2 gap-y-1">
           <Icon icon={ShieldCheck} size={16} />
           <Text size="caption" color="secondary" className="shrink text-center">
             For authorised officials only. Activity is recorded.

@@ -45,9 +45,8 @@ export function MilestoneSection({ project }: { project: Project }): ReactElemen
             <ListRow
               key={milestone.date}
               title={milestone.name}
-              subtitle={`${label} · due ${formatDate(milestone.date)}`}
+              subtitle={`${label} · ${milestone.cumulativePct}% by ${formatDate(milestone.date)}`}
               leading={<IconTile {...tile} />}
-              value={`${milestone.cumulativePct}%`}
             />
           );
         })}

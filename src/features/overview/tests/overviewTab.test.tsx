@@ -130,6 +130,6 @@ test('the Overview labels each milestone by the approved progress and its date',
   await createApprovedUpdate(officer, reviewer, project, { physicalPct: 40 });
   await screen.findByLabelText('Physical 40%');
 
-  const states = screen.getAllByText(/ · due /).map(text => text.props.children.split(' ')[0]);
+  const states = screen.getAllByText(/ · \d+% by /).map(text => text.props.children.split(' ')[0]);
   expect(states).toEqual(['Reached', 'Late', 'Upcoming']);
 });

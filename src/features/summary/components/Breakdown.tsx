@@ -1,4 +1,5 @@
 import { formatCompactRupees, type BreakdownDimension, type BreakdownGroup } from '@kosmark/domain';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
@@ -10,6 +11,7 @@ import {
   ProgressPair,
   SectionHeader,
   Text,
+  useIsTextOversized,
 } from '../../../shared/ui';
 import { useProjectListNavigation } from '../hooks/useProjectListNavigation';
 
@@ -47,10 +49,11 @@ export function BreakdownHeader({ dimension, onSelect }: BreakdownHeaderProps): 
 
 export function BreakdownCard({ group }: { group: BreakdownGroup }): ReactElement {
   const openProjectList = useProjectListNavigation();
+  const isRow = !useIsTextOversized();
   return (
     <Card onPress={() => openProjectList(group.label, group.filter)} className="gap-2.5">
       <View>
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <View className={clsx(isRow && 'flex-row items-baseline justify-between gap-3')}>
           <Text weight="semibold" numberOfLines={3} className="shrink">
             {group.label}
           </Text>

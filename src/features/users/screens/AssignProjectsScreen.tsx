@@ -70,7 +70,7 @@ export function AssignProjectsScreen({ route }: ScreenProps<'AssignProjects'>): 
             <EmptyState
               icon={FolderOpen}
               title="Nothing to assign"
-              message={`There is no open project that ${officerName} does not have already.`}
+              message={`No other open project can be assigned to ${officerName}.`}
             />
           )
         }
