@@ -53,8 +53,8 @@ export function BreakdownCard({ group }: { group: BreakdownGroup }): ReactElemen
   return (
     <Card onPress={() => openProjectList(group.label, group.filter)} className="gap-2.5">
       <View>
-        <View className={clsx(isRow && 'flex-row items-baseline justify-between gap-3')}>
-          <Text weight="semibold" numberOfLines={3} className="shrink">
+        <View className={clsx(isRow && 'flex-row items-baseline gap-3')}>
+          <Text weight="semibold" numberOfLines={3} className={clsx(isRow && 'flex-1')}>
             {group.label}
           </Text>
           <Text size="caption" color="secondary">
