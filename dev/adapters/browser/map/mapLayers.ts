@@ -41,7 +41,14 @@ class PinMarker extends Marker {
 
 function createDot(center: Coordinates, imageName: string, size: number): Marker {
   const icon = new Icon({ iconUrl: getImageUrl(imageName), iconSize: [size, size] });
-  return new Marker(center, { icon, alt: '', interactive: false, keyboard: false });
+  // As on a phone, a dot lies beneath the pins and clusters.
+  return new Marker(center, {
+    icon,
+    alt: '',
+    interactive: false,
+    keyboard: false,
+    zIndexOffset: -1000,
+  });
 }
 
 function createClusterGroup(onPinsPress: (pinIds: string[]) => void): FeatureGroup {
